@@ -1,0 +1,32 @@
+import { parseConfig } from '../src/config.ts';
+import { createContext, type AppContext } from '../src/context.ts';
+import { generateSignInCode } from '../src/modules/auth/signInCodes.ts';
+import { createAdjustableClock, type AdjustableClock } from './clock.ts';
+import type { MailCatcher } from './mailCatcher.ts';
+import { isTestLogin, TEST_LOGIN_CODE } from './testLogins.ts';
+
+export interface DevContext extends AppContext {
+  clock: AdjustableClock;
+  mailCatcher: MailCatcher;
+}
+
+/** Values for the settings that production requires from its operator. */
+export const DEV_SETTINGS = {
+  AUTH_SECRET: 'development-only-authentication-secret',
+  URL_SIGNING_SECRET: 'development-only-url-signing-secret',
+  MAIL_FROM: 'Lapful <hello@lapful.example>',
+};
+
+/** The production dependencies, with stand-ins for the clock, the mail server and test logins. */
+export function createDevContext(
+  environment: NodeJS.ProcessEnv,
+  mailCatcher: MailCatcher,
+): DevContext {
+  const config = parseConfig({ ...DEV_SETTINGS, ...environment, SMTP_URL: mailCatcher.smtpUrl });
+  return {
+    ...createContext(config),
+    mailCatcher,
+    clock: createAdjustableClock(),
+    generateSignInCode: (email) => (isTestLogin(email) ? TEST_LOGIN_CODE : generateSignInCode()),
+  };
+}

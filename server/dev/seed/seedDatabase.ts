@@ -1,0 +1,60 @@
+import { inArray } from 'drizzle-orm';
+
+import type { AppContext } from '../../src/context.ts';
+import { getSingleRow } from '../../src/db/database.ts';
+import { users } from '../../src/db/schema/users.ts';
+import { acceptInvite } from '../../src/modules/invites/service.ts';
+import { createSeat } from '../../src/modules/seats/service.ts';
+import { setEntitlement } from '../entitlement.ts';
+import { TEST_LOGINS } from '../testLogins.ts';
+import { BISCUIT, JUNO, MISO, seedAlbum } from './seedAlbums.ts';
+import { uploadSeedPhoto } from './uploadSeedPhoto.ts';
+
+async function seedUser({ db }: AppContext, login: typeof users.$inferInsert): Promise<string> {
+  const user = await db.insert(users).values(login).returning().then(getSingleRow);
+  return user.id;
+}
+
+/** Gives the test logins their albums and seats, unless the database already has them. */
+export async function seedDatabase(context: AppContext): Promise<void> {
+  const emails = Object.values(TEST_LOGINS).map(({ email }) => email);
+  if ((await context.db.$count(users, inArray(users.email, emails))) > 0) {
+    return;
+  }
+  const maya = await seedUser(context, TEST_LOGINS.paidOwner);
+  const sam = await seedUser(context, TEST_LOGINS.freeOwner);
+  const rose = await seedUser(context, TEST_LOGINS.familyHolder);
+  const priya = await seedUser(context, TEST_LOGINS.friendsHolder);
+  await setEntitlement(context.db, maya, true);
+
+  const [biscuit, miso, juno] = await Promise.all([
+    seedAlbum(context, maya, BISCUIT),
+    seedAlbum(context, priya, MISO),
+    seedAlbum(context, sam, JUNO),
+  ]);
+
+  const activeSeats = [
+    { ownerId: maya, pet: biscuit, holderId: rose, displayName: 'Grandma', level: 'family' },
+    { ownerId: maya, pet: biscuit, holderId: priya, displayName: 'Priya', level: 'friends' },
+    { ownerId: priya, pet: miso, holderId: maya, displayName: 'Maya', level: 'family' },
+    { ownerId: sam, pet: juno, holderId: maya, displayName: 'Maya', level: 'friends' },
+  ] as const;
+  for (const { ownerId, pet, holderId, ...input } of activeSeats) {
+    const { inviteCode } = await createSeat(context, ownerId, pet.id, input);
+    await acceptInvite(context, holderId, inviteCode);
+  }
+  await createSeat(context, maya, biscuit.id, {
+    displayName: 'Sam',
+    level: 'family',
+    contact: TEST_LOGINS.freeOwner.email,
+  });
+
+  await uploadSeedPhoto(context, miso, { uploaderId: priya, imageIndex: 3, daysAgo: 6 });
+  await uploadSeedPhoto(context, biscuit, {
+    uploaderId: rose,
+    imageIndex: 21,
+    daysAgo: 0,
+    caption: 'Found a stick bigger than he is.',
+  });
+  await uploadSeedPhoto(context, biscuit, { uploaderId: priya, imageIndex: 27, daysAgo: 1 });
+}

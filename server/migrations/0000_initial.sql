@@ -1,0 +1,179 @@
+CREATE TYPE "public"."audience" AS ENUM('family', 'everyone');--> statement-breakpoint
+CREATE TYPE "public"."palette" AS ENUM('teal', 'green', 'gray', 'orange', 'pink', 'purple', 'blue', 'brown');--> statement-breakpoint
+CREATE TYPE "public"."notification_type" AS ENUM('contribution_pending', 'contribution_approved', 'contribution_rejected', 'caption_changed', 'photos_added', 'invite_accepted', 'invite_declined', 'seat_revoked', 'photo_under_review', 'report_upheld', 'report_dismissed', 'export_ready');--> statement-breakpoint
+CREATE TYPE "public"."species" AS ENUM('cat', 'dog');--> statement-breakpoint
+CREATE TYPE "public"."media_type" AS ENUM('jpg', 'live', 'video');--> statement-breakpoint
+CREATE TYPE "public"."photo_status" AS ENUM('pending', 'approved', 'hidden');--> statement-breakpoint
+CREATE TYPE "public"."seat_level" AS ENUM('family', 'friends');--> statement-breakpoint
+CREATE TYPE "public"."seat_status" AS ENUM('invited', 'active', 'declined', 'revoked');--> statement-breakpoint
+CREATE TABLE "entitlements" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"active" boolean NOT NULL,
+	"product_id" text NOT NULL,
+	"expires_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "galleries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"pet_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"position" integer NOT NULL,
+	"palette" "palette" DEFAULT 'teal' NOT NULL,
+	"audience" "audience" DEFAULT 'everyone' NOT NULL,
+	CONSTRAINT "galleries_audience_key" UNIQUE("pet_id","id","audience")
+);
+--> statement-breakpoint
+CREATE TABLE "memory_dismissals" (
+	"user_id" uuid NOT NULL,
+	"pet_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "memory_dismissals_user_id_pet_id_pk" PRIMARY KEY("user_id","pet_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" "notification_type" NOT NULL,
+	"actor_id" uuid,
+	"pet_id" uuid,
+	"photo_id" uuid,
+	"photo_count" integer DEFAULT 1 NOT NULL,
+	"note" text,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "pets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"species" "species" NOT NULL,
+	"breed" text,
+	"birthday" date,
+	"joined_date" date,
+	"cover_photo_id" uuid,
+	"is_demo" boolean DEFAULT false NOT NULL,
+	"is_kept" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"pet_id" uuid NOT NULL,
+	"gallery_id" uuid,
+	"audience" "audience" DEFAULT 'everyone' NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"media_type" "media_type" NOT NULL,
+	"status" "photo_status" NOT NULL,
+	"approved_at" timestamp (3) with time zone,
+	"taken_date" date NOT NULL,
+	"taken_time" time,
+	"caption" text,
+	"search_text" text,
+	"storage_key" text NOT NULL,
+	"size_bytes" bigint NOT NULL,
+	"checksum" text NOT NULL,
+	"idempotency_key" text,
+	"width" integer,
+	"height" integer,
+	"thumbhash" text,
+	"duration_ms" integer
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "seats" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"pet_id" uuid NOT NULL,
+	"holder_user_id" uuid,
+	"display_name" text NOT NULL,
+	"contact" text,
+	"level" "seat_level" NOT NULL,
+	"status" "seat_status" DEFAULT 'invited' NOT NULL,
+	"invite_code" text NOT NULL,
+	"invite_expires_at" timestamp (3) with time zone NOT NULL,
+	"accepted_at" timestamp (3) with time zone,
+	"last_visited_at" timestamp (3) with time zone,
+	"view_all" boolean NOT NULL,
+	"view_family_galleries" boolean NOT NULL,
+	"contribute" boolean NOT NULL,
+	"see_captions" boolean NOT NULL,
+	"download" boolean NOT NULL,
+	"is_kept_by_owner" boolean DEFAULT false NOT NULL,
+	"is_kept_by_holder" boolean DEFAULT false NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token_hash" text NOT NULL,
+	"previous_refresh_token_hash" text,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"locale" text DEFAULT 'en' NOT NULL,
+	"storage_used_bytes" bigint DEFAULT 0 NOT NULL,
+	"hide_demos" boolean DEFAULT false NOT NULL,
+	"is_moderator" boolean DEFAULT false NOT NULL,
+	"is_suspended" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "galleries" ADD CONSTRAINT "galleries_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memory_dismissals" ADD CONSTRAINT "memory_dismissals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memory_dismissals" ADD CONSTRAINT "memory_dismissals_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pets" ADD CONSTRAINT "pets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pets" ADD CONSTRAINT "pets_cover_photo_id_photos_id_fk" FOREIGN KEY ("cover_photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_gallery_fk" FOREIGN KEY ("pet_id","gallery_id","audience") REFERENCES "public"."galleries"("pet_id","id","audience") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "seats" ADD CONSTRAINT "seats_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seats" ADD CONSTRAINT "seats_holder_user_id_users_id_fk" FOREIGN KEY ("holder_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "memory_dismissals_pet_id_index" ON "memory_dismissals" USING btree ("pet_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "notifications_pet_id_index" ON "notifications" USING btree ("pet_id");--> statement-breakpoint
+CREATE INDEX "notifications_photo_id_index" ON "notifications" USING btree ("photo_id");--> statement-breakpoint
+CREATE INDEX "pets_owner_id_index" ON "pets" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "pets_cover_photo_id_index" ON "pets" USING btree ("cover_photo_id");--> statement-breakpoint
+CREATE INDEX "pets_is_demo_index" ON "pets" USING btree ("is_demo");--> statement-breakpoint
+CREATE INDEX "photos_album_order_index" ON "photos" USING btree ("pet_id","taken_date",coalesce("taken_time", '00:00'),"created_at","id");--> statement-breakpoint
+CREATE INDEX "photos_pet_id_status_approved_at_index" ON "photos" USING btree ("pet_id","status","approved_at");--> statement-breakpoint
+CREATE INDEX "photos_gallery_order_index" ON "photos" USING btree ("gallery_id","taken_date",coalesce("taken_time", '00:00'),"created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "photos_uploader_id_pet_id_checksum_index" ON "photos" USING btree ("uploader_id","pet_id","checksum");--> statement-breakpoint
+CREATE UNIQUE INDEX "photos_uploader_id_idempotency_key_index" ON "photos" USING btree ("uploader_id","idempotency_key");--> statement-breakpoint
+CREATE INDEX "seats_pet_id_index" ON "seats" USING btree ("pet_id");--> statement-breakpoint
+CREATE INDEX "seats_holder_user_id_index" ON "seats" USING btree ("holder_user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "seats_invite_code_index" ON "seats" USING btree ("invite_code");--> statement-breakpoint
+CREATE UNIQUE INDEX "seats_active_holder_index" ON "seats" USING btree ("holder_user_id","pet_id") WHERE "seats"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_refresh_token_hash_index" ON "sessions" USING btree ("refresh_token_hash");--> statement-breakpoint
+CREATE INDEX "sessions_previous_refresh_token_hash_index" ON "sessions" USING btree ("previous_refresh_token_hash");

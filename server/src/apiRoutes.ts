@@ -1,0 +1,26 @@
+import type { Route } from './http/route.ts';
+import { accountRoutes } from './modules/account/routes.ts';
+import { albumRoutes } from './modules/album/routes.ts';
+import { authRoutes } from './modules/auth/routes.ts';
+import { galleryRoutes } from './modules/galleries/routes.ts';
+import { healthRoutes } from './modules/health/routes.ts';
+import { inviteRoutes } from './modules/invites/routes.ts';
+import { mediaRoutes } from './modules/media/routes.ts';
+import { petRoutes } from './modules/pets/routes.ts';
+import { photoRoutes } from './modules/photos/routes.ts';
+import { seatRoutes } from './modules/seats/routes.ts';
+import { uploadRoutes } from './modules/uploads/routes.ts';
+
+export const apiRoutes: Route[] = [
+  ...accountRoutes,
+  ...albumRoutes,
+  ...authRoutes,
+  ...galleryRoutes,
+  ...healthRoutes,
+  ...inviteRoutes,
+  ...mediaRoutes,
+  ...petRoutes,
+  ...photoRoutes,
+  ...seatRoutes,
+  ...uploadRoutes,
+];

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+const secretSchema = z.string().min(32);
+
+const configSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+
+  AUTH_SECRET: secretSchema,
+  URL_SIGNING_SECRET: secretSchema,
+
+  MEDIA_DIRECTORY: z.string().min(1),
+
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().min(1),
+});
+
+export type Config = z.infer<typeof configSchema>;
+
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  const result = configSchema.safeParse(environment);
+  if (!result.success) {
+    throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+}

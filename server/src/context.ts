@@ -1,0 +1,37 @@
+import { type Logger } from 'pino';
+
+import type { Config } from './config.ts';
+import { createDatabase, type Database } from './db/database.ts';
+import { createLogger } from './logger.ts';
+import { createMailer, type Mailer } from './mail/mailer.ts';
+import { generateSignInCode } from './modules/auth/signInCodes.ts';
+import { createDiskStorage } from './storage/diskStorage.ts';
+import type { Storage } from './storage/storage.ts';
+
+export interface Clock {
+  now(): Date;
+}
+
+/** Every dependency of the routes and jobs. The development entry and the tests replace some. */
+export interface AppContext {
+  config: Config;
+  logger: Logger;
+  db: Database;
+  storage: Storage;
+  mailer: Mailer;
+  clock: Clock;
+  generateSignInCode: (email: string) => string;
+}
+
+export function createContext(config: Config): AppContext {
+  const logger = createLogger(config.LOG_LEVEL);
+  return {
+    config,
+    logger,
+    db: createDatabase(config.DATABASE_URL, logger),
+    storage: createDiskStorage(config.MEDIA_DIRECTORY),
+    mailer: createMailer(config),
+    clock: { now: () => new Date() },
+    generateSignInCode,
+  };
+}

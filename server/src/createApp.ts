@@ -1,0 +1,33 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+
+import { apiRoutes } from './apiRoutes.ts';
+import type { AppContext } from './context.ts';
+import { handleError, handleUnknownRoute } from './http/errorHandler.ts';
+import { createRequestLogger } from './http/requestLogger.ts';
+import { createApiRouter } from './http/route.ts';
+import { createMediaRouter } from './modules/media/mediaRouter.ts';
+
+const MAX_JSON_BODY_BYTES = 100_000;
+
+export function createApp(context: AppContext): Express {
+  const app = express();
+  app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
+  app.set('etag', false);
+
+  app.use(createRequestLogger(context.logger));
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'same-site' } }));
+  app.use((_request, response, next) => {
+    // React Native's HTTP client would otherwise write signed URLs and photos to its disk cache.
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+
+  app.use(createMediaRouter(context));
+  app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
+  app.use(createApiRouter(context, apiRoutes));
+
+  app.use(handleUnknownRoute);
+  app.use(handleError);
+  return app;
+}

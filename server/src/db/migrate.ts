@@ -1,0 +1,27 @@
+import path from 'node:path';
+
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { runMigrations } from 'graphile-worker';
+
+import type { Database } from './database.ts';
+
+const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../../migrations');
+
+export function createConnectionError(cause: NodeJS.ErrnoException): Error {
+  const reason = cause.message || cause.code;
+  return new Error(`Cannot connect to PostgreSQL (${reason}). Start it or correct DATABASE_URL.`);
+}
+
+export async function migrateDatabase(db: Database): Promise<void> {
+  const lockClient = await db.$client.connect().catch((error: Error) => {
+    throw createConnectionError(error);
+  });
+  try {
+    // Serializes instances that start together. Closing the connection releases the lock.
+    await lockClient.query("select pg_advisory_lock(hashtext('migrations'))");
+    await migrate(db, { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await runMigrations({ pgPool: db.$client });
+  } finally {
+    lockClient.release(true);
+  }
+}

@@ -1,0 +1,5 @@
+import { deleteExpiredCredentialsJob } from '../modules/auth/jobs.ts';
+import { deleteFilesJob } from '../modules/media/jobs.ts';
+import type { Job } from './job.ts';
+
+export const registeredJobs: Job[] = [deleteExpiredCredentialsJob, deleteFilesJob];

@@ -1,0 +1,32 @@
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+import { getSingleRow, type Transaction } from '../../db/database.ts';
+import { entitlements } from '../../db/schema/entitlements.ts';
+import { users } from '../../db/schema/users.ts';
+import { PLAN_LIMITS, type Plan, type PlanLimits } from './limits.ts';
+
+/** The plan that the user's entitlement gives at `now`. */
+export function selectPlan(userId: SQLWrapper, now: Date | SQLWrapper): SQL<Plan> {
+  const isEntitled = sql`exists (
+    select from ${entitlements}
+    where ${entitlements.userId} = ${userId}
+      and ${entitlements.active}
+      and (${entitlements.expiresAt} is null or ${entitlements.expiresAt} > ${now})
+  )`;
+  return sql`case when ${isEntitled} then 'member' else 'free' end`;
+}
+
+/** Locks the user's row, so that parallel requests check and fill a limit one at a time. */
+export async function lockPlanLimits(
+  tx: Transaction,
+  userId: string,
+  now: Date,
+): Promise<PlanLimits> {
+  const { plan } = await tx
+    .select({ plan: selectPlan(users.id, now) })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update')
+    .then(getSingleRow);
+  return PLAN_LIMITS[plan];
+}

@@ -1,0 +1,75 @@
+import { defineRoute } from '../../http/route.ts';
+import { idParamsSchema } from '../../http/schemas.ts';
+import { seatInputSchema, seatListSchema, seatSchema, seatUpdateSchema } from './schemas.ts';
+import {
+  createSeat,
+  leaveAlbum,
+  listSeats,
+  renewInvite,
+  revokeSeat,
+  updateSeat,
+} from './service.ts';
+
+export const seatRoutes = [
+  defineRoute({
+    operationId: 'listSeats',
+    summary: 'List a pet’s seats and the owner’s seat usage',
+    method: 'get',
+    path: '/pets/:id/seats',
+    params: idParamsSchema,
+    status: 200,
+    response: seatListSchema,
+    handle: ({ context, userId, params }) => listSeats(context, userId, params.id),
+  }),
+  defineRoute({
+    operationId: 'createSeat',
+    summary: 'Invite a person',
+    method: 'post',
+    path: '/pets/:id/seats',
+    params: idParamsSchema,
+    body: seatInputSchema,
+    status: 201,
+    response: seatSchema,
+    handle: ({ context, userId, params, body }) => createSeat(context, userId, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'updateSeat',
+    summary: 'Change a seat’s level or permissions',
+    method: 'patch',
+    path: '/seats/:id',
+    params: idParamsSchema,
+    body: seatUpdateSchema,
+    status: 200,
+    response: seatSchema,
+    handle: ({ context, userId, params, body }) => updateSeat(context, userId, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'renewInvite',
+    summary: 'Replace the code of an unaccepted invite',
+    method: 'post',
+    path: '/seats/:id/renew',
+    params: idParamsSchema,
+    status: 200,
+    response: seatSchema,
+    handle: ({ context, userId, params }) => renewInvite(context, userId, params.id),
+  }),
+  defineRoute({
+    operationId: 'revokeSeat',
+    summary: 'Revoke a seat, effective on the next request',
+    method: 'delete',
+    path: '/seats/:id',
+    params: idParamsSchema,
+    allowsSuspended: true,
+    status: 204,
+    handle: ({ context, userId, params }) => revokeSeat(context, userId, params.id),
+  }),
+  defineRoute({
+    operationId: 'leaveAlbum',
+    summary: 'Give up the caller’s seat on a pet',
+    method: 'post',
+    path: '/pets/:id/leave',
+    params: idParamsSchema,
+    status: 204,
+    handle: ({ context, userId, params }) => leaveAlbum(context, userId, params.id),
+  }),
+];
