@@ -1,0 +1,16 @@
+import './polyfills';
+
+import type { PlatformServices } from '@/platform/PlatformServices';
+
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFileTransfer } from './browserFileTransfer';
+import { browserMediaLibrary, browserShareSheet } from './browserSharing';
+import { browserStorage } from './browserStorage';
+
+export const services: PlatformServices = {
+  secureStorage: browserStorage,
+  fileTransfer: browserFileTransfer,
+  shareSheet: browserShareSheet,
+  mediaLibrary: browserMediaLibrary,
+  datePicker: { presentation: 'inline', Component: BrowserDatePicker },
+};

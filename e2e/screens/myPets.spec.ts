@@ -1,0 +1,38 @@
+import { createSharedAlbum, createTestUser, getSeededAlbum } from '../support/api';
+import { failRequests, openApp, stallRequests } from '../support/app';
+import { defineScreen, defineState } from '../support/scenes';
+
+defineScreen('my-pets', async (page) => {
+  const { user } = await getSeededAlbum();
+  await openApp(page, user);
+  await page.getByText('Shared with you').waitFor();
+});
+
+defineState('my-pets-empty', async (page) => {
+  await openApp(page, await createTestUser());
+  await page.getByText('Add your first pet').waitFor();
+});
+
+defineState('my-pets-holder', async (page) => {
+  const { user } = await getSeededAlbum('rose@example.com');
+  await openApp(page, user);
+  await page.getByText('Shared with you').waitFor();
+});
+
+defineState('my-pets-limit-reached', async (page) => {
+  const { owner } = await createSharedAlbum();
+  await openApp(page, owner);
+  await page.getByText('Upgrade to add another pet').waitFor();
+});
+
+defineState('my-pets-loading', async (page) => {
+  await stallRequests(page, '/pets');
+  await openApp(page, await createTestUser());
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+});
+
+defineState('my-pets-error', async (page) => {
+  await failRequests(page, '/pets');
+  await openApp(page, await createTestUser());
+  await page.getByText('That didn’t load').waitFor();
+});

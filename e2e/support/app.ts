@@ -1,0 +1,40 @@
+import type { Page } from '@playwright/test';
+
+import { API_URL } from './addresses';
+import type { TestUser } from './api';
+
+/** Opens the app at `path`, signed in as `user`. */
+export async function openApp(page: Page, user: TestUser, path = '/') {
+  await page.goto('/metadata.json');
+  await page.evaluate(
+    (tokens) => localStorage.setItem('tokens', tokens),
+    JSON.stringify(user.tokens),
+  );
+  await page.goto(path);
+}
+
+export function getButton(page: Page, name: string | RegExp) {
+  // A dialog or sheet comes after the screen under it.
+  return page.getByRole('button', { name, exact: true }).last();
+}
+
+function matchApiPath(path: string) {
+  return (url: URL) => url.origin === API_URL && url.pathname === path;
+}
+
+/** Leaves requests for `path` unanswered, to hold a screen in its loading state. */
+export async function stallRequests(page: Page, path: string) {
+  await page.route(matchApiPath(path), () => undefined);
+}
+
+export async function failRequests(page: Page, path: string) {
+  await page.route(matchApiPath(path), (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error', message: 'forced by the test' } }),
+  );
+}
+
+export async function setOffline(page: Page, isOffline: boolean) {
+  await page.context().setOffline(isOffline);
+  // NetInfo listens to this event, which Chromium's emulation does not always send.
+  await page.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
+}

@@ -1,0 +1,22 @@
+import { expect, type Page } from '@playwright/test';
+
+import { devApi } from './api';
+import { getButton } from './app';
+
+export async function readEmailedCode(email: string): Promise<string> {
+  const { data } = await devApi.get('/mail', { params: { to: email } });
+  return data.items[0].subject.slice(0, 6);
+}
+
+export async function requestSignInCode(page: Page, email: string) {
+  await page.goto('/sign-in');
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await getButton(page, 'Email me a code').click();
+  await expect(page.getByText('Check your email')).toBeVisible();
+}
+
+export async function enterCode(page: Page, code: string) {
+  const response = page.waitForResponse('**/auth/code/verify');
+  await page.getByRole('textbox', { name: '6-digit code' }).fill(code);
+  await response;
+}

@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.blockList = [
+  config.resolver.blockList,
+  /[\\/]server[\\/](node_modules|data)[\\/]/,
+].flat();
+
+module.exports = config;

@@ -1,0 +1,42 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/addresses';
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 412, height: 892 },
+    locale: 'en-GB',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+  projects: [
+    // One worker, because these tests move the server's clock and force media faults.
+    { name: 'flows', testDir: 'e2e/flows', workers: 1 },
+    { name: 'accessibility', testDir: 'e2e/screens', grep: /@screen/, fullyParallel: true },
+    { name: 'screenshots', testDir: 'e2e/screens', fullyParallel: true },
+  ],
+  webServer: [
+    {
+      command: 'node --import tsx dev/browserTestMain.ts',
+      cwd: 'server',
+      env: { PORT: String(API_PORT) },
+      url: `${API_URL}/health`,
+      stdout: 'pipe',
+      timeout: 300_000,
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
+    },
+    {
+      command: `expo export --platform web dev && serve dev/dist --single --no-clipboard --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
+      env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: API_URL, NO_UPDATE_CHECK: '1' },
+      url: PREVIEW_URL,
+      timeout: 600_000,
+    },
+  ],
+});

@@ -1,0 +1,18 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { PlatformServicesContext, type PlatformServices } from '@/platform/PlatformServices';
+
+const routeContext = require.context('../app');
+
+interface AppProps {
+  services: PlatformServices;
+}
+
+export function App({ services }: AppProps): ReactElement {
+  return (
+    <PlatformServicesContext value={services}>
+      <ExpoRoot context={routeContext} />
+    </PlatformServicesContext>
+  );
+}

@@ -1,0 +1,108 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { ErrorNotice } from '@/components/common/ErrorNotice';
+import { MessageState } from '@/components/common/MessageState';
+import { Notice } from '@/components/common/Notice';
+import { ScreenBody } from '@/components/common/ScreenBody';
+import { Spinner } from '@/components/common/Spinner';
+import { VStack } from '@/components/common/stacks';
+import { useRequestCode, useVerifyCode } from '@/hooks/auth';
+import { useCountdown } from '@/hooks/useCountdown';
+import { getErrorBody, getErrorCode } from '@/network/errors';
+import { showToast } from '@/services/toasts';
+
+import { CODE_LENGTH, CodeInput } from './CodeInput';
+
+const RESEND_DELAY_SECONDS = 30;
+
+interface CodeFormProps {
+  email: string;
+  displayName?: string;
+  /** Receives a correct code whose email has no account. */
+  onAccountMissing: (code: string) => void;
+}
+
+export function CodeForm({ email, displayName, onAccountMissing }: CodeFormProps): ReactElement {
+  const { t } = useTranslation();
+  const [code, setCode] = useState('');
+  const verifyCode = useVerifyCode();
+  const requestCode = useRequestCode();
+  const resendDelay = useCountdown(RESEND_DELAY_SECONDS);
+  const lockout = useCountdown(0);
+  const isLocked = lockout.remainingSeconds > 0;
+  const canResend = resendDelay.remainingSeconds === 0;
+  const verificationError =
+    getErrorCode(verifyCode.error) === 'email_locked' ? null : verifyCode.error;
+
+  function handleVerificationError(error: Error, submittedCode: string): void {
+    const body = getErrorBody(error);
+    setCode('');
+    if (body?.code === 'email_locked') {
+      lockout.restart(body.details?.retryAfterSeconds ?? 0);
+    } else if (body?.code === 'account_not_found') {
+      onAccountMissing(submittedCode);
+    }
+  }
+
+  function handleCodeChange(newCode: string): void {
+    setCode(newCode);
+    if (newCode.length === CODE_LENGTH && !verifyCode.isPending) {
+      verifyCode.mutate(
+        { email, code: newCode, displayName },
+        { onError: (error) => handleVerificationError(error, newCode) },
+      );
+    }
+  }
+
+  function resendCode(): void {
+    verifyCode.reset();
+    requestCode.mutate(email, {
+      onSuccess() {
+        resendDelay.restart(RESEND_DELAY_SECONDS);
+        showToast(t('auth.resent'));
+      },
+    });
+  }
+
+  return (
+    <ScreenBody>
+      <VStack>
+        <MessageState
+          icon="mail-unread-outline"
+          title={t('auth.codeHeading')}
+          message={t('auth.codeMessage', { email })}
+        />
+      </VStack>
+      <CodeInput
+        value={code}
+        hasError={isLocked || (verificationError !== null && code === '')}
+        isEditable={!isLocked}
+        onChange={handleCodeChange}
+      />
+      {verifyCode.isPending && <Spinner />}
+      {isLocked && (
+        <Notice
+          icon="lock-closed"
+          tone="danger"
+          message={t('errors.email_locked', { count: Math.ceil(lockout.remainingSeconds / 60) })}
+        />
+      )}
+      <ErrorNotice error={verificationError ?? requestCode.error} />
+      {!isLocked && (
+        <Button
+          label={
+            canResend
+              ? t('auth.resend')
+              : t('auth.resendIn', { seconds: resendDelay.remainingSeconds })
+          }
+          variant="text"
+          isDisabled={!canResend}
+          isBusy={requestCode.isPending}
+          onPress={resendCode}
+        />
+      )}
+    </ScreenBody>
+  );
+}

@@ -1,0 +1,29 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { HStack, VStack } from './stacks';
+
+const MIN_BUTTON_WIDTH = 130;
+
+interface ButtonRowProps {
+  children: ReactNode;
+}
+
+/** Controls of equal width side by side. They stack on a narrow screen or with large text. */
+export function ButtonRow({ children }: ButtonRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const cellStyle = { flexBasis: MIN_BUTTON_WIDTH * fontScale, flexShrink: 1 };
+  return (
+    <HStack $gap="sm" $align="flex-start" $wrap>
+      {Children.map(
+        children,
+        (child) =>
+          child && (
+            <VStack $grow style={cellStyle}>
+              {child}
+            </VStack>
+          ),
+      )}
+    </HStack>
+  );
+}

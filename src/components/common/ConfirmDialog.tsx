@@ -1,0 +1,115 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import styled from 'styled-components/native';
+
+import { radii, spacing } from '@/design/tokens';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { IsInSheetContext } from './sheetContext';
+import { VStack } from './stacks';
+
+const CENTERED_CONTENT: ViewStyle = {
+  flexGrow: 1,
+  alignItems: 'center',
+  justifyContent: 'center',
+  padding: spacing.lg,
+};
+
+interface ConfirmDialogProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** Null leaves the confirm button as the only one. */
+  cancelLabel?: string | null;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  isConfirmDisabled?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+  children?: ReactNode;
+}
+
+/** A centred dialog that is open for as long as it is mounted. */
+export function ConfirmDialog({
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  isBusy,
+  isConfirmDisabled,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const tone = isDestructive ? 'danger' : 'primary';
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <Backdrop behavior="padding">
+        <ScrollView
+          contentContainerStyle={CENTERED_CONTENT}
+          keyboardShouldPersistTaps="handled"
+          bounces={false}
+        >
+          <Panel $gap="md" $padding="lg">
+            <VStack $gap="xs" $align="center">
+              <IconTile icon={icon} tone={tone} size="dialog" />
+              <AppText variant="heading" role="heading" align="center">
+                {title}
+              </AppText>
+              <AppText color="secondaryText" align="center">
+                {message}
+              </AppText>
+            </VStack>
+            <IsInSheetContext value={false}>{children}</IsInSheetContext>
+            <VStack $gap="xs">
+              <Button
+                label={confirmLabel}
+                variant={tone}
+                isBusy={isBusy}
+                isDisabled={isConfirmDisabled}
+                onPress={onConfirm}
+              />
+              {cancelLabel !== null && (
+                <Button
+                  label={cancelLabel ?? t('common.cancel')}
+                  variant="outlined"
+                  isDisabled={isBusy}
+                  onPress={onCancel}
+                />
+              )}
+            </VStack>
+          </Panel>
+        </ScrollView>
+      </Backdrop>
+    </Modal>
+  );
+}
+
+const Backdrop = styled(KeyboardAvoidingView)`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.scrim};
+`;
+
+const Panel = styled(VStack)`
+  width: 100%;
+  max-width: 360px;
+  border: 1px solid ${({ theme }) => theme.colors.divider};
+  border-radius: ${radii.sheet}px;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;

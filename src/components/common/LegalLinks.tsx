@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import { sizes, spacing } from '@/design/tokens';
+import { openPublicPage } from '@/services/publicPages';
+
+import { AppText } from './AppText';
+import { HStack, VStack } from './stacks';
+import { Touchable } from './Touchable';
+
+const PAGES = ['terms', 'privacy'] as const;
+
+interface LegalLinksProps {
+  note: string;
+}
+
+export function LegalLinks({ note }: LegalLinksProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <VStack $align="center">
+      <AppText variant="caption" color="secondaryText" align="center">
+        {note}
+      </AppText>
+      <HStack>
+        {PAGES.map((page) => (
+          <Link key={page} role="link" onPress={() => openPublicPage(page)}>
+            <AppText variant="captionStrong" color="primary">
+              {t(`common.legal.${page}`)}
+            </AppText>
+          </Link>
+        ))}
+      </HStack>
+    </VStack>
+  );
+}
+
+const Link = styled(Touchable)`
+  min-height: ${sizes.touchTarget}px;
+  justify-content: center;
+  padding: 0 ${spacing.sm}px;
+`;

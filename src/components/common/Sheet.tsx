@@ -1,0 +1,105 @@
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+
+import { spacing } from '@/design/tokens';
+import { useBackButton } from '@/hooks/useBackButton';
+
+import { AppText } from './AppText';
+import { DiscardDialog } from './DiscardDialog';
+import { IsInSheetContext } from './sheetContext';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
+
+interface SheetProps {
+  title: string;
+  /** Replaces the visible title. */
+  header?: ReactNode;
+  /** Asks before closing. */
+  hasUnsavedChanges?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open for as long as it is mounted. */
+export function Sheet({
+  title,
+  header,
+  hasUnsavedChanges = false,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+
+  useEffect(() => modalRef.current?.present(), []);
+  useBackButton(hasUnsavedChanges ? () => setIsConfirmingClose(true) : onClose);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <SheetBackdrop
+        {...props}
+        onPress={hasUnsavedChanges ? () => setIsConfirmingClose(true) : undefined}
+      />
+    ),
+    [hasUnsavedChanges],
+  );
+
+  function handleDismiss(): void {
+    // The library also reports the exit animation that follows an unmount.
+    if (modalRef.current) {
+      onClose();
+    }
+  }
+
+  return (
+    <>
+      <BottomSheetModal
+        ref={modalRef}
+        stackBehavior="push"
+        topInset={insets.top + spacing.md}
+        enablePanDownToClose={!hasUnsavedChanges}
+        keyboardBlurBehavior="restore"
+        enableBlurKeyboardOnGesture
+        // By default a screen reader treats the whole sheet as one slider.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backdropComponent={renderBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onDismiss={handleDismiss}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Content
+            role="dialog"
+            aria-label={title}
+            aria-modal
+            onAccessibilityEscape={onClose}
+            $bottomInset={insets.bottom}
+          >
+            {header ?? (
+              <AppText variant="heading" role="heading">
+                {title}
+              </AppText>
+            )}
+            <IsInSheetContext value>{children}</IsInSheetContext>
+          </Content>
+        </BottomSheetScrollView>
+      </BottomSheetModal>
+      {isConfirmingClose && (
+        <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingClose(false)} />
+      )}
+    </>
+  );
+}
+
+const Content = styled.View<{ $bottomInset: number }>`
+  gap: ${spacing.md}px;
+  padding: 0 ${spacing.md}px ${({ $bottomInset }) => $bottomInset + spacing.md}px;
+`;

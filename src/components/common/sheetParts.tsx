@@ -1,0 +1,53 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import { radii, spacing } from '@/design/tokens';
+
+interface SheetBackdropProps extends BottomSheetBackdropProps {
+  /** Replaces closing the sheet. */
+  onPress?: () => void;
+}
+
+export function SheetBackdrop({ onPress, ...backdropProps }: SheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior={onPress ? 0 : 'close'}
+      onPress={onPress}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint={t('common.close')}
+    />
+  );
+}
+
+export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <Background style={style} />;
+}
+
+export function SheetHandle(): ReactElement {
+  return <Handle />;
+}
+
+const Background = styled.View`
+  border-top-left-radius: ${radii.sheet}px;
+  border-top-right-radius: ${radii.sheet}px;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+const Handle = styled.View`
+  width: ${spacing.xl}px;
+  height: ${spacing.xxs}px;
+  align-self: center;
+  margin: ${spacing.sm}px;
+  border-radius: ${radii.full}px;
+  background-color: ${({ theme }) => theme.colors.divider};
+`;

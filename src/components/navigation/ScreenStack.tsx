@@ -1,0 +1,23 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { Stack } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTheme } from 'styled-components/native';
+
+interface ScreenStackProps {
+  children?: ReactNode;
+}
+
+/** Each screen hosts its own sheets, so an open sheet waits under a screen pushed over it. */
+export function ScreenStack({ children }: ScreenStackProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      screenLayout={(screen) => (
+        <BottomSheetModalProvider>{screen.children}</BottomSheetModalProvider>
+      )}
+    >
+      {children}
+    </Stack>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import { AppText } from '@/components/common/AppText';
+import { IconButton } from '@/components/common/IconButton';
+import { VStack } from '@/components/common/stacks';
+import { COMPACT_FONT_SCALE, sizes } from '@/design/tokens';
+import { goBack } from '@/services/navigation';
+
+import { HeaderBar } from './HeaderBar';
+
+const EXIT_ICONS = { back: 'chevron-back', close: 'close' } as const;
+
+interface StackHeaderProps {
+  title: string;
+  exit?: keyof typeof EXIT_ICONS;
+  onExit?: () => void;
+  /** An `IconButton` at the right. */
+  action?: ReactNode;
+}
+
+export function StackHeader({
+  title,
+  exit = 'back',
+  onExit = goBack,
+  action,
+}: StackHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <HeaderBar>
+      <IconButton
+        icon={EXIT_ICONS[exit]}
+        label={t(`common.${exit}`)}
+        variant="primary"
+        onPress={onExit}
+      />
+      <VStack $fill>
+        <AppText
+          variant="heading"
+          role="heading"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+      </VStack>
+      <ActionSlot>{action}</ActionSlot>
+    </HeaderBar>
+  );
+}
+
+const ActionSlot = styled.View`
+  min-width: ${sizes.touchTarget}px;
+`;

@@ -1,0 +1,26 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SignedImage } from '@/components/common/SignedImage';
+import type { Pet } from '@/network/generated';
+
+import { speciesIllustrations } from './speciesIllustrations';
+
+interface PetCoverProps {
+  pet: Pick<Pet, 'cover' | 'species'>;
+}
+
+/** Fills its parent with the pet's cover, or the illustration of its species. */
+export function PetCover({ pet }: PetCoverProps): ReactElement {
+  if (pet.cover) {
+    return <SignedImage image={pet.cover} variant="preview" />;
+  }
+  return (
+    <Image
+      source={speciesIllustrations[pet.species].wide}
+      accessibilityLabel=""
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import 'styled-components/native';
+
+import type { Theme } from './themes';
+
+declare module 'styled-components/native' {
+  export interface DefaultTheme {
+    scheme: Theme['scheme'];
+    colors: Theme['colors'];
+  }
+}

@@ -1,0 +1,9 @@
+/** Length as the server counts it: Unicode code points after trimming. */
+export function countCharacters(text: string): number {
+  return [...text.trim()].length;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,103 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  dismissMemory,
+  recordVisit,
+  type AlbumMonth,
+  type ListPhotosData,
+  type ListViewersData,
+  type Memory,
+  type Person,
+  type Photo,
+  type PhotoPage,
+} from '@/network/generated';
+import {
+  getMemoryOptions,
+  listMonthsOptions,
+  listPhotosInfiniteOptions,
+  listUploadersOptions,
+  listViewersOptions,
+} from '@/network/generated/@tanstack/react-query.gen';
+import { queryClient } from '@/query/queryClient';
+
+import type { Mutation } from './mutation';
+
+/** Identifies one list of photos. The grid and the viewer share its cached pages. */
+export type PhotoFilter = Omit<NonNullable<ListPhotosData['query']>, 'cursor' | 'before' | 'limit'>;
+
+function flattenPages({ pages }: InfiniteData<PhotoPage>): Photo[] {
+  return pages.flatMap(({ items }) => items);
+}
+
+export function usePhotoListQuery(
+  petId: string,
+  filter: PhotoFilter,
+): UseInfiniteQueryResult<Photo[]> {
+  const path = { id: petId };
+  return useInfiniteQuery({
+    ...listPhotosInfiniteOptions({ path, query: filter }),
+    initialPageParam: { path },
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    getPreviousPageParam: ({ previousCursor }) =>
+      previousCursor ? { path, query: { before: previousCursor } } : null,
+    select: flattenPages,
+  });
+}
+
+export function useMonthListQuery(
+  petId: string,
+  filter: Omit<PhotoFilter, 'month'>,
+): UseQueryResult<AlbumMonth[]> {
+  return useQuery({
+    ...listMonthsOptions({ path: { id: petId }, query: filter }),
+    select: ({ items }) => items,
+  });
+}
+
+export function useUploaderListQuery(petId: string, asSeatId?: string): UseQueryResult<Person[]> {
+  return useQuery({
+    ...listUploadersOptions({ path: { id: petId }, query: { asSeatId } }),
+    select: ({ items }) => items,
+  });
+}
+
+/** Owner only: the seats that see a photo with this gallery and audience. */
+export function useViewerListQuery(
+  petId: string,
+  placement: ListViewersData['query'],
+): UseQueryResult<Person[]> {
+  return useQuery({
+    ...listViewersOptions({ path: { id: petId }, query: placement }),
+    select: ({ items }) => items,
+  });
+}
+
+export function useMemoryQuery(petId: string, date: string): UseQueryResult<Memory | null> {
+  return useQuery({
+    ...getMemoryOptions({ path: { id: petId }, query: { date } }),
+    select: ({ memory }) => memory,
+  });
+}
+
+export function useDismissMemory(petId: string, date: string): Mutation {
+  const request = { path: { id: petId }, query: { date } };
+  return useMutation({
+    mutationFn: () => dismissMemory(request),
+    onSuccess: () => queryClient.setQueryData(getMemoryOptions(request).queryKey, { memory: null }),
+  });
+}
+
+export function useRecordVisit(petId: string): Mutation {
+  return useMutation({
+    mutationFn: () => recordVisit({ path: { id: petId } }),
+    // After a failure the pet's card still counts those photos as new, which needs no message.
+    meta: { hasInlineError: true },
+  });
+}

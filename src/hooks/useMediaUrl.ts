@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { getPhotoUrl, type Variant } from '@/network/generated';
+
+interface MediaUrl {
+  url: string | undefined;
+  /** The URL could not be obtained, or failed again after its renewal. */
+  hasFailed: boolean;
+  handleLoad: () => void;
+  handleError: () => void;
+}
+
+/**
+ * Holds one signed URL per photo and variant, in memory. The URL that loaded is kept, so that a
+ * refetched list reloads no image and the image cache still hits offline.
+ */
+export function useMediaUrl(photoId: string, variant: Variant, listedUrl?: string): MediaUrl {
+  const {
+    data: url,
+    isError,
+    refetch,
+  } = useQuery({
+    queryKey: ['mediaUrl', photoId, variant],
+    queryFn: async () =>
+      (await getPhotoUrl({ path: { id: photoId }, query: { variant } })).data.url,
+    initialData: listedUrl,
+    staleTime: 'static',
+    gcTime: Infinity,
+  });
+  // Keyed by image, because a recycled list cell keeps its state.
+  const imageKey = `${photoId}/${variant}`;
+  const [failure, setFailure] = useState<{ imageKey: string; count: number } | null>(null);
+  const failureCount = failure?.imageKey === imageKey ? failure.count : 0;
+
+  return {
+    url,
+    hasFailed: isError || failureCount > 1,
+    handleLoad: () => setFailure(null),
+    handleError() {
+      setFailure({ imageKey, count: failureCount + 1 });
+      // A load error carries no HTTP status, so the first one is treated as an expired URL.
+      if (failureCount === 0) {
+        void refetch();
+      }
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import { getErrorBody, isNetworkError } from '@/network/errors';
+
+import { i18n } from './i18n';
+
+/** Returns the sentence that tells the user about a failure. */
+export function describeError(error: unknown): string {
+  const body = getErrorBody(error);
+  if (!body) {
+    return i18n.t(isNetworkError(error) ? 'errors.offline' : 'errors.unknown');
+  }
+  const minuteCount = Math.ceil((body.details?.retryAfterSeconds ?? 0) / 60);
+  return i18n.t(`errors.${body.code}`, { count: minuteCount });
+}

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const accountData = defineMessages({ en: {}, es: {} });

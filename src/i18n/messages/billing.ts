@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const billing = defineMessages({ en: {}, es: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const seats = defineMessages({ en: {}, es: {} });

@@ -1,0 +1,45 @@
+import { isAxiosError } from 'axios';
+
+import { API_URL } from '@/config/apiUrl';
+import { i18n } from '@/i18n/i18n';
+import { useSessionStore } from '@/stores/sessionStore';
+
+import { getErrorCode } from './errors';
+import { client } from './generated/client.gen';
+import { renewAuthorization } from './tokenRefresh';
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    isRetry?: boolean;
+  }
+}
+
+const REQUEST_TIMEOUT_MS = 20_000;
+
+async function retryWithNewToken(error: unknown): Promise<unknown> {
+  const request = isAxiosError(error) ? error.config : undefined;
+  const rejectedHeader = request?.headers.Authorization;
+  if (!rejectedHeader || request.isRetry || getErrorCode(error) !== 'unauthenticated') {
+    throw error;
+  }
+  const authorization = await renewAuthorization(String(rejectedHeader));
+  if (!authorization) {
+    throw error;
+  }
+  request.headers.Authorization = authorization;
+  return client.instance.request({ ...request, isRetry: true });
+}
+
+/** Gives the generated client the server's address, the access token and token refresh. */
+export function configureApiClient(): void {
+  client.setConfig({
+    baseURL: API_URL,
+    timeout: REQUEST_TIMEOUT_MS,
+    auth: () => useSessionStore.getState().tokens?.accessToken,
+  });
+  client.instance.interceptors.request.use((request) => {
+    request.headers.set('Accept-Language', i18n.language);
+    return request;
+  });
+  client.instance.interceptors.response.use(undefined, retryWithNewToken);
+}

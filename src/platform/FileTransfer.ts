@@ -1,0 +1,27 @@
+export interface LocalFile {
+  uri: string;
+  name: string;
+}
+
+interface TransferRequest {
+  url: string;
+  signal?: AbortSignal;
+  /** Receives the completed fraction, from 0 to 1. */
+  onProgress?: (progress: number) => void;
+}
+
+interface UploadRequest extends TransferRequest {
+  fileUri: string;
+  fields: Record<string, string>;
+  headers: Record<string, string>;
+}
+
+/** Streams files between the cache directory and the server, without holding them in memory. */
+export interface FileTransfer {
+  /** Posts `fields` and the part `file`. Resolves for any HTTP status; rejects without a response. */
+  upload(request: UploadRequest): Promise<{ status: number; body: string }>;
+  /** Rejects unless the status is 2xx. */
+  download(request: TransferRequest & { fileName: string }): Promise<LocalFile>;
+  writeBase64(fileName: string, content: string): Promise<LocalFile>;
+  deleteFile(uri: string): Promise<void>;
+}

@@ -1,0 +1,26 @@
+import { createContext, use } from 'react';
+
+import type { DatePicker } from './DatePicker';
+import type { FileTransfer } from './FileTransfer';
+import type { MediaLibrary } from './MediaLibrary';
+import type { SecureStorage } from './SecureStorage';
+import type { ShareSheet } from './ShareSheet';
+
+/** What the app needs from the phone. The entry point supplies the implementations. */
+export interface PlatformServices {
+  secureStorage: SecureStorage;
+  fileTransfer: FileTransfer;
+  shareSheet: ShareSheet;
+  mediaLibrary: MediaLibrary;
+  datePicker: DatePicker;
+}
+
+export const PlatformServicesContext = createContext<PlatformServices | null>(null);
+
+export function usePlatformServices(): PlatformServices {
+  const services = use(PlatformServicesContext);
+  if (!services) {
+    throw new Error('usePlatformServices was called outside PlatformServicesContext');
+  }
+  return services;
+}

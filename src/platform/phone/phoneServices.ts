@@ -1,0 +1,14 @@
+import type { PlatformServices } from '../PlatformServices';
+import { phoneDatePicker } from './phoneDatePicker';
+import { phoneFileTransfer } from './phoneFileTransfer';
+import { phoneMediaLibrary } from './phoneMediaLibrary';
+import { phoneSecureStorage } from './phoneSecureStorage';
+import { phoneShareSheet } from './phoneShareSheet';
+
+export const phoneServices: PlatformServices = {
+  secureStorage: phoneSecureStorage,
+  fileTransfer: phoneFileTransfer,
+  shareSheet: phoneShareSheet,
+  mediaLibrary: phoneMediaLibrary,
+  datePicker: phoneDatePicker,
+};

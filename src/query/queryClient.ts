@@ -1,0 +1,40 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+
+import { isTransientError } from '@/network/errors';
+import { showErrorToast } from '@/services/toasts';
+import { onSessionEnd } from '@/stores/sessionStore';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** A failed mutation shows a toast, unless its screen displays the error itself. */
+    mutationMeta: { hasInlineError?: boolean };
+  }
+}
+
+const STALE_TIME_MS = 15_000;
+const MAX_RETRY_COUNT = 1;
+
+/** Memory only: responses hold signed URLs, which must never reach the disk. */
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: STALE_TIME_MS,
+      retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
+    },
+    // Offline, a change fails at once instead of taking effect at some later time.
+    mutations: { networkMode: 'always' },
+  },
+  mutationCache: new MutationCache({
+    onError(error, _variables, _result, mutation) {
+      if (!mutation.meta?.hasInlineError) {
+        showErrorToast(error);
+      }
+    },
+  }),
+});
+
+onSessionEnd(() => {
+  queryClient.clear();
+  void Image.clearMemoryCache();
+});

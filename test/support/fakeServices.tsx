@@ -1,0 +1,42 @@
+import { TextInput } from 'react-native';
+
+import type { DatePickerProps } from '@/platform/DatePicker';
+import type { PlatformServices } from '@/platform/PlatformServices';
+
+function FakeDatePicker({ value, onChange }: DatePickerProps) {
+  return <TextInput aria-label="Date picker" value={value} onChangeText={onChange} />;
+}
+
+/** Every method is a Jest mock with a working default. */
+export function createFakeServices() {
+  const storedValues = new Map<string, string>();
+  const services: PlatformServices = {
+    secureStorage: {
+      getItem: jest.fn(async (key) => storedValues.get(key) ?? null),
+      setItem: jest.fn(async (key, value) => void storedValues.set(key, value)),
+      removeItem: jest.fn(async (key) => void storedValues.delete(key)),
+    },
+    fileTransfer: {
+      upload: jest.fn(async () => ({ status: 201, body: '{}' })),
+      download: jest.fn(async ({ fileName }) => ({
+        uri: `file:///cache/${fileName}`,
+        name: fileName,
+      })),
+      writeBase64: jest.fn(async (fileName) => ({
+        uri: `file:///cache/${fileName}`,
+        name: fileName,
+      })),
+      deleteFile: jest.fn(async () => undefined),
+    },
+    shareSheet: {
+      shareText: jest.fn(async () => undefined),
+      shareFile: jest.fn(async () => undefined),
+    },
+    mediaLibrary: {
+      requestSavePermission: jest.fn(async () => true),
+      saveFile: jest.fn(async () => undefined),
+    },
+    datePicker: { presentation: 'dialog', Component: FakeDatePicker },
+  };
+  return jest.mocked(services);
+}
