@@ -40,7 +40,9 @@ CREATE TABLE "notifications" (
 	"pet_id" uuid,
 	"photo_id" uuid,
 	"photo_count" integer DEFAULT 1 NOT NULL,
+	"added_photo_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"note" text,
+	"batch_key" text,
 	"read_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
@@ -159,6 +161,7 @@ ALTER TABLE "seats" ADD CONSTRAINT "seats_holder_user_id_users_id_fk" FOREIGN KE
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "memory_dismissals_pet_id_index" ON "memory_dismissals" USING btree ("pet_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","batch_key") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "notifications_pet_id_index" ON "notifications" USING btree ("pet_id");--> statement-breakpoint
 CREATE INDEX "notifications_photo_id_index" ON "notifications" USING btree ("photo_id");--> statement-breakpoint

@@ -1,4 +1,5 @@
-import { index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { baseColumns, timestamptz } from '../columns.ts';
 import { pets } from './pets.ts';
@@ -32,13 +33,22 @@ export const notifications = pgTable(
     petId: uuid().references(() => pets.id, { onDelete: 'cascade' }),
     photoId: uuid().references(() => photos.id, { onDelete: 'set null' }),
     photoCount: integer().notNull().default(1),
+    /** The photos of a `photos_added` notification, whose visibility is checked on every read. */
+    addedPhotoIds: uuid().array().notNull().default([]),
     note: text(),
+    /** While the notification is unread, later events with the same key merge into it. */
+    batchKey: text(),
     readAt: timestamptz(),
   },
   (table) => [
     index().on(table.userId, table.createdAt, table.id),
+    uniqueIndex('notifications_unread_index')
+      .on(table.userId, table.batchKey)
+      .where(sql`${table.readAt} is null`),
     index().on(table.actorId),
     index().on(table.petId),
     index().on(table.photoId),
   ],
 );
+
+export type NotificationType = (typeof notificationTypeEnum.enumValues)[number];
