@@ -8,6 +8,7 @@ import { inviteRoutes } from './modules/invites/routes.ts';
 import { mediaRoutes } from './modules/media/routes.ts';
 import { petRoutes } from './modules/pets/routes.ts';
 import { photoRoutes } from './modules/photos/routes.ts';
+import { planRoutes } from './modules/plans/routes.ts';
 import { seatRoutes } from './modules/seats/routes.ts';
 import { uploadRoutes } from './modules/uploads/routes.ts';
 
@@ -21,6 +22,7 @@ export const apiRoutes: Route[] = [
   ...mediaRoutes,
   ...petRoutes,
   ...photoRoutes,
+  ...planRoutes,
   ...seatRoutes,
   ...uploadRoutes,
 ];
