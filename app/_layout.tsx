@@ -10,11 +10,13 @@ import { fontSources } from '@/design/fonts';
 import { configureApiClient } from '@/network/apiClient';
 import { usePlatformServices } from '@/platform/PlatformServices';
 import { observeDeviceState } from '@/query/deviceState';
+import { observeAlbumAccess } from '@/services/revocation';
 import { persistSession, restoreSession } from '@/services/session';
 import { useSessionStore } from '@/stores/sessionStore';
 
 void SplashScreen.preventAutoHideAsync();
 configureApiClient();
+observeAlbumAccess();
 observeDeviceState();
 
 export default function RootNavigator(): ReactElement | null {

@@ -16,7 +16,9 @@ const errorBodySchema = z
   .object({
     code: z.enum(Object.keys(ERROR_STATUSES)).meta({ id: 'ErrorCode' }),
     message: z.string(),
-    details: z.object({ retryAfterSeconds: z.int().optional() }).optional(),
+    details: z
+      .object({ retryAfterSeconds: z.int().optional(), petId: z.uuid().optional() })
+      .optional(),
   })
   .meta({ id: 'ErrorBody' });
 

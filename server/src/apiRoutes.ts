@@ -9,6 +9,7 @@ import { mediaRoutes } from './modules/media/routes.ts';
 import { petRoutes } from './modules/pets/routes.ts';
 import { photoRoutes } from './modules/photos/routes.ts';
 import { planRoutes } from './modules/plans/routes.ts';
+import { reviewRoutes } from './modules/review/routes.ts';
 import { seatRoutes } from './modules/seats/routes.ts';
 import { uploadRoutes } from './modules/uploads/routes.ts';
 
@@ -23,6 +24,7 @@ export const apiRoutes: Route[] = [
   ...petRoutes,
   ...photoRoutes,
   ...planRoutes,
+  ...reviewRoutes,
   ...seatRoutes,
   ...uploadRoutes,
 ];

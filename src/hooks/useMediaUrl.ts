@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { getPhotoUrl, type Variant } from '@/network/generated';
+import { MEDIA_URL_QUERY_KEY } from '@/query/invalidation';
 
 interface MediaUrl {
   url: string | undefined;
@@ -21,7 +22,7 @@ export function useMediaUrl(photoId: string, variant: Variant, listedUrl?: strin
     isError,
     refetch,
   } = useQuery({
-    queryKey: ['mediaUrl', photoId, variant],
+    queryKey: [MEDIA_URL_QUERY_KEY, photoId, variant],
     queryFn: async () =>
       (await getPhotoUrl({ path: { id: photoId }, query: { variant } })).data.url,
     initialData: listedUrl,

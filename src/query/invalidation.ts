@@ -7,6 +7,9 @@ import {
 
 import { queryClient } from './queryClient';
 
+/** The first element of the query key of every signed URL. */
+export const MEDIA_URL_QUERY_KEY = 'mediaUrl';
+
 /** Matches every query whose route has this `:id`, such as all of `/pets/:id/...`. */
 export function matchResource(id: string): QueryFilters {
   return { queryKey: [{ path: { id } }] };

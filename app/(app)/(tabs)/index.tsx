@@ -9,6 +9,7 @@ import { HeaderAction } from '@/components/navigation/HeaderAction';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { PetList } from '@/components/pets/PetList';
 import { PetListSkeleton } from '@/components/pets/PetListSkeleton';
+import { LostAlbumSheet } from '@/components/seats/LostAlbumSheet';
 import { useAccountQuery } from '@/hooks/account';
 import { usePetListQuery } from '@/hooks/pets';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
@@ -43,6 +44,7 @@ export default function MyPetsScreen(): ReactElement {
           {(pets) => <PetList pets={pets} account={account} />}
         </QueryBoundary>
       </ScreenBody>
+      <LostAlbumSheet />
     </Screen>
   );
 }

@@ -32,6 +32,7 @@ export const ERROR_STATUSES = {
   own_invite: 409,
   already_holder: 409,
   invite_expired: 410,
+  photo_not_pending: 409,
 
   media_type_not_in_plan: 402,
   url_expired: 403,
@@ -46,6 +47,7 @@ export type ErrorCode = keyof typeof ERROR_STATUSES;
 
 interface ErrorDetails {
   retryAfterSeconds?: number;
+  petId?: string;
 }
 
 export class ApiError extends Error {

@@ -40,6 +40,7 @@ export const errors = defineMessages({
     own_invite: 'This invite is for your own pet. Send it to the person you’re inviting.',
     already_holder: 'You already have a seat on this album.',
     invite_expired: 'That invite has expired. Ask for a new one.',
+    photo_not_pending: 'That photo is no longer waiting for review.',
 
     media_type_not_in_plan: 'Video and live photos need the paid plan',
     url_expired: 'That link has expired. Please try again.',
@@ -87,6 +88,7 @@ export const errors = defineMessages({
     own_invite: 'Esta invitación es de tu propia mascota. Envíasela a quien quieras invitar.',
     already_holder: 'Ya tienes una plaza en este álbum.',
     invite_expired: 'Esa invitación ha caducado. Pide una nueva.',
+    photo_not_pending: 'Esa foto ya no está pendiente de revisión.',
 
     media_type_not_in_plan: 'Los vídeos y las Live Photos necesitan el plan de pago',
     url_expired: 'Ese enlace ha caducado. Vuelve a intentarlo.',

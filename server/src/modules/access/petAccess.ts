@@ -91,11 +91,12 @@ async function createNoAccessError(db: Executor, userId: string, petId: string):
     .where(and(eq(seats.petId, petId), eq(seats.holderUserId, userId)))
     .orderBy(desc(seats.acceptedAt))
     .limit(1);
+  const details = { petId };
   switch (latestSeat?.status) {
     case 'revoked':
-      return new ApiError('seat_revoked', `seat on pet ${petId} was revoked`);
+      return new ApiError('seat_revoked', `seat on pet ${petId} was revoked`, { details });
     case 'active':
-      return new ApiError('album_closed', `pet ${petId} is closed to this seat`);
+      return new ApiError('album_closed', `pet ${petId} is closed to this seat`, { details });
     default:
       return createNotFoundError();
   }

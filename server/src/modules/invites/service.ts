@@ -50,11 +50,12 @@ async function getOpenInvite(
 ): Promise<InviteRow> {
   const invite = await lookUpInvite(context, userId, code);
   const { seat, pet } = invite;
+  const details = { petId: pet.id };
   if (pet.ownerId === userId) {
-    throw new ApiError('own_invite', 'caller owns the pet');
+    throw new ApiError('own_invite', 'caller owns the pet', { details });
   }
   if (seat.status === 'active' && seat.holderUserId === userId) {
-    throw new ApiError('already_holder', 'caller has accepted this invite');
+    throw new ApiError('already_holder', 'caller has accepted this invite', { details });
   }
   if (seat.status !== 'invited') {
     throw new ApiError('invite_used', 'invite is no longer open');
@@ -72,7 +73,9 @@ async function countOtherHeldSeats(db: Executor, userId: string, petId: string):
     .from(seats)
     .where(and(eq(seats.holderUserId, userId), eq(seats.status, 'active')));
   if (heldSeats.some((seat) => seat.petId === petId)) {
-    throw new ApiError('already_holder', `caller already holds a seat on pet ${petId}`);
+    throw new ApiError('already_holder', `caller already holds a seat on pet ${petId}`, {
+      details: { petId },
+    });
   }
   return heldSeats.length;
 }

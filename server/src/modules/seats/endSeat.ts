@@ -4,6 +4,7 @@ import type { Transaction } from '../../db/database.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { seats } from '../../db/schema/seats.ts';
 import { createNotification } from '../notifications/createNotification.ts';
+import { lockPetOwner } from '../pets/lockPetOwner.ts';
 import { deletePhotoRows } from '../photos/deletion.ts';
 import { isSeatOccupied } from './repository.ts';
 
@@ -13,6 +14,7 @@ export async function endSeat(
   seatId: string,
   status: 'revoked' | 'declined',
 ): Promise<void> {
+  await lockPetOwner(tx, tx.select({ id: seats.petId }).from(seats).where(eq(seats.id, seatId)));
   const [seat] = await tx
     .update(seats)
     .set({ status })

@@ -107,13 +107,15 @@ export async function updateSeat(
   if (grantsNewPermission(seat.permissions, permissions)) {
     assertSeatWritable(access, seat);
   }
+  const now = context.clock.now();
   await context.db.transaction(async (tx) => {
     if (isLevelChanged) {
-      await assertSeatAvailable(tx, userId, level, context.clock.now());
+      await assertSeatAvailable(tx, userId, level, now);
     }
+    // Writing an unchanged level could undo a concurrent change without checking the limit.
     const { rowCount } = await tx
       .update(seats)
-      .set({ level, ...permissions })
+      .set({ ...(isLevelChanged && { level }), ...permissions, updatedAt: now })
       .where(and(eq(seats.id, seatId), isSeatOccupied));
     if (rowCount === 0) {
       throw new ApiError('seat_ended', `seat ${seatId} is revoked or declined`);

@@ -1,0 +1,97 @@
+/** A failed refetch keeps its cached data, so an album that the user has lost is removed here. */
+import type { QueryFilters } from '@tanstack/react-query';
+import { isAxiosError, type AxiosError } from 'axios';
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+
+import { getErrorBody } from '@/network/errors';
+import type { Photo } from '@/network/generated';
+import { listPetsOptions } from '@/network/generated/@tanstack/react-query.gen';
+import { client } from '@/network/generated/client.gen';
+import { invalidateOverview, matchResource, MEDIA_URL_QUERY_KEY } from '@/query/invalidation';
+import { queryClient } from '@/query/queryClient';
+import { setAlbumLossReason, type AlbumLossReason } from '@/stores/lostAlbumStore';
+
+const PET_URL_PATTERN = /\/pets\/([^/?]+)$/;
+
+/** Matches the queries of the pet and of its individually fetched photos. */
+function listAlbumFilters(petId: string): QueryFilters[] {
+  const photoIds = queryClient
+    .getQueriesData<Photo>({ queryKey: [{ _id: 'getPhoto' }] })
+    .flatMap(([, photo]) => (photo?.petId === petId ? photo.id : []));
+  return [petId, ...photoIds].map(matchResource);
+}
+
+/** A query is active while a mounted screen displays it. */
+function isAlbumOpen(petId: string): boolean {
+  return listAlbumFilters(petId).some(
+    (filters) => queryClient.getQueriesData({ ...filters, type: 'active' }).length > 0,
+  );
+}
+
+function evictAlbum(petId: string): void {
+  queryClient.setQueryData(
+    listPetsOptions().queryKey,
+    (list) => list && { items: list.items.filter(({ id }) => id !== petId) },
+  );
+  for (const filters of listAlbumFilters(petId)) {
+    queryClient.removeQueries(filters);
+  }
+  // Neither cache is keyed by pet, so other albums load their images again.
+  queryClient.removeQueries({ queryKey: [MEDIA_URL_QUERY_KEY] });
+  void Image.clearMemoryCache();
+  void invalidateOverview();
+}
+
+/** Returns to My Pets and drops everything that is cached of the album. */
+export function exitAlbum(petId: string): void {
+  router.dismissTo('/');
+  evictAlbum(petId);
+}
+
+function handleAlbumLoss(petId: string, reason: AlbumLossReason): void {
+  if (isAlbumOpen(petId)) {
+    setAlbumLossReason(reason);
+    exitAlbum(petId);
+  } else {
+    evictAlbum(petId);
+  }
+}
+
+export function handleSeatRevoked(petId: string): void {
+  handleAlbumLoss(petId, 'seat_revoked');
+}
+
+/** Only the pet's own route proves that the pet is gone. Any other 404 is a reason to request it. */
+function handleNotFound(url: string): void {
+  const petId = PET_URL_PATTERN.exec(url)?.[1];
+  if (petId) {
+    handleAlbumLoss(petId, 'not_found');
+  } else {
+    void queryClient.invalidateQueries({ queryKey: [{ _id: 'getPet' }] }, { cancelRefetch: false });
+  }
+}
+
+function handleErrorResponse(error: AxiosError): void {
+  const url = error.config?.url ?? '';
+  const { code, details } = getErrorBody(error) ?? {};
+  // The errors of a seat preview concern that seat, not the owner who requested it.
+  if (url.includes('asSeatId=')) {
+    return;
+  }
+  if (code === 'not_found') {
+    handleNotFound(url);
+  } else if ((code === 'seat_revoked' || code === 'album_closed') && details?.petId) {
+    handleAlbumLoss(details.petId, code);
+  }
+}
+
+/** Checks every failed API response for the loss of an album. */
+export function observeAlbumAccess(): void {
+  client.instance.interceptors.response.use(undefined, (error: unknown) => {
+    if (isAxiosError(error)) {
+      handleErrorResponse(error);
+    }
+    throw error;
+  });
+}
