@@ -4,6 +4,7 @@ CREATE TYPE "public"."notification_type" AS ENUM('contribution_pending', 'contri
 CREATE TYPE "public"."species" AS ENUM('cat', 'dog');--> statement-breakpoint
 CREATE TYPE "public"."media_type" AS ENUM('jpg', 'live', 'video');--> statement-breakpoint
 CREATE TYPE "public"."photo_status" AS ENUM('pending', 'approved', 'hidden');--> statement-breakpoint
+CREATE TYPE "public"."video_format" AS ENUM('mp4', 'mov');--> statement-breakpoint
 CREATE TYPE "public"."seat_level" AS ENUM('family', 'friends');--> statement-breakpoint
 CREATE TYPE "public"."seat_status" AS ENUM('invited', 'active', 'declined', 'revoked');--> statement-breakpoint
 CREATE TABLE "entitlements" (
@@ -76,6 +77,8 @@ CREATE TABLE "photos" (
 	"search_text" text,
 	"storage_key" text NOT NULL,
 	"size_bytes" bigint NOT NULL,
+	"video_format" "video_format",
+	"video_size_bytes" bigint DEFAULT 0 NOT NULL,
 	"checksum" text NOT NULL,
 	"idempotency_key" text,
 	"width" integer,
@@ -130,6 +133,18 @@ CREATE TABLE "sign_in_codes" (
 	"locked_until" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "staged_uploads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"storage_key" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"thumbhash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -159,6 +174,7 @@ ALTER TABLE "photos" ADD CONSTRAINT "photos_gallery_fk" FOREIGN KEY ("pet_id","g
 ALTER TABLE "seats" ADD CONSTRAINT "seats_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seats" ADD CONSTRAINT "seats_holder_user_id_users_id_fk" FOREIGN KEY ("holder_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staged_uploads" ADD CONSTRAINT "staged_uploads_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "memory_dismissals_pet_id_index" ON "memory_dismissals" USING btree ("pet_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","batch_key") WHERE "notifications"."read_at" is null;--> statement-breakpoint
@@ -171,6 +187,7 @@ CREATE INDEX "pets_is_demo_index" ON "pets" USING btree ("is_demo");--> statemen
 CREATE INDEX "photos_album_order_index" ON "photos" USING btree ("pet_id","taken_date",coalesce("taken_time", '00:00'),"created_at","id");--> statement-breakpoint
 CREATE INDEX "photos_pet_id_status_approved_at_index" ON "photos" USING btree ("pet_id","status","approved_at");--> statement-breakpoint
 CREATE INDEX "photos_gallery_order_index" ON "photos" USING btree ("gallery_id","taken_date",coalesce("taken_time", '00:00'),"created_at","id");--> statement-breakpoint
+CREATE INDEX "photos_storage_key_index" ON "photos" USING btree ("storage_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "photos_uploader_id_pet_id_checksum_index" ON "photos" USING btree ("uploader_id","pet_id","checksum");--> statement-breakpoint
 CREATE UNIQUE INDEX "photos_uploader_id_idempotency_key_index" ON "photos" USING btree ("uploader_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "seats_pet_id_index" ON "seats" USING btree ("pet_id");--> statement-breakpoint
@@ -179,4 +196,5 @@ CREATE UNIQUE INDEX "seats_invite_code_index" ON "seats" USING btree ("invite_co
 CREATE UNIQUE INDEX "seats_active_holder_index" ON "seats" USING btree ("holder_user_id","pet_id") WHERE "seats"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_refresh_token_hash_index" ON "sessions" USING btree ("refresh_token_hash");--> statement-breakpoint
-CREATE INDEX "sessions_previous_refresh_token_hash_index" ON "sessions" USING btree ("previous_refresh_token_hash");
+CREATE INDEX "sessions_previous_refresh_token_hash_index" ON "sessions" USING btree ("previous_refresh_token_hash");--> statement-breakpoint
+CREATE INDEX "staged_uploads_uploader_id_index" ON "staged_uploads" USING btree ("uploader_id");

@@ -37,9 +37,13 @@ export const ERROR_STATUSES = {
   media_type_not_in_plan: 402,
   url_expired: 403,
   duplicate_photo: 409,
+  pending_limit_reached: 409,
+  upload_expired: 410,
   quota_exceeded: 413,
   file_too_large: 413,
+  too_many_pixels: 413,
   unsupported_media_type: 415,
+  range_not_satisfiable: 416,
   invalid_media: 422,
 } as const;
 

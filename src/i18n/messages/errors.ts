@@ -48,6 +48,11 @@ export const errors = defineMessages({
     quota_exceeded: 'Your album is full. Free up space or upgrade.',
     file_too_large: 'That file is too large. Photos can be 50 MB and videos 2 GB.',
     unsupported_media_type: 'That isn’t a photo or video that Lapful can show.',
+    pending_limit_reached:
+      'You have 100 photos waiting for approval. Add more once they’re reviewed.',
+    upload_expired: 'That upload took too long. Please try again.',
+    too_many_pixels: 'That photo’s resolution is too high. Try a smaller copy.',
+    range_not_satisfiable: 'That file couldn’t be loaded. Please try again.',
     invalid_media: 'That file is damaged or incomplete.',
   },
   es: {
@@ -97,6 +102,11 @@ export const errors = defineMessages({
     file_too_large:
       'Ese archivo es demasiado grande. El máximo es 50 MB por foto y 2 GB por vídeo.',
     unsupported_media_type: 'No es una foto ni un vídeo que Lapful pueda mostrar.',
+    pending_limit_reached:
+      'Tienes 100 fotos pendientes de aprobación. Podrás añadir más cuando se revisen.',
+    upload_expired: 'La subida tardó demasiado. Vuelve a intentarlo.',
+    too_many_pixels: 'Esa foto tiene demasiada resolución. Prueba con una copia más pequeña.',
+    range_not_satisfiable: 'No se pudo cargar ese archivo. Vuelve a intentarlo.',
     invalid_media: 'Ese archivo está dañado o incompleto.',
   },
 });

@@ -20,6 +20,7 @@ import { pets } from './pets.ts';
 import { users } from './users.ts';
 
 export const mediaTypeEnum = pgEnum('media_type', ['jpg', 'live', 'video']);
+export const videoFormatEnum = pgEnum('video_format', ['mp4', 'mov']);
 /** There is no `rejected` status: rejection deletes the row together with its files. */
 export const photoStatusEnum = pgEnum('photo_status', ['pending', 'approved', 'hidden']);
 
@@ -47,6 +48,9 @@ export const photos = pgTable(
     /** Storage prefix of the uploaded and derived files. */
     storageKey: text().notNull(),
     sizeBytes: bigint({ mode: 'number' }).notNull(),
+    videoFormat: videoFormatEnum(),
+    /** The part of `sizeBytes` that is the video or the live photo's clip. */
+    videoSizeBytes: bigint({ mode: 'number' }).notNull().default(0),
     checksum: text().notNull(),
     idempotencyKey: text(),
     /** Width, height and thumbhash are null for a video without a poster frame. */
@@ -77,6 +81,7 @@ export const photos = pgTable(
       table.createdAt,
       table.id,
     ),
+    index().on(table.storageKey),
     uniqueIndex().on(table.uploaderId, table.petId, table.checksum),
     uniqueIndex().on(table.uploaderId, table.idempotencyKey),
   ],

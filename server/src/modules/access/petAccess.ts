@@ -1,7 +1,7 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 
-import type { AppContext } from '../../context.ts';
+import type { AppContext, Clock } from '../../context.ts';
 import { definePreparedQuery, type Executor } from '../../db/database.ts';
 import { pets, type PetRow } from '../../db/schema/pets.ts';
 import { seats, type SeatRow } from '../../db/schema/seats.ts';
@@ -25,6 +25,12 @@ export interface PetAccess {
   readOnlyReason: ReadOnlyReason | null;
   ownerName: string;
   ownerPlan: Plan;
+}
+
+/** The app's context, or a transaction with the clock. */
+interface AccessContext {
+  db: Executor;
+  clock: Clock;
 }
 
 interface Restrictions {
@@ -70,7 +76,7 @@ function getReadOnlyReason(role: Role, restrictions: Restrictions): ReadOnlyReas
 }
 
 async function findPetAccesses(
-  { db, clock }: AppContext,
+  { db, clock }: AccessContext,
   userId: string,
   petIds: string[],
 ): Promise<PetAccess[]> {
@@ -109,7 +115,7 @@ export function createNotFoundError(): ApiError {
 
 /** Returns the user's access to the pet. Throws without access or without `capability`. */
 export async function getPetAccess(
-  context: AppContext,
+  context: AccessContext,
   userId: string,
   petId: string,
   capability?: keyof PetCapabilities,

@@ -6,8 +6,10 @@ export const variantSchema = z
 
 export const signedUrlQuerySchema = z.object({ variant: variantSchema.default('display') });
 
+const fileExtensionSchema = z.enum(['jpg', 'mp4', 'mov']).meta({ id: 'FileExtension' });
+
 export const signedUrlSchema = z
-  .object({ url: z.url(), expiresAt: z.iso.datetime() })
+  .object({ url: z.url(), expiresAt: z.iso.datetime(), fileExtension: fileExtensionSchema })
   .meta({ id: 'SignedUrl' });
 
 export const photoImageSchema = z
@@ -23,5 +25,6 @@ export const photoImageSchema = z
   .meta({ id: 'PhotoImage' });
 
 export type Variant = z.infer<typeof variantSchema>;
+export type FileExtension = z.infer<typeof fileExtensionSchema>;
 export type SignedUrl = z.infer<typeof signedUrlSchema>;
 export type PhotoImage = z.infer<typeof photoImageSchema>;

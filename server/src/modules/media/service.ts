@@ -3,6 +3,7 @@ import type { PhotoRow } from '../../db/schema/photos.ts';
 import { getPhotoAccess, getVisiblePhoto } from '../access/photoAccess.ts';
 import type { SignedUrl, Variant } from './schemas.ts';
 import { createMediaUrl } from './signedUrls.ts';
+import { getFileExtension } from './variants.ts';
 
 export async function authorizeVariant(
   context: AppContext,
@@ -23,6 +24,9 @@ export async function getPhotoUrl(
   photoId: string,
   variant: Variant,
 ): Promise<SignedUrl> {
-  await authorizeVariant(context, userId, photoId, variant);
-  return createMediaUrl(context, userId, photoId, variant);
+  const photo = await authorizeVariant(context, userId, photoId, variant);
+  return {
+    ...createMediaUrl(context, userId, photo.id, variant),
+    fileExtension: getFileExtension(photo, variant),
+  };
 }

@@ -62,7 +62,7 @@ export function createMediaUrl(
   viewerId: string,
   photoId: string,
   variant: Variant,
-): SignedUrl {
+): Pick<SignedUrl, 'url' | 'expiresAt'> {
   const expiresAt = new Date(context.clock.now().getTime() + MEDIA_URL_LIFETIME_MS);
   return {
     url: signUrl(context, `/media/${photoId}/${variant}`, viewerId, expiresAt.getTime()),

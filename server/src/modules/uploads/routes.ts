@@ -1,9 +1,19 @@
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { photoSchema } from '../photos/schemas.ts';
+import { MAX_FILE_BYTES } from './limits.ts';
 import { withUploadedFile } from './multipart.ts';
-import { photoFieldsSchema, photoUploadSchema, uploadCheckSchema } from './schemas.ts';
+import {
+  fileUploadSchema,
+  idempotencyKeySchema,
+  photoFieldsSchema,
+  photoUploadHeadersSchema,
+  photoUploadSchema,
+  stagedUploadSchema,
+  uploadCheckSchema,
+} from './schemas.ts';
 import { checkUpload, createPhoto } from './service.ts';
+import { stageUpload } from './staging.ts';
 
 export const uploadRoutes = [
   defineRoute({
@@ -17,16 +27,40 @@ export const uploadRoutes = [
     handle: ({ context, userId, params, body }) => checkUpload(context, userId, params.id, body),
   }),
   defineRoute({
+    operationId: 'stageUpload',
+    summary: 'Stage a live photo’s still or a video’s poster frame for one hour',
+    method: 'post',
+    path: '/uploads',
+    multipartBody: fileUploadSchema,
+    status: 201,
+    response: stagedUploadSchema,
+    handle: ({ context, userId, request, response }) =>
+      withUploadedFile(
+        context,
+        { request, response, maxFileBytes: MAX_FILE_BYTES.jpg },
+        (filePath) => stageUpload(context, userId, filePath),
+      ),
+  }),
+  defineRoute({
     operationId: 'createPhoto',
-    summary: 'Upload a photo',
+    summary: 'Upload a photo, a live photo or a video',
     method: 'post',
     path: '/photos',
+    headers: photoUploadHeadersSchema,
     multipartBody: photoUploadSchema,
     status: 201,
     response: photoSchema,
-    handle: ({ context, userId, request, response }) =>
-      withUploadedFile(request, response, (filePath) =>
-        createPhoto(context, userId, filePath, photoFieldsSchema.parse(request.body)),
-      ),
+    handle: ({ context, userId, request, response }) => {
+      const options = {
+        idempotencyKey: idempotencyKeySchema.parse(request.get('Idempotency-Key')),
+        startedAt: context.clock.now(),
+      };
+      return withUploadedFile(
+        context,
+        { request, response, maxFileBytes: MAX_FILE_BYTES.video },
+        (filePath) =>
+          createPhoto(context, userId, filePath, photoFieldsSchema.parse(request.body), options),
+      );
+    },
   }),
 ];

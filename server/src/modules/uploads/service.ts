@@ -1,20 +1,41 @@
-import { hash, randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-
-import { eq, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 
 import { assertNotFutureDate } from '../../calendarDates.ts';
 import type { AppContext } from '../../context.ts';
-import { photos } from '../../db/schema/photos.ts';
-import { users } from '../../db/schema/users.ts';
-import { getVisibleGallery } from '../access/galleryAccess.ts';
-import { getPetAccess } from '../access/petAccess.ts';
-import { createDerivedImages } from '../media/derivedImages.ts';
+import { assertPetCapability } from '../access/capabilities.ts';
+import { getPetAccess, type PetAccess } from '../access/petAccess.ts';
 import { getCaptionColumns } from '../photos/captions.ts';
 import { getPhotoById } from '../photos/repository.ts';
 import type { Photo } from '../photos/schemas.ts';
-import { assertUploadAllowed } from './quota.ts';
+import { commitPhoto } from './commitPhoto.ts';
+import { findRetriedPhotoId, type UploadIdentity } from './duplicates.ts';
+import { assertFileSize, MAX_FILE_BYTES } from './limits.ts';
+import { assertMediaTypeInPlan, assertUploadAllowed } from './quota.ts';
 import type { PhotoFields, UploadCheck } from './schemas.ts';
+import { getStagedUpload } from './staging.ts';
+import { withFileRollback } from './storeFiles.ts';
+import { computeChecksum, inspectFile, type UploadedFile } from './uploadedFile.ts';
+import {
+  assertFieldsMatchMediaType,
+  getMediaType,
+  getUsageBytes,
+  storeMedia,
+} from './uploadedMedia.ts';
+
+export const PHOTOS_PREFIX = 'photos';
+
+interface UploadOptions {
+  idempotencyKey?: string;
+  /** The start of the request: a large video can take longer than its staged poster's lifetime. */
+  startedAt?: Date;
+}
+
+interface Upload {
+  file: UploadedFile;
+  fields: PhotoFields;
+  identity: UploadIdentity;
+  startedAt: Date;
+}
 
 export async function checkUpload(
   context: AppContext,
@@ -23,50 +44,68 @@ export async function checkUpload(
   check: UploadCheck,
 ): Promise<void> {
   const access = await getPetAccess(context, userId, petId, 'upload');
+  assertFileSize(check.sizeBytes, MAX_FILE_BYTES[check.mediaType]);
   await assertUploadAllowed(context.db, access, check);
 }
 
+async function ingestUpload(
+  context: AppContext,
+  access: PetAccess,
+  { file, fields, identity, startedAt }: Upload,
+): Promise<string> {
+  const { db, storage, clock } = context;
+  const { stillUploadId, caption = null, ...columns } = fields;
+  const mediaType = getMediaType(file, fields);
+  assertPetCapability(access, 'upload');
+  assertMediaTypeInPlan(access, mediaType);
+  assertFieldsMatchMediaType(fields, mediaType);
+  assertNotFutureDate('takenDate', fields.takenDate, clock.now());
+  const still = stillUploadId
+    ? await getStagedUpload(db, access.userId, stillUploadId, startedAt)
+    : null;
+  const media = { mediaType, file, still };
+  const sizeBytes = getUsageBytes(media);
+  await assertUploadAllowed(db, access, { mediaType, sizeBytes });
+
+  const id = randomUUID();
+  const storageKey = `${PHOTOS_PREFIX}/${id}`;
+  return withFileRollback(context, storageKey, async () => {
+    const values = {
+      ...columns,
+      ...identity,
+      ...getCaptionColumns(caption),
+      ...(await storeMedia(storage, storageKey, media)),
+      id,
+      storageKey,
+      mediaType,
+      sizeBytes,
+    };
+    return commitPhoto(context, access.pet.ownerId, values, stillUploadId);
+  });
+}
+
+/** Adds the file at `filePath` to an album. A video file is overwritten in the process. */
 export async function createPhoto(
   context: AppContext,
   userId: string,
   filePath: string,
   fields: PhotoFields,
+  { idempotencyKey, startedAt = context.clock.now() }: UploadOptions = {},
 ): Promise<Photo> {
-  const now = context.clock.now();
-  const access = await getPetAccess(context, userId, fields.petId, 'upload');
-  assertNotFutureDate('takenDate', fields.takenDate, now);
-  const original = await readFile(filePath);
-  const media: UploadCheck = { mediaType: 'jpg', sizeBytes: original.length };
-  await assertUploadAllowed(context.db, access, media);
+  const access = await getPetAccess(context, userId, fields.petId);
+  const file = await inspectFile(filePath);
+  const checksum = await computeChecksum(filePath);
+  const identity = { uploaderId: userId, petId: access.pet.id, checksum, idempotencyKey };
 
-  const id = randomUUID();
-  const storageKey = `photos/${id}`;
-  const { files, ...image } = await createDerivedImages(filePath);
-  for (const [name, body] of Object.entries({ ...files, original })) {
-    await context.storage.write(`${storageKey}/${name}`, body);
+  let photoId = await findRetriedPhotoId(context.db, identity);
+  try {
+    photoId ??= await ingestUpload(context, access, { file, fields, identity, startedAt });
+  } catch (error) {
+    // A parallel attempt may have committed first, and used the quota or the staged still.
+    photoId = await findRetriedPhotoId(context.db, identity);
+    if (photoId === undefined) {
+      throw error;
+    }
   }
-
-  const isOwner = access.role === 'owner';
-  await context.db.transaction(async (tx) => {
-    await assertUploadAllowed(tx, access, media);
-    const gallery = fields.galleryId ? await getVisibleGallery(tx, access, fields.galleryId) : null;
-    await tx.insert(photos).values({
-      ...fields,
-      ...media,
-      ...image,
-      ...getCaptionColumns(fields.caption ?? null),
-      id,
-      storageKey,
-      uploaderId: userId,
-      audience: gallery?.audience,
-      checksum: hash('sha256', original),
-      status: isOwner ? 'approved' : 'pending',
-      approvedAt: isOwner ? now : null,
-    });
-    await tx
-      .update(users)
-      .set({ storageUsedBytes: sql`${users.storageUsedBytes} + ${media.sizeBytes}` })
-      .where(eq(users.id, access.pet.ownerId));
-  });
-  return getPhotoById(context, access, id);
+  return getPhotoById(context, access, photoId);
 }
