@@ -10,13 +10,16 @@ import { fontSources } from '@/design/fonts';
 import { configureApiClient } from '@/network/apiClient';
 import { usePlatformServices } from '@/platform/PlatformServices';
 import { observeDeviceState } from '@/query/deviceState';
+import { observeDeviceLanguage, restoreLanguage } from '@/services/language';
 import { observeAlbumAccess } from '@/services/revocation';
 import { persistSession, restoreSession } from '@/services/session';
+import { useLanguageStore } from '@/stores/languageStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
 void SplashScreen.preventAutoHideAsync();
 configureApiClient();
 observeAlbumAccess();
+observeDeviceLanguage();
 observeDeviceState();
 
 export default function RootNavigator(): ReactElement | null {
@@ -24,10 +27,13 @@ export default function RootNavigator(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   const restoreStatus = useSessionStore((state) => state.restoreStatus);
   const isSignedIn = useSessionStore((state) => state.tokens !== null);
-  const isReady = restoreStatus !== 'pending' && (areFontsLoaded || fontError !== null);
+  const isLanguageRestored = useLanguageStore((state) => state.isRestored);
+  const isReady =
+    restoreStatus !== 'pending' && isLanguageRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     void restoreSession(secureStorage);
+    void restoreLanguage(secureStorage);
     return persistSession(secureStorage);
   }, [secureStorage]);
 

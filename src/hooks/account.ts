@@ -1,18 +1,53 @@
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type MutationMeta,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
-import { updateAccount, type Account, type AccountUpdate } from '@/network/generated';
-import { getAccountOptions } from '@/network/generated/@tanstack/react-query.gen';
-import { invalidateOverview } from '@/query/invalidation';
+import {
+  deleteAllSessions,
+  deleteSession,
+  updateAccount,
+  type Account,
+  type AccountUpdate,
+} from '@/network/generated';
+import { getAccountOptions, listPetsQueryKey } from '@/network/generated/@tanstack/react-query.gen';
+import { queryClient } from '@/query/queryClient';
+import { setTokens } from '@/stores/sessionStore';
 
 import type { Mutation } from './mutation';
+
+const SIGN_OUT_TIMEOUT_MS = 4000;
 
 export function useAccountQuery(): UseQueryResult<Account> {
   return useQuery(getAccountOptions());
 }
 
-export function useUpdateAccount(): Mutation<AccountUpdate> {
+export function useUpdateAccount(meta?: MutationMeta): Mutation<AccountUpdate, Account> {
   return useMutation({
-    mutationFn: (body) => updateAccount({ body }),
-    onSuccess: invalidateOverview,
+    mutationFn: async (body) => (await updateAccount({ body })).data,
+    async onSuccess(account) {
+      queryClient.setQueryData(getAccountOptions().queryKey, account);
+      await queryClient.invalidateQueries({ queryKey: listPetsQueryKey() });
+    },
+    meta,
+  });
+}
+
+/** Signs out on this phone even if the server cannot be reached. */
+export function useSignOut(): Mutation {
+  return useMutation({
+    mutationFn: () => deleteSession({ timeout: SIGN_OUT_TIMEOUT_MS }),
+    onSettled: () => setTokens(null),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useSignOutEverywhere(): Mutation {
+  return useMutation({
+    mutationFn: () => deleteAllSessions(),
+    onSuccess: () => setTokens(null),
+    meta: { hasInlineError: true },
   });
 }

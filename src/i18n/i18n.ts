@@ -14,7 +14,7 @@ declare module 'i18next' {
   }
 }
 
-const LOCALES: Locale[] = ['en', 'es'];
+export const LOCALES: Locale[] = ['en', 'es'];
 
 export function getDeviceLocale(): Locale {
   const supportedLocales = getLocales().flatMap(({ languageCode }) =>

@@ -4,6 +4,7 @@ import { Image } from 'expo-image';
 
 import { i18n } from '@/i18n/i18n';
 import { queryClient } from '@/query/queryClient';
+import { useLanguageStore } from '@/stores/languageStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { createTestAccount } from './factories';
@@ -15,6 +16,7 @@ jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
 
 beforeEach(async () => {
   useSessionStore.setState(useSessionStore.getInitialState());
+  useLanguageStore.setState(useLanguageStore.getInitialState());
   queryClient.clear();
   onlineManager.setOnline(true);
   await i18n.changeLanguage('en');
