@@ -2,6 +2,7 @@ import { parseConfig } from '../src/config.ts';
 import { createContext, type AppContext } from '../src/context.ts';
 import { generateSignInCode } from '../src/modules/auth/signInCodes.ts';
 import { createAdjustableClock, type AdjustableClock } from './clock.ts';
+import { fakeStoreVerifier } from './fakeStoreVerifier.ts';
 import type { MailCatcher } from './mailCatcher.ts';
 import { isTestLogin, TEST_LOGIN_CODE } from './testLogins.ts';
 
@@ -17,7 +18,7 @@ export const DEV_SETTINGS = {
   MAIL_FROM: 'Lapful <hello@lapful.example>',
 };
 
-/** The production dependencies, with stand-ins for the clock, the mail server and test logins. */
+/** The production dependencies, with stand-ins for the clock, external services and test logins. */
 export function createDevContext(
   environment: NodeJS.ProcessEnv,
   mailCatcher: MailCatcher,
@@ -27,6 +28,7 @@ export function createDevContext(
     ...createContext(config),
     mailCatcher,
     clock: createAdjustableClock(),
+    storeVerifiers: { apple: fakeStoreVerifier, google: fakeStoreVerifier },
     generateSignInCode: (email) => (isTestLogin(email) ? TEST_LOGIN_CODE : generateSignInCode()),
   };
 }

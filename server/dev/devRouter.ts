@@ -11,6 +11,7 @@ import { emailSchema } from '../src/modules/auth/schemas.ts';
 import { createSession } from '../src/modules/auth/sessions.ts';
 import type { DevContext } from './context.ts';
 import { setEntitlement } from './entitlement.ts';
+import { createFakeStoreRouter } from './fakeStoreRouter.ts';
 import { TEST_LOGIN_CODE, TEST_LOGINS } from './testLogins.ts';
 
 const eta = new Eta({ views: import.meta.dirname });
@@ -59,6 +60,8 @@ export function createDevRouter(context: DevContext): Router {
     await setEntitlement(db, await getUserId(context, email), active);
     response.sendStatus(204);
   });
+
+  router.use(createFakeStoreRouter(context));
 
   router.post('/dev/clock', (request, response) => {
     const { advanceSeconds } = z.object({ advanceSeconds: z.int32() }).parse(request.body);

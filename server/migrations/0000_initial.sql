@@ -1,4 +1,5 @@
 CREATE TYPE "public"."audience" AS ENUM('family', 'everyone');--> statement-breakpoint
+CREATE TYPE "public"."store" AS ENUM('apple', 'google');--> statement-breakpoint
 CREATE TYPE "public"."palette" AS ENUM('teal', 'green', 'gray', 'orange', 'pink', 'purple', 'blue', 'brown');--> statement-breakpoint
 CREATE TYPE "public"."notification_type" AS ENUM('contribution_pending', 'contribution_approved', 'contribution_rejected', 'caption_changed', 'photos_added', 'invite_accepted', 'invite_declined', 'seat_revoked', 'photo_under_review', 'report_upheld', 'report_dismissed', 'export_ready');--> statement-breakpoint
 CREATE TYPE "public"."species" AS ENUM('cat', 'dog');--> statement-breakpoint
@@ -8,10 +9,18 @@ CREATE TYPE "public"."video_format" AS ENUM('mp4', 'mov');--> statement-breakpoi
 CREATE TYPE "public"."seat_level" AS ENUM('family', 'friends');--> statement-breakpoint
 CREATE TYPE "public"."seat_status" AS ENUM('invited', 'active', 'declined', 'revoked');--> statement-breakpoint
 CREATE TABLE "entitlements" (
-	"user_id" uuid PRIMARY KEY NOT NULL,
+	"store" "store" NOT NULL,
+	"subscription_id" text NOT NULL,
+	"user_id" uuid,
 	"active" boolean NOT NULL,
 	"product_id" text NOT NULL,
-	"expires_at" timestamp (3) with time zone
+	"purchased_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	"period_reported_at" timestamp (3) with time zone NOT NULL,
+	"will_renew" boolean DEFAULT true NOT NULL,
+	"grace_expires_at" timestamp (3) with time zone,
+	"renewal_reported_at" timestamp (3) with time zone,
+	CONSTRAINT "entitlements_store_subscription_id_pk" PRIMARY KEY("store","subscription_id")
 );
 --> statement-breakpoint
 CREATE TABLE "galleries" (
@@ -158,7 +167,7 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
-ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "galleries" ADD CONSTRAINT "galleries_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memory_dismissals" ADD CONSTRAINT "memory_dismissals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memory_dismissals" ADD CONSTRAINT "memory_dismissals_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -175,6 +184,7 @@ ALTER TABLE "seats" ADD CONSTRAINT "seats_pet_id_pets_id_fk" FOREIGN KEY ("pet_i
 ALTER TABLE "seats" ADD CONSTRAINT "seats_holder_user_id_users_id_fk" FOREIGN KEY ("holder_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staged_uploads" ADD CONSTRAINT "staged_uploads_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "entitlements_user_id_index" ON "entitlements" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memory_dismissals_pet_id_index" ON "memory_dismissals" USING btree ("pet_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","batch_key") WHERE "notifications"."read_at" is null;--> statement-breakpoint

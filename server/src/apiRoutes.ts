@@ -2,6 +2,7 @@ import type { Route } from './http/route.ts';
 import { accountRoutes } from './modules/account/routes.ts';
 import { albumRoutes } from './modules/album/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
+import { billingRoutes } from './modules/billing/routes.ts';
 import { galleryRoutes } from './modules/galleries/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
 import { inviteRoutes } from './modules/invites/routes.ts';
@@ -17,6 +18,7 @@ export const apiRoutes: Route[] = [
   ...accountRoutes,
   ...albumRoutes,
   ...authRoutes,
+  ...billingRoutes,
   ...galleryRoutes,
   ...healthRoutes,
   ...inviteRoutes,

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { billingConfigShape } from './modules/billing/config.ts';
+
 const secretSchema = z.string().min(32);
 
 const configSchema = z.object({
@@ -17,6 +19,10 @@ const configSchema = z.object({
 
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(1),
+
+  IOS_BUNDLE_ID: z.string().min(1).default('app.lapful'),
+  ANDROID_PACKAGE_NAME: z.string().min(1).default('app.lapful'),
+  ...billingConfigShape,
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -5,6 +5,8 @@ import { createDatabase, type Database } from './db/database.ts';
 import { createLogger } from './logger.ts';
 import { createMailer, type Mailer } from './mail/mailer.ts';
 import { generateSignInCode } from './modules/auth/signInCodes.ts';
+import type { StoreVerifiers } from './modules/billing/storeVerifier.ts';
+import { createStoreVerifiers } from './modules/billing/verifiers.ts';
 import { createDiskStorage } from './storage/diskStorage.ts';
 import type { Storage } from './storage/storage.ts';
 
@@ -19,6 +21,7 @@ export interface AppContext {
   db: Database;
   storage: Storage;
   mailer: Mailer;
+  storeVerifiers: StoreVerifiers;
   clock: Clock;
   generateSignInCode: (email: string) => string;
 }
@@ -31,6 +34,7 @@ export function createContext(config: Config): AppContext {
     db: createDatabase(config.DATABASE_URL, logger),
     storage: createDiskStorage(config.MEDIA_DIRECTORY),
     mailer: createMailer(config),
+    storeVerifiers: createStoreVerifiers(config),
     clock: { now: () => new Date() },
     generateSignInCode,
   };

@@ -45,6 +45,10 @@ export const ERROR_STATUSES = {
   unsupported_media_type: 415,
   range_not_satisfiable: 416,
   invalid_media: 422,
+
+  subscription_in_use: 409,
+  invalid_receipt: 422,
+  store_not_configured: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -1,5 +1,10 @@
 import { deleteExpiredCredentialsJob } from '../modules/auth/jobs.ts';
+import { acknowledgePurchaseJob } from '../modules/billing/jobs.ts';
 import { deleteFilesJob } from '../modules/media/jobs.ts';
 import type { Job } from './job.ts';
 
-export const registeredJobs: Job[] = [deleteExpiredCredentialsJob, deleteFilesJob];
+export const registeredJobs: Job[] = [
+  acknowledgePurchaseJob,
+  deleteExpiredCredentialsJob,
+  deleteFilesJob,
+];

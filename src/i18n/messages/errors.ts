@@ -54,6 +54,11 @@ export const errors = defineMessages({
     too_many_pixels: 'That photo’s resolution is too high. Try a smaller copy.',
     range_not_satisfiable: 'That file couldn’t be loaded. Please try again.',
     invalid_media: 'That file is damaged or incomplete.',
+
+    subscription_in_use:
+      'This subscription is on another Lapful account. Tap Restore to move it here.',
+    invalid_receipt: 'The store didn’t confirm that purchase. Try Restore, or contact support.',
+    store_not_configured: 'Lapful can’t confirm purchases from this store right now.',
   },
   es: {
     offline: 'Hace falta conexión. Compruébala y vuelve a intentarlo.',
@@ -108,5 +113,11 @@ export const errors = defineMessages({
     too_many_pixels: 'Esa foto tiene demasiada resolución. Prueba con una copia más pequeña.',
     range_not_satisfiable: 'No se pudo cargar ese archivo. Vuelve a intentarlo.',
     invalid_media: 'Ese archivo está dañado o incompleto.',
+
+    subscription_in_use:
+      'Esta suscripción está en otra cuenta de Lapful. Toca Restaurar para traerla aquí.',
+    invalid_receipt:
+      'La tienda no ha confirmado esa compra. Prueba con Restaurar o escribe a soporte.',
+    store_not_configured: 'Ahora mismo Lapful no puede confirmar compras de esta tienda.',
   },
 });

@@ -5,13 +5,17 @@ import { entitlements } from '../../db/schema/entitlements.ts';
 import { users } from '../../db/schema/users.ts';
 import { PLAN_LIMITS, type Plan, type PlanLimits } from './limits.ts';
 
-/** The plan that the user's entitlement gives at `now`. */
+/** For a query on `entitlements`: the paid period, or the grace period after it, covers `now`. */
+export function isEntitlementCurrent(now: Date | SQLWrapper): SQL<boolean> {
+  const endsAt = sql`greatest(${entitlements.expiresAt}, ${entitlements.graceExpiresAt})`;
+  return sql`(${entitlements.active} and coalesce(${endsAt}, 'infinity') > ${now})`;
+}
+
+/** The plan that the user's entitlements give at `now`. */
 export function selectPlan(userId: SQLWrapper, now: Date | SQLWrapper): SQL<Plan> {
   const isEntitled = sql`exists (
     select from ${entitlements}
-    where ${entitlements.userId} = ${userId}
-      and ${entitlements.active}
-      and (${entitlements.expiresAt} is null or ${entitlements.expiresAt} > ${now})
+    where ${entitlements.userId} = ${userId} and ${isEntitlementCurrent(now)}
   )`;
   return sql`case when ${isEntitled} then 'member' else 'free' end`;
 }
