@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import { billingConfigShape } from './modules/billing/config.ts';
+import { storageConfigSchema } from './storage/config.ts';
 
 const secretSchema = z.string().min(32);
 
-const configSchema = z.object({
+const baseConfigSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
   HOST: z.string().default('127.0.0.1'),
@@ -24,6 +25,8 @@ const configSchema = z.object({
   ANDROID_PACKAGE_NAME: z.string().min(1).default('app.lapful'),
   ...billingConfigShape,
 });
+
+const configSchema = baseConfigSchema.and(storageConfigSchema);
 
 export type Config = z.infer<typeof configSchema>;
 

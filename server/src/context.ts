@@ -8,6 +8,7 @@ import { generateSignInCode } from './modules/auth/signInCodes.ts';
 import type { StoreVerifiers } from './modules/billing/storeVerifier.ts';
 import { createStoreVerifiers } from './modules/billing/verifiers.ts';
 import { createDiskStorage } from './storage/diskStorage.ts';
+import { createS3Storage } from './storage/s3Storage.ts';
 import type { Storage } from './storage/storage.ts';
 
 export interface Clock {
@@ -32,7 +33,10 @@ export function createContext(config: Config): AppContext {
     config,
     logger,
     db: createDatabase(config.DATABASE_URL, logger),
-    storage: createDiskStorage(config.MEDIA_DIRECTORY),
+    storage:
+      config.STORAGE_DRIVER === 's3'
+        ? createS3Storage(config)
+        : createDiskStorage(config.MEDIA_DIRECTORY),
     mailer: createMailer(config),
     storeVerifiers: createStoreVerifiers(config),
     clock: { now: () => new Date() },

@@ -1,7 +1,22 @@
-import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, opendir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { max } from 'date-fns/max';
+
 import type { Storage } from './storage.ts';
+
+function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'ENOENT') {
+    throw error;
+  }
+}
+
+async function getLatestModificationTime(directory: string): Promise<Date> {
+  const names = await readdir(directory, { recursive: true });
+  const paths = [directory, ...names.map((name) => path.join(directory, name))];
+  const stats = await Promise.all(paths.map((entryPath) => stat(entryPath)));
+  return max(stats.map(({ mtime }) => mtime));
+}
 
 export function createDiskStorage(rootDirectory: string): Storage {
   const resolveKey = (key: string): string => path.join(rootDirectory, key);
@@ -16,5 +31,15 @@ export function createDiskStorage(rootDirectory: string): Storage {
       return file.createReadStream(range);
     },
     deletePrefix: (prefix) => rm(resolveKey(prefix), { recursive: true, force: true }),
+    async *listPrefixes(parentPrefix) {
+      const directory = await opendir(resolveKey(parentPrefix)).catch(ignoreMissingFile);
+      for await (const entry of directory ?? []) {
+        if (entry.isDirectory()) {
+          yield `${parentPrefix}/${entry.name}`;
+        }
+      }
+    },
+    getLastWriteTime: (prefix) =>
+      getLatestModificationTime(resolveKey(prefix)).catch(ignoreMissingFile),
   };
 }

@@ -13,4 +13,8 @@ export interface Storage {
   openStream(key: string, range?: ByteRange): Promise<Readable>;
   /** Deletes every file under `prefix/`. A missing prefix is not an error. */
   deletePrefix(prefix: string): Promise<void>;
+  /** Yields the prefixes one level below `parentPrefix`, such as `photos/<uuid>`. */
+  listPrefixes(parentPrefix: string): AsyncIterable<string>;
+  /** Returns the time of the latest write under `prefix/`, or undefined for a missing prefix. */
+  getLastWriteTime(prefix: string): Promise<Date | undefined>;
 }

@@ -1,32 +1,66 @@
 import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
+import { pipeline } from 'node:stream/promises';
 
 import type { Request, Response } from 'express';
-import multer, { MulterError } from 'multer';
+import multer, { type StorageEngine } from 'multer';
 
 import type { AppContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
-import { assertFileSize } from './limits.ts';
+import { assertFileSize, MAX_FILE_BYTES } from './limits.ts';
 import { throwStorageError } from './storeFiles.ts';
+import { FILE_CHUNK_BYTES } from './uploadedFile.ts';
 
 /** The directory under MEDIA_DIRECTORY that receives request bodies, with either storage driver. */
 export const TEMPORARY_PREFIX = 'tmp';
 
-const FIELD_LIMITS = { fields: 16, fieldSize: 4096, fieldNestingDepth: 0 };
+const PART_LIMITS = { parts: 16, fieldSize: 4096, fieldNestingDepth: 0 };
 // An upper bound on the fields, part headers and boundaries around the file.
 const MAX_MULTIPART_OVERHEAD_BYTES = 100_000;
+// No video under 4 GB starts with this byte.
+const JPEG_FIRST_BYTE = 0xff;
 
-interface MultipartRequest {
-  request: Request;
-  response: Response;
-  maxFileBytes: number;
+/** The `mediaType` field can follow the file, so the first byte selects the limit. */
+async function* limitFileSize(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
+  let maxBytes: number | undefined;
+  let sizeBytes = 0;
+  for await (const chunk of chunks) {
+    maxBytes ??= chunk[0] === JPEG_FIRST_BYTE ? MAX_FILE_BYTES.jpg : MAX_FILE_BYTES.video;
+    sizeBytes += chunk.length;
+    assertFileSize(sizeBytes, maxBytes);
+    yield chunk;
+  }
 }
 
-function throwMultipartError(error: NodeJS.ErrnoException, maxFileBytes: number): never {
-  if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
-    throw new ApiError('file_too_large', `file size exceeds maximum ${maxFileBytes}`);
+function receiveFile(request: Request, response: Response, filePath: string): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const storage: StorageEngine = {
+      _handleFile(_request, file, callback) {
+        const output = createWriteStream(filePath, { highWaterMark: FILE_CHUNK_BYTES });
+        pipeline(file.stream, limitFileSize, output).then(
+          () => callback(null, {}),
+          (error: Error) => {
+            // multer reports an error only after the rest of the body, which can take hours.
+            reject(error);
+            callback(error);
+          },
+        );
+      },
+      // withUploadedFile removes the whole directory.
+      _removeFile: (_request, _file, callback) => callback(null),
+    };
+    const parseBody = multer({ storage, limits: PART_LIMITS }).single('file');
+    void parseBody(request, response, (error: unknown) =>
+      error instanceof Error ? reject(error) : resolve(),
+    );
+  });
+}
+
+function throwMultipartError(error: NodeJS.ErrnoException): never {
+  if (error instanceof ApiError) {
+    throw error;
   }
   // Errors of the file system name a system call; those of the parser and of an abort do not.
   if (error.syscall !== undefined) {
@@ -38,24 +72,24 @@ function throwMultipartError(error: NodeJS.ErrnoException, maxFileBytes: number)
 /** Streams the request's `file` part to a temporary file that exists while `use` runs. */
 export async function withUploadedFile<Result>(
   { config }: AppContext,
-  { request, response, maxFileBytes }: MultipartRequest,
+  request: Request,
+  response: Response,
   use: (filePath: string) => Promise<Result>,
 ): Promise<Result> {
   const bodyBytes = Number(request.headers['content-length'] ?? 0);
-  assertFileSize(bodyBytes - MAX_MULTIPART_OVERHEAD_BYTES, maxFileBytes);
+  assertFileSize(bodyBytes - MAX_MULTIPART_OVERHEAD_BYTES, MAX_FILE_BYTES.video);
 
   const directory = path.join(config.MEDIA_DIRECTORY, TEMPORARY_PREFIX, randomUUID());
+  const filePath = path.join(directory, 'file');
   await mkdir(directory, { recursive: true, mode: 0o700 }).catch(throwStorageError);
   try {
-    const parser = multer({ dest: directory, limits: { ...FIELD_LIMITS, fileSize: maxFileBytes } });
-    await promisify(parser.single('file'))(request, response).catch((error: Error) =>
-      throwMultipartError(error, maxFileBytes),
-    );
+    await receiveFile(request, response, filePath).catch(throwMultipartError);
     if (!request.file) {
       throw new ApiError('invalid_request', 'multipart body has no file part');
     }
-    return await use(request.file.path);
+    return await use(filePath);
   } finally {
-    await rm(directory, { recursive: true, force: true });
+    // After an abort the file can still be opening, which makes the first attempt fail.
+    await rm(directory, { recursive: true, force: true, maxRetries: 1 });
   }
 }

@@ -1,7 +1,6 @@
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { photoSchema } from '../photos/schemas.ts';
-import { MAX_FILE_BYTES } from './limits.ts';
 import { withUploadedFile } from './multipart.ts';
 import {
   fileUploadSchema,
@@ -35,10 +34,8 @@ export const uploadRoutes = [
     status: 201,
     response: stagedUploadSchema,
     handle: ({ context, userId, request, response }) =>
-      withUploadedFile(
-        context,
-        { request, response, maxFileBytes: MAX_FILE_BYTES.jpg },
-        (filePath) => stageUpload(context, userId, filePath),
+      withUploadedFile(context, request, response, (filePath) =>
+        stageUpload(context, userId, filePath),
       ),
   }),
   defineRoute({
@@ -55,11 +52,8 @@ export const uploadRoutes = [
         idempotencyKey: idempotencyKeySchema.parse(request.get('Idempotency-Key')),
         startedAt: context.clock.now(),
       };
-      return withUploadedFile(
-        context,
-        { request, response, maxFileBytes: MAX_FILE_BYTES.video },
-        (filePath) =>
-          createPhoto(context, userId, filePath, photoFieldsSchema.parse(request.body), options),
+      return withUploadedFile(context, request, response, (filePath) =>
+        createPhoto(context, userId, filePath, photoFieldsSchema.parse(request.body), options),
       );
     },
   }),

@@ -5,7 +5,13 @@ import type { StagedUploadRow } from '../../db/schema/stagedUploads.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { Storage } from '../../storage/storage.ts';
 import { createDerivedImages, type DerivedImages } from '../media/derivedImages.ts';
-import { DERIVED_IMAGE_NAMES, ORIGINAL_JPEG_NAME, ORIGINAL_VIDEO_NAME } from '../media/files.ts';
+import {
+  DERIVED_IMAGE_NAMES,
+  ORIGINAL_JPEG_NAME,
+  ORIGINAL_VIDEO_NAME,
+  STRIPPED_VIDEO_NAME,
+} from '../media/files.ts';
+import { stripVideoMetadata } from '../media/metadata/stripVideoMetadata.ts';
 import { FILE_CHUNK_BYTES } from './uploadedFile.ts';
 
 export type ImageColumns = Omit<DerivedImages, 'files'>;
@@ -59,6 +65,8 @@ export async function storeVideo(
   filePath: string,
 ): Promise<void> {
   await storeFile(storage, `${storageKey}/${ORIGINAL_VIDEO_NAME}`, filePath);
+  await stripVideoMetadata(filePath);
+  await storeFile(storage, `${storageKey}/${STRIPPED_VIDEO_NAME}`, filePath);
 }
 
 export async function copyStagedFiles(
