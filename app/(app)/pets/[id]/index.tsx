@@ -1,0 +1,35 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AlbumView } from '@/components/album/AlbumView';
+import { PetBoundary } from '@/components/album/PetBoundary';
+import { Skeleton } from '@/components/common/Skeleton';
+import { GridSkeleton } from '@/components/grid/GridSkeleton';
+import { useRecordVisit } from '@/hooks/album';
+import { usePetQuery } from '@/hooks/pets';
+
+export default function AlbumScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id, asSeatId } = useLocalSearchParams<{ id: string; asSeatId?: string }>();
+  const newPhotoCount = usePetQuery(id).data?.newPhotoCount ?? 0;
+  const { mutate: recordVisit } = useRecordVisit(id);
+
+  useEffect(() => {
+    if (newPhotoCount > 0) {
+      recordVisit();
+    }
+  }, [newPhotoCount, recordVisit]);
+
+  const skeleton = (
+    <>
+      <Skeleton aspectRatio={1.6} borderRadius={0} />
+      <GridSkeleton />
+    </>
+  );
+  return (
+    <PetBoundary title={t('album.title')} skeleton={skeleton}>
+      {(pet) => <AlbumView pet={pet} asSeatId={asSeatId} />}
+    </PetBoundary>
+  );
+}

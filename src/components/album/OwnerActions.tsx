@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import { Button } from '@/components/common/Button';
+import { HStack } from '@/components/common/stacks';
+import { spacing } from '@/design/tokens';
+import type { Pet } from '@/network/generated';
+
+interface OwnerActionsProps {
+  pet: Pet;
+}
+
+export function OwnerActions({ pet }: OwnerActionsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Container $gap="xs" $wrap>
+      <Action
+        label={t('galleries.title')}
+        onPress={() => router.push(`/pets/${pet.id}/galleries`)}
+      />
+      <Action label={t('album.manageSeats')} onPress={() => router.push(`/pets/${pet.id}/seats`)} />
+      <Action
+        label={t('album.reviewQueue')}
+        badgeCount={pet.pendingPhotoCount}
+        onPress={() => router.push(`/pets/${pet.id}/review`)}
+      />
+    </Container>
+  );
+}
+
+const Container = styled(HStack)`
+  padding: ${spacing.sm}px ${spacing.md}px ${spacing.xxs}px;
+`;
+
+// The buttons grow to fill the row, so the small padding only sets when they wrap.
+const Action = styled(Button).attrs({ variant: 'outlined', shape: 'compact' })`
+  flex-grow: 1;
+  padding-horizontal: 6px;
+`;

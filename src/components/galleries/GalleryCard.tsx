@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { VStack } from '@/components/common/stacks';
+import { Touchable } from '@/components/common/Touchable';
+import { radii, spacing } from '@/design/tokens';
+import { joinDetails } from '@/domain/text';
+import type { Gallery } from '@/network/generated';
+
+import { GalleryThumbnail } from './GalleryThumbnail';
+import { PaletteFill } from './PaletteFill';
+
+interface GalleryCardProps {
+  gallery: Gallery;
+  onPress: () => void;
+  onDragStart?: () => void;
+}
+
+export function GalleryCard({ gallery, onPress, onDragStart }: GalleryCardProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Container onPress={onPress} onLongPress={onDragStart} delayLongPress={250}>
+      <PaletteFill palette={gallery.palette} />
+      <GalleryThumbnail gallery={gallery} size={68} />
+      <VStack $fill>
+        <AppText variant="subheading" color="onMedia">
+          {gallery.name}
+        </AppText>
+        <AppText variant="caption" color="onMedia">
+          {joinDetails(
+            t('common.photoCount', { count: gallery.photoCount }),
+            t(`galleries.audiences.${gallery.audience}`),
+          )}
+        </AppText>
+      </VStack>
+      {onDragStart && <Icon name="reorder-three" size={26} color="onMedia" />}
+    </Container>
+  );
+}
+
+const Container = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: ${spacing.sm}px;
+  overflow: hidden;
+  margin-bottom: ${spacing.sm}px;
+  padding: ${spacing.sm}px;
+  border-radius: ${radii.card}px;
+`;

@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { DateField } from '@/components/common/DateField';
+import { FormTextField } from '@/components/common/FormTextField';
+import { Sheet } from '@/components/common/Sheet';
+import { GalleryField } from '@/components/galleries/GalleryField';
+import { useUpdatePhoto } from '@/hooks/photos';
+import type { Pet, Photo } from '@/network/generated';
+import { photoFormSchema } from '@/validation/albumSchemas';
+import { MAX_CAPTION_LENGTH } from '@/validation/textSchemas';
+
+interface EditPhotoSheetProps {
+  pet: Pet;
+  photo: Photo;
+  onClose: () => void;
+}
+
+export function EditPhotoSheet({ pet, photo, onClose }: EditPhotoSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const updatePhoto = useUpdatePhoto(photo);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(photoFormSchema),
+    defaultValues: {
+      caption: photo.caption ?? '',
+      takenDate: photo.takenDate,
+      galleryId: photo.galleryId,
+    },
+  });
+  const { field: takenDate } = useController({ control, name: 'takenDate' });
+  const { field: galleryId } = useController({ control, name: 'galleryId' });
+  const submitForm = handleSubmit((values) => updatePhoto.mutate(values, { onSuccess: onClose }));
+
+  return (
+    <Sheet title={t('viewer.editTitle')} hasUnsavedChanges={formState.isDirty} onClose={onClose}>
+      <FormTextField
+        control={control}
+        name="caption"
+        label={t('viewer.caption')}
+        characterLimit={MAX_CAPTION_LENGTH}
+        multiline
+      />
+      <ButtonRow>
+        <DateField
+          label={t('album.selection.date')}
+          value={takenDate.value}
+          onChange={takenDate.onChange}
+        />
+        <GalleryField pet={pet} galleryId={galleryId.value} onChange={galleryId.onChange} />
+      </ButtonRow>
+      <Button label={t('common.save')} isBusy={updatePhoto.isPending} onPress={submitForm} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,77 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { MessageState } from '@/components/common/MessageState';
+import { Screen } from '@/components/common/Screen';
+import { PhotoGrid } from '@/components/grid/PhotoGrid';
+import { SelectionHeader } from '@/components/grid/SelectionHeader';
+import type { PhotoFilter } from '@/hooks/album';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import type { Pet } from '@/network/generated';
+import { createSelectionStore } from '@/stores/selectionStore';
+
+import { FilterSheet } from './FilterSheet';
+import { SearchHeader } from './SearchHeader';
+
+const TYPING_DELAY_MS = 250;
+
+interface SearchViewProps {
+  pet: Pet;
+  asSeatId: string | undefined;
+}
+
+export function SearchView({ pet, asSeatId }: SearchViewProps): ReactElement {
+  const { t } = useTranslation();
+  const [selection] = useState(createSelectionStore);
+  const isSelecting = useStore(selection, (state) => state.isSelecting);
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const [text, setText] = useState('');
+  const [choices, setChoices] = useState<PhotoFilter>({});
+  const search = useDebouncedValue(text.trim(), TYPING_DELAY_MS) || undefined;
+  const filter = useMemo(() => ({ ...choices, search, asSeatId }), [choices, search, asSeatId]);
+
+  function clearSearch(): void {
+    setText('');
+    setChoices({});
+  }
+
+  return (
+    <Screen>
+      {isSelecting ? (
+        <SelectionHeader selection={selection} />
+      ) : (
+        <SearchHeader
+          text={text}
+          hasFilters={Boolean(choices.mediaType ?? choices.uploaderId)}
+          onChangeText={setText}
+          onOpenFilters={() => setIsFilterSheetOpen(true)}
+        />
+      )}
+      <PhotoGrid
+        key={search}
+        pet={pet}
+        filter={filter}
+        selection={selection}
+        isSelectable={!pet.isDemo && !asSeatId}
+        emptyState={
+          <MessageState
+            icon="search-outline"
+            title={t('album.search.emptyTitle')}
+            message={t('album.search.emptyMessage')}
+            action={{ label: t('album.search.clear'), onPress: clearSearch }}
+          />
+        }
+        onJumpToMonth={(month) => setChoices({ ...choices, month })}
+      />
+      {isFilterSheetOpen && (
+        <FilterSheet
+          petId={pet.id}
+          filter={filter}
+          onChange={(change) => setChoices({ ...choices, ...change, month: undefined })}
+          onClose={() => setIsFilterSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

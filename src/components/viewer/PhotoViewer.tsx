@@ -1,0 +1,55 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+
+import { usePetQuery } from '@/hooks/pets';
+import type { Photo } from '@/network/generated';
+import { goBack } from '@/services/navigation';
+
+import { usePagerPosition } from './usePagerPosition';
+import { ViewerBoundary } from './ViewerBoundary';
+import { ViewerStage } from './ViewerStage';
+
+interface PhotoViewerProps {
+  petId: string;
+  asSeatId?: string;
+  photos: Photo[];
+  initialPhotoId?: string;
+  onIndexChange?: (index: number) => void;
+}
+
+/** Pages through `photos`, and closes when none is left. */
+export function PhotoViewer({
+  petId,
+  asSeatId,
+  photos,
+  initialPhotoId,
+  onIndexChange,
+}: PhotoViewerProps): ReactElement {
+  const petQuery = usePetQuery(petId, asSeatId);
+  const position = usePagerPosition(photos, initialPhotoId);
+  const photo = photos[position.index];
+  const isEmpty = photos.length === 0;
+  const reportIndex = useEffectEvent((index: number) => onIndexChange?.(index));
+
+  useEffect(() => reportIndex(position.index), [position.index]);
+  useEffect(() => {
+    if (isEmpty) {
+      goBack();
+    }
+  }, [isEmpty]);
+
+  return (
+    <ViewerBoundary query={petQuery}>
+      {(pet) =>
+        photo && (
+          <ViewerStage
+            pet={pet}
+            photos={photos}
+            photo={photo}
+            position={position}
+            isReadOnly={asSeatId !== undefined}
+          />
+        )
+      }
+    </ViewerBoundary>
+  );
+}
