@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ScreenStack } from '@/components/navigation/ScreenStack';
@@ -5,7 +6,20 @@ import { useAccountLocaleSync } from '@/hooks/language';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
+// The album shows through as the photo is dragged away. A contained modal stays below toasts.
+const VIEWER_OPTIONS = {
+  presentation: 'containedTransparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
 export default function SignedInNavigator(): ReactElement {
   useAccountLocaleSync();
-  return <ScreenStack />;
+  return (
+    <ScreenStack>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="pets/[id]/viewer" options={VIEWER_OPTIONS} />
+      <Stack.Screen name="photos/[id]" options={VIEWER_OPTIONS} />
+    </ScreenStack>
+  );
 }

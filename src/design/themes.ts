@@ -7,6 +7,7 @@ export const fixedColors = {
   onMediaSecondary: '#B9CBCF',
   mediaBackground: '#000000',
   mediaControl: 'rgba(255, 255, 255, 0.16)',
+  mediaScrim: 'rgba(0, 0, 0, 0.7)',
   scrim: 'rgba(6, 16, 19, 0.62)',
   lightScrim: 'rgba(6, 16, 19, 0.4)',
   transparent: 'rgba(6, 16, 19, 0)',

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { getPhotoUrl, type Variant } from '@/network/generated';
 import { MEDIA_URL_QUERY_KEY } from '@/query/invalidation';
+import { queryClient } from '@/query/queryClient';
 
 interface MediaUrl {
   url: string | undefined;
@@ -10,6 +11,10 @@ interface MediaUrl {
   hasFailed: boolean;
   handleLoad: () => void;
   handleError: () => void;
+}
+
+export function hasMediaUrl(photoId: string, variant: Variant): boolean {
+  return queryClient.getQueryData([MEDIA_URL_QUERY_KEY, photoId, variant]) !== undefined;
 }
 
 /**

@@ -5,12 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import { Button } from '@/components/common/Button';
-import { UploadStatusBar } from '@/components/upload/UploadStatusBar';
 import { radii, shadows, spacing } from '@/design/tokens';
 import type { PhotoFilter } from '@/hooks/album';
 import type { Pet } from '@/network/generated';
-
-import { SeatPreviewBanner } from './SeatPreviewBanner';
 
 interface AlbumFooterProps {
   pet: Pet;
@@ -26,7 +23,6 @@ export function AlbumFooter({ pet, filter, onReturnToLatest }: AlbumFooterProps)
 
   return (
     <Container style={{ bottom: insets.bottom + spacing.md }}>
-      {!asSeatId && <UploadStatusBar petId={pet.id} />}
       <Buttons>
         {month !== undefined && (
           <FloatingButton
@@ -46,7 +42,6 @@ export function AlbumFooter({ pet, filter, onReturnToLatest }: AlbumFooterProps)
           />
         )}
       </Buttons>
-      {asSeatId !== undefined && <SeatPreviewBanner petId={pet.id} seatId={asSeatId} />}
     </Container>
   );
 }

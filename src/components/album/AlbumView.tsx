@@ -20,6 +20,7 @@ import { AlbumFooter } from './AlbumFooter';
 import { AlbumHeader } from './AlbumHeader';
 import { GALLERY_TABS_HEIGHT, GalleryTabs } from './GalleryTabs';
 import { MemoryCard } from './MemoryCard';
+import { OwnerActions } from './OwnerActions';
 import { useCollapsingCover } from './useCollapsingCover';
 
 interface AlbumViewProps {
