@@ -6,8 +6,17 @@ CREATE TYPE "public"."species" AS ENUM('cat', 'dog');--> statement-breakpoint
 CREATE TYPE "public"."media_type" AS ENUM('jpg', 'live', 'video');--> statement-breakpoint
 CREATE TYPE "public"."photo_status" AS ENUM('pending', 'approved', 'hidden');--> statement-breakpoint
 CREATE TYPE "public"."video_format" AS ENUM('mp4', 'mov');--> statement-breakpoint
+CREATE TYPE "public"."report_reason" AS ENUM('inappropriate', 'harassment', 'not_mine', 'other');--> statement-breakpoint
+CREATE TYPE "public"."report_status" AS ENUM('open', 'upheld', 'dismissed');--> statement-breakpoint
 CREATE TYPE "public"."seat_level" AS ENUM('family', 'friends');--> statement-breakpoint
 CREATE TYPE "public"."seat_status" AS ENUM('invited', 'active', 'declined', 'revoked');--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"blocker_id" uuid NOT NULL,
+	"blocked_user_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "entitlements" (
 	"store" "store" NOT NULL,
 	"subscription_id" text NOT NULL,
@@ -102,6 +111,23 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"photo_id" uuid NOT NULL,
+	"pet_id" uuid,
+	"uploader_id" uuid,
+	"reporter_id" uuid,
+	"reason" "report_reason" NOT NULL,
+	"note" text,
+	"status" "report_status" DEFAULT 'open' NOT NULL,
+	"deadline_at" timestamp (3) with time zone NOT NULL,
+	"reminded_at" timestamp (3) with time zone,
+	"answered_at" timestamp (3) with time zone,
+	"moderator_id" uuid,
+	"answer_note" text
+);
+--> statement-breakpoint
 CREATE TABLE "seats" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -167,6 +193,8 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_user_id_users_id_fk" FOREIGN KEY ("blocked_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "galleries" ADD CONSTRAINT "galleries_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memory_dismissals" ADD CONSTRAINT "memory_dismissals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -180,10 +208,16 @@ ALTER TABLE "pets" ADD CONSTRAINT "pets_cover_photo_id_photos_id_fk" FOREIGN KEY
 ALTER TABLE "photos" ADD CONSTRAINT "photos_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_gallery_fk" FOREIGN KEY ("pet_id","gallery_id","audience") REFERENCES "public"."galleries"("pet_id","id","audience") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seats" ADD CONSTRAINT "seats_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seats" ADD CONSTRAINT "seats_holder_user_id_users_id_fk" FOREIGN KEY ("holder_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staged_uploads" ADD CONSTRAINT "staged_uploads_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "blocks_blocker_id_blocked_user_id_index" ON "blocks" USING btree ("blocker_id","blocked_user_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_user_id_index" ON "blocks" USING btree ("blocked_user_id");--> statement-breakpoint
 CREATE INDEX "entitlements_user_id_index" ON "entitlements" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memory_dismissals_pet_id_index" ON "memory_dismissals" USING btree ("pet_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
@@ -200,6 +234,13 @@ CREATE INDEX "photos_gallery_order_index" ON "photos" USING btree ("gallery_id",
 CREATE INDEX "photos_storage_key_index" ON "photos" USING btree ("storage_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "photos_uploader_id_pet_id_checksum_index" ON "photos" USING btree ("uploader_id","pet_id","checksum");--> statement-breakpoint
 CREATE UNIQUE INDEX "photos_uploader_id_idempotency_key_index" ON "photos" USING btree ("uploader_id","idempotency_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_photo_id_reporter_id_index" ON "reports" USING btree ("photo_id","reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_status_deadline_at_index" ON "reports" USING btree ("status","deadline_at");--> statement-breakpoint
+CREATE INDEX "reports_answered_at_index" ON "reports" USING btree ("answered_at");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_created_at_index" ON "reports" USING btree ("reporter_id","created_at");--> statement-breakpoint
+CREATE INDEX "reports_uploader_id_index" ON "reports" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "reports_moderator_id_index" ON "reports" USING btree ("moderator_id");--> statement-breakpoint
+CREATE INDEX "reports_pet_id_index" ON "reports" USING btree ("pet_id");--> statement-breakpoint
 CREATE INDEX "seats_pet_id_index" ON "seats" USING btree ("pet_id");--> statement-breakpoint
 CREATE INDEX "seats_holder_user_id_index" ON "seats" USING btree ("holder_user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "seats_invite_code_index" ON "seats" USING btree ("invite_code");--> statement-breakpoint

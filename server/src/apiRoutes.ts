@@ -3,6 +3,7 @@ import { accountRoutes } from './modules/account/routes.ts';
 import { albumRoutes } from './modules/album/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
 import { billingRoutes } from './modules/billing/routes.ts';
+import { blockRoutes } from './modules/blocks/routes.ts';
 import { galleryRoutes } from './modules/galleries/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
 import { inviteRoutes } from './modules/invites/routes.ts';
@@ -10,6 +11,7 @@ import { mediaRoutes } from './modules/media/routes.ts';
 import { petRoutes } from './modules/pets/routes.ts';
 import { photoRoutes } from './modules/photos/routes.ts';
 import { planRoutes } from './modules/plans/routes.ts';
+import { reportRoutes } from './modules/reports/routes.ts';
 import { reviewRoutes } from './modules/review/routes.ts';
 import { seatRoutes } from './modules/seats/routes.ts';
 import { uploadRoutes } from './modules/uploads/routes.ts';
@@ -19,6 +21,7 @@ export const apiRoutes: Route[] = [
   ...albumRoutes,
   ...authRoutes,
   ...billingRoutes,
+  ...blockRoutes,
   ...galleryRoutes,
   ...healthRoutes,
   ...inviteRoutes,
@@ -26,6 +29,7 @@ export const apiRoutes: Route[] = [
   ...petRoutes,
   ...photoRoutes,
   ...planRoutes,
+  ...reportRoutes,
   ...reviewRoutes,
   ...seatRoutes,
   ...uploadRoutes,

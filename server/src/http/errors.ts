@@ -33,6 +33,7 @@ export const ERROR_STATUSES = {
   already_holder: 409,
   invite_expired: 410,
   photo_not_pending: 409,
+  already_reported: 409,
 
   media_type_not_in_plan: 402,
   url_expired: 403,

@@ -2,6 +2,7 @@ import { deleteExpiredCredentialsJob } from '../modules/auth/jobs.ts';
 import { acknowledgePurchaseJob } from '../modules/billing/jobs.ts';
 import { deleteFilesJob } from '../modules/media/jobs.ts';
 import { deleteOrphanFilesJob } from '../modules/uploads/jobs.ts';
+import { remindModeratorsJob, sendModeratorMailJob } from '../modules/reports/jobs.ts';
 import type { Job } from './job.ts';
 
 export const registeredJobs: Job[] = [
@@ -9,4 +10,6 @@ export const registeredJobs: Job[] = [
   deleteExpiredCredentialsJob,
   deleteFilesJob,
   deleteOrphanFilesJob,
+  remindModeratorsJob,
+  sendModeratorMailJob,
 ];

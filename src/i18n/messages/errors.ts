@@ -41,6 +41,7 @@ export const errors = defineMessages({
     already_holder: 'You already have a seat on this album.',
     invite_expired: 'That invite has expired. Ask for a new one.',
     photo_not_pending: 'That photo is no longer waiting for review.',
+    already_reported: 'You’ve already reported this photo. See My reports in Settings.',
 
     media_type_not_in_plan: 'Video and live photos need the paid plan',
     url_expired: 'That link has expired. Please try again.',
@@ -99,6 +100,7 @@ export const errors = defineMessages({
     already_holder: 'Ya tienes una plaza en este álbum.',
     invite_expired: 'Esa invitación ha caducado. Pide una nueva.',
     photo_not_pending: 'Esa foto ya no está pendiente de revisión.',
+    already_reported: 'Ya denunciaste esta foto. Consulta Mis denuncias en Ajustes.',
 
     media_type_not_in_plan: 'Los vídeos y las Live Photos necesitan el plan de pago',
     url_expired: 'Ese enlace ha caducado. Vuelve a intentarlo.',

@@ -51,12 +51,15 @@ export function isPlacementVisible(
     and (${scope.viewFamilyGalleries} or ${placement.audience} = 'everyone'))`;
 }
 
-export function isPhotoVisible(scope: ViewerScope): SQL<boolean> {
+export function isPhotoVisible(
+  scope: ViewerScope,
+  status: SQLWrapper = photos.status,
+): SQL<boolean> {
   const placement = { isInGallery: isNotNull(photos.galleryId), audience: photos.audience };
   const isOwnerOrUploader = sql`(${scope.isOwner} or ${photos.uploaderId} = ${scope.viewerId})`;
   return sql`(${scope.canOpenAlbum} and (
-    (${photos.status} = 'approved' and ${isPlacementVisible(scope, placement)})
-    or (${photos.status} = 'pending' and ${isOwnerOrUploader})
+    (${status} = 'approved' and ${isPlacementVisible(scope, placement)})
+    or (${status} = 'pending' and ${isOwnerOrUploader})
   ))`;
 }
 

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
 import type { Executor, Transaction } from '../../db/database.ts';
@@ -7,6 +7,7 @@ import { seats, type SeatRow } from '../../db/schema/seats.ts';
 import { users } from '../../db/schema/users.ts';
 import { ApiError } from '../../http/errors.ts';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../http/rateLimit.ts';
+import { hasBlockBetween } from '../access/blockAccess.ts';
 import { getAccount } from '../account/service.ts';
 import { createNotification } from '../notifications/createNotification.ts';
 import type { Pet } from '../pets/schemas.ts';
@@ -27,18 +28,30 @@ interface InviteRow {
   ownerName: string;
 }
 
-async function lookUpInvite(context: AppContext, userId: string, code: string): Promise<InviteRow> {
-  // Counted first and refunded on success, so that parallel guesses cannot pass the limit.
-  await consumeRateLimit(context, LOOKUP_RATE_LIMIT, userId);
-  const [invite] = await context.db
+/** The invite of a suspended owner, or across a block, is indistinguishable from a wrong code. */
+async function getInviteRow(db: Executor, userId: string, code: string): Promise<InviteRow> {
+  const [invite] = await db
     .select({ seat: seats, pet: pets, ownerName: users.displayName })
     .from(seats)
     .innerJoin(pets, eq(pets.id, seats.petId))
     .innerJoin(users, eq(users.id, pets.ownerId))
-    .where(and(eq(seats.inviteCode, code), eq(users.isSuspended, false)));
+    .where(
+      and(
+        eq(seats.inviteCode, code),
+        eq(users.isSuspended, false),
+        not(hasBlockBetween(userId, pets.ownerId)),
+      ),
+    );
   if (!invite) {
     throw new ApiError('invite_not_found', 'code matches no invite');
   }
+  return invite;
+}
+
+async function lookUpInvite(context: AppContext, userId: string, code: string): Promise<InviteRow> {
+  // Counted first and refunded on success, so that parallel guesses cannot pass the limit.
+  await consumeRateLimit(context, LOOKUP_RATE_LIMIT, userId);
+  const invite = await getInviteRow(context.db, userId, code);
   await refundRateLimit(context, LOOKUP_RATE_LIMIT, userId);
   return invite;
 }
@@ -122,6 +135,8 @@ export async function acceptInvite(
   const now = context.clock.now();
   await context.db.transaction(async (tx) => {
     const limits = await lockPlanLimits(tx, userId, now);
+    // Blocking takes the same lock, so this sees a block that committed after the first lookup.
+    await getInviteRow(tx, userId, code);
     if ((await countOtherHeldSeats(tx, userId, pet.id)) >= limits.heldSeatCount) {
       throw new ApiError(
         'held_seat_limit_reached',
