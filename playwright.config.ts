@@ -26,7 +26,7 @@ export default defineConfig({
     {
       command: 'node --import tsx dev/browserTestMain.ts',
       cwd: 'server',
-      env: { PORT: String(API_PORT) },
+      env: { PORT: String(API_PORT), PREVIEW_URL },
       url: `${API_URL}/health`,
       stdout: 'pipe',
       timeout: 300_000,

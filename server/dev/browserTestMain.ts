@@ -9,13 +9,14 @@ import { dropDatabase, getDatabaseUrl } from './database.ts';
 import { startMailCatcher } from './mailCatcher.ts';
 import { startDevServer } from './startDevServer.ts';
 
-const { PORT } = process.env;
+const { PORT, PREVIEW_URL } = process.env;
 const databaseName = `lapful_browser_test_${PORT}`;
 
 await runEntryPoint(async () => {
   await dropDatabase(databaseName);
   const environment = {
     PORT,
+    PREVIEW_URL,
     PUBLIC_URL: `http://localhost:${PORT}`,
     DATABASE_URL: getDatabaseUrl(databaseName),
     MEDIA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'lapful-media-')),

@@ -1,6 +1,7 @@
 import { parseConfig } from '../src/config.ts';
 import { createContext, type AppContext } from '../src/context.ts';
 import { generateSignInCode } from '../src/modules/auth/signInCodes.ts';
+import { listAppOrigins } from '../src/modules/passkeys/relyingParty.ts';
 import { createAdjustableClock, type AdjustableClock } from './clock.ts';
 import { fakeStoreVerifier } from './fakeStoreVerifier.ts';
 import type { MailCatcher } from './mailCatcher.ts';
@@ -23,10 +24,12 @@ export function createDevContext(
   environment: NodeJS.ProcessEnv,
   mailCatcher: MailCatcher,
 ): DevContext {
+  const { PREVIEW_URL = 'http://localhost:8081' } = environment;
   const config = parseConfig({ ...DEV_SETTINGS, ...environment, SMTP_URL: mailCatcher.smtpUrl });
   return {
     ...createContext(config),
     mailCatcher,
+    passkeyOrigins: [...listAppOrigins(config), PREVIEW_URL],
     clock: createAdjustableClock(),
     storeVerifiers: { apple: fakeStoreVerifier, google: fakeStoreVerifier },
     generateSignInCode: (email) => (isTestLogin(email) ? TEST_LOGIN_CODE : generateSignInCode()),

@@ -1,5 +1,6 @@
 CREATE TYPE "public"."audience" AS ENUM('family', 'everyone');--> statement-breakpoint
 CREATE TYPE "public"."store" AS ENUM('apple', 'google');--> statement-breakpoint
+CREATE TYPE "public"."export_status" AS ENUM('queued', 'ready', 'failed', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."palette" AS ENUM('teal', 'green', 'gray', 'orange', 'pink', 'purple', 'blue', 'brown');--> statement-breakpoint
 CREATE TYPE "public"."notification_type" AS ENUM('contribution_pending', 'contribution_approved', 'contribution_rejected', 'caption_changed', 'photos_added', 'invite_accepted', 'invite_declined', 'seat_revoked', 'photo_under_review', 'report_upheld', 'report_dismissed', 'export_ready');--> statement-breakpoint
 CREATE TYPE "public"."species" AS ENUM('cat', 'dog');--> statement-breakpoint
@@ -30,6 +31,17 @@ CREATE TABLE "entitlements" (
 	"grace_expires_at" timestamp (3) with time zone,
 	"renewal_reported_at" timestamp (3) with time zone,
 	CONSTRAINT "entitlements_store_subscription_id_pk" PRIMARY KEY("store","subscription_id")
+);
+--> statement-breakpoint
+CREATE TABLE "export_jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" "export_status" DEFAULT 'queued' NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"heartbeat_at" timestamp (3) with time zone,
+	"size_bytes" bigint DEFAULT 0 NOT NULL,
+	"ready_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "galleries" (
@@ -63,6 +75,24 @@ CREATE TABLE "notifications" (
 	"note" text,
 	"batch_key" text,
 	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "passkey_challenges" (
+	"challenge" text PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "passkeys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"credential_id" text NOT NULL,
+	"public_key" text NOT NULL,
+	"signature_count" bigint NOT NULL,
+	"aaguid" text NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	CONSTRAINT "passkeys_credentialId_unique" UNIQUE("credential_id")
 );
 --> statement-breakpoint
 CREATE TABLE "pets" (
@@ -196,6 +226,7 @@ CREATE TABLE "users" (
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_user_id_users_id_fk" FOREIGN KEY ("blocked_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_jobs" ADD CONSTRAINT "export_jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "galleries" ADD CONSTRAINT "galleries_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memory_dismissals" ADD CONSTRAINT "memory_dismissals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memory_dismissals" ADD CONSTRAINT "memory_dismissals_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -203,6 +234,8 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passkey_challenges" ADD CONSTRAINT "passkey_challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pets" ADD CONSTRAINT "pets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pets" ADD CONSTRAINT "pets_cover_photo_id_photos_id_fk" FOREIGN KEY ("cover_photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -219,12 +252,17 @@ ALTER TABLE "staged_uploads" ADD CONSTRAINT "staged_uploads_uploader_id_users_id
 CREATE UNIQUE INDEX "blocks_blocker_id_blocked_user_id_index" ON "blocks" USING btree ("blocker_id","blocked_user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_user_id_index" ON "blocks" USING btree ("blocked_user_id");--> statement-breakpoint
 CREATE INDEX "entitlements_user_id_index" ON "entitlements" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "export_jobs_user_id_created_at_index" ON "export_jobs" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "export_jobs_status_index" ON "export_jobs" USING btree ("status");--> statement-breakpoint
+CREATE UNIQUE INDEX "export_jobs_queued_user_index" ON "export_jobs" USING btree ("user_id") WHERE "export_jobs"."status" = 'queued';--> statement-breakpoint
 CREATE INDEX "memory_dismissals_pet_id_index" ON "memory_dismissals" USING btree ("pet_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","batch_key") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "notifications_pet_id_index" ON "notifications" USING btree ("pet_id");--> statement-breakpoint
 CREATE INDEX "notifications_photo_id_index" ON "notifications" USING btree ("photo_id");--> statement-breakpoint
+CREATE INDEX "passkey_challenges_user_id_index" ON "passkey_challenges" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "pets_owner_id_index" ON "pets" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "pets_cover_photo_id_index" ON "pets" USING btree ("cover_photo_id");--> statement-breakpoint
 CREATE INDEX "pets_is_demo_index" ON "pets" USING btree ("is_demo");--> statement-breakpoint

@@ -4,10 +4,12 @@ import { albumRoutes } from './modules/album/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
 import { billingRoutes } from './modules/billing/routes.ts';
 import { blockRoutes } from './modules/blocks/routes.ts';
+import { exportRoutes } from './modules/exports/routes.ts';
 import { galleryRoutes } from './modules/galleries/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
 import { inviteRoutes } from './modules/invites/routes.ts';
 import { mediaRoutes } from './modules/media/routes.ts';
+import { passkeyRoutes } from './modules/passkeys/routes.ts';
 import { petRoutes } from './modules/pets/routes.ts';
 import { photoRoutes } from './modules/photos/routes.ts';
 import { planRoutes } from './modules/plans/routes.ts';
@@ -22,10 +24,12 @@ export const apiRoutes: Route[] = [
   ...authRoutes,
   ...billingRoutes,
   ...blockRoutes,
+  ...exportRoutes,
   ...galleryRoutes,
   ...healthRoutes,
   ...inviteRoutes,
   ...mediaRoutes,
+  ...passkeyRoutes,
   ...petRoutes,
   ...photoRoutes,
   ...planRoutes,

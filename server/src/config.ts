@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { billingConfigShape } from './modules/billing/config.ts';
+import { passkeyConfigShape } from './modules/passkeys/config.ts';
 import { storageConfigSchema } from './storage/config.ts';
 
 const secretSchema = z.string().min(32);
@@ -24,6 +25,7 @@ const baseConfigSchema = z.object({
   IOS_BUNDLE_ID: z.string().min(1).default('app.lapful'),
   ANDROID_PACKAGE_NAME: z.string().min(1).default('app.lapful'),
   ...billingConfigShape,
+  ...passkeyConfigShape,
 });
 
 const configSchema = baseConfigSchema.and(storageConfigSchema);

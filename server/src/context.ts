@@ -7,6 +7,7 @@ import { createMailer, type Mailer } from './mail/mailer.ts';
 import { generateSignInCode } from './modules/auth/signInCodes.ts';
 import type { StoreVerifiers } from './modules/billing/storeVerifier.ts';
 import { createStoreVerifiers } from './modules/billing/verifiers.ts';
+import { listAppOrigins } from './modules/passkeys/relyingParty.ts';
 import { createDiskStorage } from './storage/diskStorage.ts';
 import { createS3Storage } from './storage/s3Storage.ts';
 import type { Storage } from './storage/storage.ts';
@@ -23,6 +24,7 @@ export interface AppContext {
   storage: Storage;
   mailer: Mailer;
   storeVerifiers: StoreVerifiers;
+  passkeyOrigins: string[];
   clock: Clock;
   generateSignInCode: (email: string) => string;
 }
@@ -39,6 +41,7 @@ export function createContext(config: Config): AppContext {
         : createDiskStorage(config.MEDIA_DIRECTORY),
     mailer: createMailer(config),
     storeVerifiers: createStoreVerifiers(config),
+    passkeyOrigins: listAppOrigins(config),
     clock: { now: () => new Date() },
     generateSignInCode,
   };

@@ -6,7 +6,9 @@ import type { AppContext } from './context.ts';
 import { handleError, handleUnknownRoute } from './http/errorHandler.ts';
 import { createRequestLogger } from './http/requestLogger.ts';
 import { createApiRouter } from './http/route.ts';
+import { createArchiveRouter } from './modules/exports/archiveRouter.ts';
 import { createMediaRouter } from './modules/media/mediaRouter.ts';
+import { createAssociationRouter } from './modules/passkeys/associationRouter.ts';
 
 const MAX_JSON_BODY_BYTES = 100_000;
 
@@ -24,8 +26,10 @@ export function createApp(context: AppContext): Express {
   });
 
   app.use(createMediaRouter(context));
+  app.use(createArchiveRouter(context));
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
   app.use(createApiRouter(context, apiRoutes));
+  app.use(createAssociationRouter(context.config));
 
   app.use(handleUnknownRoute);
   app.use(handleError);

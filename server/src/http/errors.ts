@@ -15,6 +15,8 @@ export const ERROR_STATUSES = {
   account_not_found: 404,
   email_locked: 429,
   mail_unavailable: 503,
+  invalid_passkey: 401,
+  passkey_not_found: 404,
 
   pet_limit_reached: 402,
   read_only: 403,

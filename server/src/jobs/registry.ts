@@ -1,15 +1,20 @@
 import { deleteExpiredCredentialsJob } from '../modules/auth/jobs.ts';
 import { acknowledgePurchaseJob } from '../modules/billing/jobs.ts';
+import { buildExportJob, sweepExportsJob } from '../modules/exports/jobs.ts';
 import { deleteFilesJob } from '../modules/media/jobs.ts';
+import { deleteExpiredChallengesJob } from '../modules/passkeys/challenges.ts';
 import { deleteOrphanFilesJob } from '../modules/uploads/jobs.ts';
 import { remindModeratorsJob, sendModeratorMailJob } from '../modules/reports/jobs.ts';
 import type { Job } from './job.ts';
 
 export const registeredJobs: Job[] = [
   acknowledgePurchaseJob,
+  buildExportJob,
+  deleteExpiredChallengesJob,
   deleteExpiredCredentialsJob,
   deleteFilesJob,
   deleteOrphanFilesJob,
   remindModeratorsJob,
   sendModeratorMailJob,
+  sweepExportsJob,
 ];

@@ -23,6 +23,8 @@ export const errors = defineMessages({
     email_locked_one: 'Too many wrong codes. Try again in {{count}} minute.',
     email_locked_other: 'Too many wrong codes. Try again in {{count}} minutes.',
     mail_unavailable: 'We couldn’t send the email. Try again in a moment.',
+    invalid_passkey: 'We couldn’t check that passkey. Please try again.',
+    passkey_not_found: 'That passkey no longer belongs to an account. Use an email code instead.',
 
     pet_limit_reached: 'Your plan has no room for another pet.',
     read_only: 'This is read-only for now.',
@@ -82,6 +84,8 @@ export const errors = defineMessages({
     email_locked_one: 'Demasiados códigos incorrectos. Prueba de nuevo en {{count}} minuto.',
     email_locked_other: 'Demasiados códigos incorrectos. Prueba de nuevo en {{count}} minutos.',
     mail_unavailable: 'No pudimos enviar el correo. Prueba en un momento.',
+    invalid_passkey: 'No pudimos comprobar esa llave de acceso. Vuelve a intentarlo.',
+    passkey_not_found: 'Esa llave de acceso ya no es de ninguna cuenta. Usa un código por correo.',
 
     pet_limit_reached: 'Tu plan no tiene sitio para otra mascota.',
     read_only: 'Por ahora es de solo lectura.',

@@ -1,4 +1,5 @@
 import { defineRoute } from '../../http/route.ts';
+import { deleteAccount } from './deletion.ts';
 import { accountSchema, accountUpdateSchema } from './schemas.ts';
 import { getAccount, updateAccount } from './service.ts';
 
@@ -21,5 +22,14 @@ export const accountRoutes = [
     status: 200,
     response: accountSchema,
     handle: ({ context, userId, body }) => updateAccount(context, userId, body),
+  }),
+  defineRoute({
+    operationId: 'deleteAccount',
+    summary: 'Delete the account with its pets, photos, seats, contributions and exports',
+    method: 'delete',
+    path: '/me',
+    allowsSuspended: true,
+    status: 204,
+    handle: ({ context, userId }) => deleteAccount(context.db, userId),
   }),
 ];

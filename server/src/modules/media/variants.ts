@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context.ts';
 import type { PhotoRow } from '../../db/schema/photos.ts';
 import { ApiError } from '../../http/errors.ts';
+import type { RangedContent } from '../../http/sendContent.ts';
 import type { ByteRange, Storage } from '../../storage/storage.ts';
 import { createPlaceholderImage } from './derivedImages.ts';
 import {
@@ -11,11 +12,6 @@ import {
 } from './files.ts';
 import { stripJpegMetadata } from './metadata/stripJpegMetadata.ts';
 import type { FileExtension, Variant } from './schemas.ts';
-
-interface VariantContent {
-  sizeBytes: number;
-  read(range: ByteRange): Promise<Buffer | AsyncIterable<Buffer>>;
-}
 
 function isDerivedImage(variant: Variant): variant is DerivedImageName {
   return variant !== 'video' && variant !== 'download';
@@ -39,7 +35,7 @@ async function openDerivedImage(
   storage: Storage,
   photo: PhotoRow,
   name: DerivedImageName,
-): Promise<VariantContent> {
+): Promise<RangedContent> {
   const image = await (photo.thumbhash === null
     ? createPlaceholderImage()
     : storage.read(`${photo.storageKey}/${name}`));
@@ -49,7 +45,7 @@ async function openDerivedImage(
   };
 }
 
-function openStoredFile(storage: Storage, key: string, sizeBytes: number): VariantContent {
+function openStoredFile(storage: Storage, key: string, sizeBytes: number): RangedContent {
   return { sizeBytes, read: (range) => storage.openStream(key, range) };
 }
 
@@ -68,7 +64,7 @@ async function* sliceChunks(
 }
 
 /** Downloads are rare, so the copy is not stored. A first pass measures it for Content-Length. */
-async function openStrippedJpeg(storage: Storage, key: string): Promise<VariantContent> {
+async function openStrippedJpeg(storage: Storage, key: string): Promise<RangedContent> {
   let sizeBytes = 0;
   for await (const chunk of stripJpegMetadata(await storage.openStream(key))) {
     sizeBytes += chunk.length;
@@ -85,7 +81,7 @@ export async function openVariant(
   photo: PhotoRow,
   variant: Variant,
   viewerId: string | undefined,
-): Promise<VariantContent> {
+): Promise<RangedContent> {
   if (isDerivedImage(variant)) {
     return openDerivedImage(storage, photo, variant);
   }

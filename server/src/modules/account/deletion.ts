@@ -1,0 +1,57 @@
+import { eq, inArray, or } from 'drizzle-orm';
+
+import type { Database, Transaction } from '../../db/database.ts';
+import { exportJobs } from '../../db/schema/exportJobs.ts';
+import { pets } from '../../db/schema/pets.ts';
+import { photos } from '../../db/schema/photos.ts';
+import { reports } from '../../db/schema/reports.ts';
+import { seats } from '../../db/schema/seats.ts';
+import { signInCodes } from '../../db/schema/signInCodes.ts';
+import { stagedUploads } from '../../db/schema/stagedUploads.ts';
+import { users } from '../../db/schema/users.ts';
+import { enqueueJob } from '../../jobs/job.ts';
+import { getArchivePrefix } from '../exports/storageKeys.ts';
+import { deleteFilesJob } from '../media/jobs.ts';
+import { deletePhotoRows } from '../photos/deletion.ts';
+import { deleteStagedUploads } from '../uploads/staging.ts';
+
+/**
+ * An upload locks the album's owner, so none by or for this user commits during the deletion.
+ * One statement in id order lets two users who share albums delete their accounts at once.
+ */
+async function lockUserAndAlbumOwners(tx: Transaction, userId: string): Promise<void> {
+  const ownerIds = tx
+    .select({ id: pets.ownerId })
+    .from(seats)
+    .innerJoin(pets, eq(pets.id, seats.petId))
+    .where(eq(seats.holderUserId, userId));
+  await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(or(eq(users.id, userId), inArray(users.id, ownerIds)))
+    .orderBy(users.id)
+    .for('no key update');
+}
+
+/** A running export fails at its next heartbeat, and removes whatever it wrote after this. */
+async function deleteExports(tx: Transaction, userId: string): Promise<void> {
+  const rows = await tx.delete(exportJobs).where(eq(exportJobs.userId, userId)).returning();
+  await enqueueJob(tx, deleteFilesJob, { prefixes: rows.map(({ id }) => getArchivePrefix(id)) });
+}
+
+/** Removes files, report notes and sign-in codes. Foreign key actions delete or unlink the rest. */
+export async function deleteAccount(db: Database, userId: string): Promise<void> {
+  await db.transaction(async (tx) => {
+    const ownPetIds = tx.select({ id: pets.id }).from(pets).where(eq(pets.ownerId, userId));
+    const email = tx.select({ email: users.email }).from(users).where(eq(users.id, userId));
+
+    await lockUserAndAlbumOwners(tx, userId);
+    await deletePhotoRows(tx, inArray(photos.petId, ownPetIds));
+    await deletePhotoRows(tx, eq(photos.uploaderId, userId));
+    await deleteStagedUploads(tx, eq(stagedUploads.uploaderId, userId));
+    await deleteExports(tx, userId);
+    await tx.update(reports).set({ note: null }).where(eq(reports.reporterId, userId));
+    await tx.delete(signInCodes).where(inArray(signInCodes.email, email));
+    await tx.delete(users).where(eq(users.id, userId));
+  });
+}

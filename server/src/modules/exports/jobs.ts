@@ -1,0 +1,60 @@
+import { subHours } from 'date-fns/subHours';
+import { subMinutes } from 'date-fns/subMinutes';
+import { and, eq, isNull, lt, lte } from 'drizzle-orm';
+
+import { exportJobs } from '../../db/schema/exportJobs.ts';
+import { enqueueJob, type Job } from '../../jobs/job.ts';
+import { writeArchive } from './archive.ts';
+import { getArchivePrefix } from './storageKeys.ts';
+import {
+  ARCHIVE_LIFETIME_HOURS,
+  claimExport,
+  closeExports,
+  completeExport,
+  isQueued,
+} from './transitions.ts';
+
+const STALL_TIMEOUT_MINUTES = 3;
+
+export const buildExportJob: Job<{ exportId: string }> = {
+  name: 'build_export',
+  async run(context, { exportId }) {
+    const exportJob = await claimExport(context, exportId);
+    if (!exportJob) {
+      return;
+    }
+    try {
+      const sizeBytes = await writeArchive(context, exportJob);
+      await completeExport(context, exportJob, sizeBytes);
+    } catch (error) {
+      context.logger.error({ err: error, exportId }, 'export failed');
+      // The row is gone if the account was deleted meanwhile, so `closeExports` is not enough.
+      await context.storage.deletePrefix(getArchivePrefix(exportId));
+      await closeExports(context.db, 'failed', eq(exportJobs.id, exportId));
+    }
+  },
+};
+
+/** Also recovers from a killed server, whose jobs graphile-worker keeps locked for four hours. */
+export const sweepExportsJob: Job = {
+  name: 'sweep_exports',
+  schedule: '* * * * *',
+  async run({ db, clock }) {
+    const now = clock.now();
+    const expiryThreshold = subHours(now, ARCHIVE_LIFETIME_HOURS);
+    const stallThreshold = subMinutes(now, STALL_TIMEOUT_MINUTES);
+    await closeExports(db, 'expired', lte(exportJobs.readyAt, expiryThreshold));
+    await closeExports(db, 'failed', lt(exportJobs.heartbeatAt, stallThreshold));
+
+    // Such a job is either locked or behind a long queue. A duplicate loses the claim and ends.
+    const unclaimedExports = await db
+      .select({ exportId: exportJobs.id })
+      .from(exportJobs)
+      .where(
+        and(isQueued, isNull(exportJobs.heartbeatAt), lt(exportJobs.createdAt, stallThreshold)),
+      );
+    for (const payload of unclaimedExports) {
+      await enqueueJob(db, buildExportJob, payload);
+    }
+  },
+};
