@@ -1,4 +1,6 @@
 import { phoneServices } from '@/platform/phone/phoneServices';
 import type { PlatformServices } from '@/platform/PlatformServices';
 
-export const services: PlatformServices = { ...phoneServices };
+import { fakeBilling } from './fakeBilling';
+
+export const services: PlatformServices = { ...phoneServices, billing: fakeBilling };

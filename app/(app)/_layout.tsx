@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ScreenStack } from '@/components/navigation/ScreenStack';
+import { usePurchaseResend } from '@/hooks/billing';
 import { useAccountLocaleSync } from '@/hooks/language';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -15,6 +16,7 @@ const VIEWER_OPTIONS = {
 
 export default function SignedInNavigator(): ReactElement {
   useAccountLocaleSync();
+  usePurchaseResend();
   return (
     <ScreenStack>
       <Stack.Screen name="(tabs)" />

@@ -2,6 +2,7 @@ import './polyfills';
 
 import type { PlatformServices } from '@/platform/PlatformServices';
 
+import { fakeBilling } from '../fakeBilling';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileTransfer } from './browserFileTransfer';
 import { browserMediaLibrary, browserShareSheet } from './browserSharing';
@@ -13,4 +14,5 @@ export const services: PlatformServices = {
   shareSheet: browserShareSheet,
   mediaLibrary: browserMediaLibrary,
   datePicker: { presentation: 'inline', Component: BrowserDatePicker },
+  billing: fakeBilling,
 };

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 
+import type { Billing } from './Billing';
 import type { DatePicker } from './DatePicker';
 import type { FileTransfer } from './FileTransfer';
 import type { MediaLibrary } from './MediaLibrary';
@@ -13,6 +14,7 @@ export interface PlatformServices {
   shareSheet: ShareSheet;
   mediaLibrary: MediaLibrary;
   datePicker: DatePicker;
+  billing: Billing;
 }
 
 export const PlatformServicesContext = createContext<PlatformServices | null>(null);

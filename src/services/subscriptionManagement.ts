@@ -1,14 +1,16 @@
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
+
+import { getDeviceStore } from '@/config/deviceStore';
+import type { Store } from '@/network/generated';
 
 import { showErrorToast } from './toasts';
 
-const MANAGEMENT_URLS = {
+const MANAGEMENT_URLS: Record<Store, string> = {
   apple: 'https://apps.apple.com/account/subscriptions',
   google: 'https://play.google.com/store/account/subscriptions',
 };
 
-/** Opens the page where the user cancels or changes a subscription, by default in this phone's store. */
-export function openSubscriptionManagement(store?: keyof typeof MANAGEMENT_URLS): void {
-  const deviceStore = Platform.OS === 'android' ? 'google' : 'apple';
-  Linking.openURL(MANAGEMENT_URLS[store ?? deviceStore]).catch(showErrorToast);
+/** Opens the store's page where the user cancels or changes a subscription. */
+export function openSubscriptionManagement(store: Store = getDeviceStore()): void {
+  Linking.openURL(MANAGEMENT_URLS[store]).catch(showErrorToast);
 }

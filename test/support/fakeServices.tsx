@@ -37,6 +37,17 @@ export function createFakeServices() {
       saveFile: jest.fn(async () => undefined),
     },
     datePicker: { presentation: 'dialog', Component: FakeDatePicker },
+    billing: {
+      getProducts: jest.fn(async () => [
+        { id: 'member', displayPrice: '$2.99', period: { unit: 'month' as const, count: 1 } },
+      ]),
+      purchase: jest.fn(async () => ({
+        status: 'purchased' as const,
+        entitlement: { store: 'apple' as const, receipt: 'receipt-1' },
+      })),
+      restore: jest.fn(async () => null),
+      getEntitlement: jest.fn(async () => null),
+    },
   };
   return jest.mocked(services);
 }

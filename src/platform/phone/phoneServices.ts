@@ -1,4 +1,5 @@
 import type { PlatformServices } from '../PlatformServices';
+import { phoneBilling } from './phoneBilling';
 import { phoneDatePicker } from './phoneDatePicker';
 import { phoneFileTransfer } from './phoneFileTransfer';
 import { phoneMediaLibrary } from './phoneMediaLibrary';
@@ -11,4 +12,5 @@ export const phoneServices: PlatformServices = {
   shareSheet: phoneShareSheet,
   mediaLibrary: phoneMediaLibrary,
   datePicker: phoneDatePicker,
+  billing: phoneBilling,
 };

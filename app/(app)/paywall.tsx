@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import styled from 'styled-components/native';
+
+import { PaywallActions } from '@/components/billing/PaywallActions';
+import { PaywallHeader } from '@/components/billing/PaywallHeader';
+import { PaywallHero } from '@/components/billing/PaywallHero';
+import { PlanComparison } from '@/components/billing/PlanComparison';
+import { PlanComparisonSkeleton } from '@/components/billing/PlanComparisonSkeleton';
+import { Card } from '@/components/common/Card';
+import { QueryBoundary } from '@/components/common/QueryBoundary';
+import { Screen } from '@/components/common/Screen';
+import { ScreenBody } from '@/components/common/ScreenBody';
+import { COMPACT_FONT_SCALE, spacing } from '@/design/tokens';
+import { useAccountQuery } from '@/hooks/account';
+import { usePetListQuery } from '@/hooks/pets';
+import { usePlanTableQuery } from '@/hooks/plans';
+
+export default function PaywallScreen(): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const plansQuery = usePlanTableQuery();
+  const { data: account } = useAccountQuery();
+  const { data: pets } = usePetListQuery();
+
+  // With large text, pinned actions would leave no room for the comparison.
+  const areActionsPinned = fontScale <= COMPACT_FONT_SCALE;
+  const actions = <PaywallActions account={account} />;
+
+  return (
+    <Screen>
+      <PaywallHeader />
+      <ScreenBody footer={areActionsPinned && actions}>
+        <PaywallHero
+          pet={pets?.find(({ role }) => role === 'owner')}
+          isMember={account?.plan === 'member'}
+        />
+        <ComparisonCard>
+          <QueryBoundary query={plansQuery} skeleton={<PlanComparisonSkeleton />}>
+            {(plans) => <PlanComparison plans={plans} />}
+          </QueryBoundary>
+        </ComparisonCard>
+        {!areActionsPinned && actions}
+      </ScreenBody>
+    </Screen>
+  );
+}
+
+const ComparisonCard = styled(Card)`
+  padding: ${spacing.md}px ${spacing.md}px ${spacing.xs}px;
+`;

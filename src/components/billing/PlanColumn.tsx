@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { VStack } from '@/components/common/stacks';
+import { COMPACT_FONT_SCALE } from '@/design/tokens';
+import type { Plan } from '@/network/generated';
+
+const COLUMN_WIDTHS: Record<Plan, number> = { free: 64, member: 76 };
+
+interface PlanColumnProps {
+  plan: Plan;
+  children: ReactNode;
+}
+
+/** One plan's cell in a row of the comparison. */
+export function PlanColumn({ plan, children }: PlanColumnProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const width = COLUMN_WIDTHS[plan] * Math.min(fontScale, COMPACT_FONT_SCALE);
+  return (
+    <VStack $align="center" style={{ width }}>
+      {children}
+    </VStack>
+  );
+}
