@@ -1,0 +1,104 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { Notice } from '@/components/common/Notice';
+import { Sheet } from '@/components/common/Sheet';
+import { VStack } from '@/components/common/stacks';
+import { BlockDialog } from '@/components/reports/BlockDialog';
+import { hasSeatEnded } from '@/domain/seats';
+import { joinDetails } from '@/domain/text';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { Pet, Seat, SeatList } from '@/network/generated';
+
+import { PermissionSwitches } from './PermissionSwitches';
+import { PersonHeader } from './PersonHeader';
+import { RevokeSeatDialog } from './RevokeSeatDialog';
+import { describeSeatDate, describeSeatHolder } from './seatDescriptions';
+import { SeatLevelControl } from './SeatLevelControl';
+import { SeatMainAction } from './SeatMainAction';
+import { SeatStateBadge } from './SeatStateBadge';
+import { useUpgradeAction } from './useUpgradeAction';
+
+interface SeatDetailSheetProps {
+  pet: Pet;
+  seat: Seat;
+  usage: SeatList['usage'];
+  onClose: () => void;
+}
+
+export function SeatDetailSheet({ pet, seat, usage, onClose }: SeatDetailSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const upgradeAction = useUpgradeAction();
+  const [openDialog, setOpenDialog] = useState<'revoke' | 'block' | null>(null);
+  const hasEnded = hasSeatEnded(seat);
+  const isWritable = pet.capabilities.edit && !seat.isReadOnly;
+
+  return (
+    <>
+      <Sheet
+        title={seat.displayName}
+        header={
+          <PersonHeader
+            name={seat.displayName}
+            subtitle={joinDetails(describeSeatHolder(seat), describeSeatDate(seat), seat.contact)}
+            badge={<SeatStateBadge seat={seat} />}
+          />
+        }
+        onClose={onClose}
+      >
+        {!isOnline && <Notice icon="cloud-offline" tone="warning" message={t('seats.offline')} />}
+        {!hasEnded && (
+          <>
+            {!isWritable && (
+              <Notice
+                icon="lock-closed"
+                tone="warning"
+                message={t('seats.readOnly')}
+                action={upgradeAction}
+              />
+            )}
+            <SeatLevelControl seat={seat} usage={usage} />
+            <PermissionSwitches seat={seat} canGrant={isWritable} />
+          </>
+        )}
+        <VStack $gap="xxs">
+          <SeatMainAction seat={seat} isWritable={isWritable} onClose={onClose} />
+          <ButtonRow>
+            {!hasEnded && (
+              <Button
+                label={t('seats.revoke.action')}
+                variant="dangerText"
+                shape="compact"
+                isDisabled={!isOnline}
+                onPress={() => setOpenDialog('revoke')}
+              />
+            )}
+            {seat.holderUserId !== null && (
+              <Button
+                label={t('seats.block', { name: seat.displayName })}
+                variant="dangerText"
+                shape="compact"
+                isDisabled={!isOnline}
+                onPress={() => setOpenDialog('block')}
+              />
+            )}
+          </ButtonRow>
+        </VStack>
+      </Sheet>
+      {openDialog === 'revoke' && (
+        <RevokeSeatDialog seat={seat} onClose={() => setOpenDialog(null)} onRevoked={onClose} />
+      )}
+      {openDialog === 'block' && (
+        <BlockDialog
+          name={seat.displayName}
+          target={{ seatId: seat.id }}
+          onClose={() => setOpenDialog(null)}
+          onBlocked={onClose}
+        />
+      )}
+    </>
+  );
+}
