@@ -17,7 +17,11 @@ const errorBodySchema = z
     code: z.enum(Object.keys(ERROR_STATUSES)).meta({ id: 'ErrorCode' }),
     message: z.string(),
     details: z
-      .object({ retryAfterSeconds: z.int().optional(), petId: z.uuid().optional() })
+      .object({
+        retryAfterSeconds: z.int().optional(),
+        petId: z.uuid().optional(),
+        photoId: z.uuid().optional(),
+      })
       .optional(),
   })
   .meta({ id: 'ErrorBody' });

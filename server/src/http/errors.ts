@@ -58,6 +58,8 @@ export type ErrorCode = keyof typeof ERROR_STATUSES;
 
 interface ErrorDetails {
   retryAfterSeconds?: number;
+  /** With `duplicate_photo`, the caller's earlier upload of the same file. */
+  photoId?: string;
   petId?: string;
 }
 

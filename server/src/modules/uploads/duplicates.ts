@@ -12,8 +12,10 @@ export interface UploadIdentity {
   idempotencyKey: string | undefined;
 }
 
-export function createDuplicateError(petId: string): ApiError {
-  return new ApiError('duplicate_photo', `caller already uploaded this file to pet ${petId}`);
+export function createDuplicateError(petId: string, photoId?: string): ApiError {
+  return new ApiError('duplicate_photo', `caller already uploaded this file to pet ${petId}`, {
+    details: { photoId },
+  });
 }
 
 /**
@@ -34,7 +36,7 @@ export async function findRetriedPhotoId(
     return undefined;
   }
   if (photo.idempotencyKey !== idempotencyKey) {
-    throw createDuplicateError(petId);
+    throw createDuplicateError(petId, photo.id);
   }
   if (photo.petId !== petId || photo.checksum !== checksum) {
     throw new ApiError('invalid_request', 'Idempotency-Key was used for a different file or petId');

@@ -4,7 +4,15 @@ import { calendarDateSchema } from '../../http/schemas.ts';
 import { captionSchema, mediaTypeSchema } from '../photos/schemas.ts';
 
 export const uploadCheckSchema = z
-  .object({ mediaType: mediaTypeSchema, sizeBytes: z.int().min(0) })
+  .object({
+    mediaType: mediaTypeSchema,
+    sizeBytes: z.int().min(0),
+    reservedBytes: z
+      .int()
+      .min(0)
+      .optional()
+      .meta({ description: 'Other files that the caller is about to upload to the same quota' }),
+  })
   .meta({ id: 'UploadCheck' });
 
 export const fileUploadSchema = z.object({ file: z.file() });

@@ -41,11 +41,14 @@ export async function checkUpload(
   context: AppContext,
   userId: string,
   petId: string,
-  check: UploadCheck,
+  { mediaType, sizeBytes, reservedBytes = 0 }: UploadCheck,
 ): Promise<void> {
   const access = await getPetAccess(context, userId, petId, 'upload');
-  assertFileSize(check.sizeBytes, MAX_FILE_BYTES[check.mediaType]);
-  await assertUploadAllowed(context.db, access, check);
+  assertFileSize(sizeBytes, MAX_FILE_BYTES[mediaType]);
+  await assertUploadAllowed(context.db, access, {
+    mediaType,
+    sizeBytes: sizeBytes + reservedBytes,
+  });
 }
 
 async function ingestUpload(
