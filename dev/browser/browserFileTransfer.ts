@@ -1,10 +1,14 @@
 import type { FileTransfer } from '@/platform/FileTransfer';
 import axios from 'axios';
 
+async function readBlob(uri: string): Promise<Blob> {
+  return (await axios.get<Blob>(uri, { responseType: 'blob' })).data;
+}
+
 /** Local files are object URLs. */
 export const browserFileTransfer: FileTransfer = {
   async upload({ url, fileUri, fields, headers, signal, onProgress }) {
-    const { data: file } = await axios.get<Blob>(fileUri, { responseType: 'blob' });
+    const file = await readBlob(fileUri);
     const response = await axios.postForm<string>(
       url,
       { ...fields, file },
@@ -26,6 +30,15 @@ export const browserFileTransfer: FileTransfer = {
       onDownloadProgress: ({ progress = 0 }) => onProgress?.(progress),
     });
     return { uri: URL.createObjectURL(data), name: fileName };
+  },
+
+  async openFile(uri) {
+    const file = await readBlob(uri);
+    return {
+      sizeBytes: file.size,
+      readBytes: async (offset, length) =>
+        new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+    };
   },
 
   writeBase64: async (fileName, content) => ({

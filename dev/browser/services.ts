@@ -1,10 +1,12 @@
 import './polyfills';
 
+import { phoneMediaPicker } from '@/platform/phone/phoneMediaPicker';
 import type { PlatformServices } from '@/platform/PlatformServices';
 
 import { fakeBilling } from '../fakeBilling';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileTransfer } from './browserFileTransfer';
+import { browserMediaConverter } from './browserMediaConverter';
 import { browserMediaLibrary, browserShareSheet } from './browserSharing';
 import { browserStorage } from './browserStorage';
 
@@ -13,6 +15,9 @@ export const services: PlatformServices = {
   fileTransfer: browserFileTransfer,
   shareSheet: browserShareSheet,
   mediaLibrary: browserMediaLibrary,
+  // In a browser expo-image-picker opens the file dialog.
+  mediaPicker: phoneMediaPicker,
+  mediaConverter: browserMediaConverter,
   datePicker: { presentation: 'inline', Component: BrowserDatePicker },
   billing: fakeBilling,
 };

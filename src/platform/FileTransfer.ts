@@ -1,13 +1,18 @@
+import type { ByteSource } from '@/domain/media/bytes';
+
 export interface LocalFile {
   uri: string;
   name: string;
 }
 
-interface TransferRequest {
-  url: string;
+export interface TransferControls {
   signal?: AbortSignal;
   /** Receives the completed fraction, from 0 to 1. */
   onProgress?: (progress: number) => void;
+}
+
+interface TransferRequest extends TransferControls {
+  url: string;
 }
 
 interface UploadRequest extends TransferRequest {
@@ -22,6 +27,7 @@ export interface FileTransfer {
   upload(request: UploadRequest): Promise<{ status: number; body: string }>;
   /** Rejects unless the status is 2xx. */
   download(request: TransferRequest & { fileName: string }): Promise<LocalFile>;
+  openFile(uri: string): Promise<ByteSource>;
   writeBase64(fileName: string, content: string): Promise<LocalFile>;
   deleteFile(uri: string): Promise<void>;
 }

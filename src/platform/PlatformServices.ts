@@ -3,7 +3,9 @@ import { createContext, use } from 'react';
 import type { Billing } from './Billing';
 import type { DatePicker } from './DatePicker';
 import type { FileTransfer } from './FileTransfer';
+import type { MediaConverter } from './MediaConverter';
 import type { MediaLibrary } from './MediaLibrary';
+import type { MediaPicker } from './MediaPicker';
 import type { SecureStorage } from './SecureStorage';
 import type { ShareSheet } from './ShareSheet';
 
@@ -13,6 +15,8 @@ export interface PlatformServices {
   fileTransfer: FileTransfer;
   shareSheet: ShareSheet;
   mediaLibrary: MediaLibrary;
+  mediaPicker: MediaPicker;
+  mediaConverter: MediaConverter;
   datePicker: DatePicker;
   billing: Billing;
 }

@@ -12,6 +12,8 @@ import { invalidateOverview, matchResource, MEDIA_URL_QUERY_KEY } from '@/query/
 import { queryClient } from '@/query/queryClient';
 import { setAlbumLossReason, type AlbumLossReason } from '@/stores/lostAlbumStore';
 
+import { discardPetUploads } from './uploadQueue';
+
 const PET_URL_PATTERN = /\/pets\/([^/?]+)$/;
 
 /** Matches the queries of the pet and of its individually fetched photos. */
@@ -30,6 +32,7 @@ function isAlbumOpen(petId: string): boolean {
 }
 
 function evictAlbum(petId: string): void {
+  discardPetUploads(petId);
   queryClient.setQueryData(
     listPetsOptions().queryKey,
     (list) => list && { items: list.items.filter(({ id }) => id !== petId) },

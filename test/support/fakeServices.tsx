@@ -3,6 +3,8 @@ import { TextInput } from 'react-native';
 import type { DatePickerProps } from '@/platform/DatePicker';
 import type { PlatformServices } from '@/platform/PlatformServices';
 
+import { createByteSource } from './fakeFiles';
+
 function FakeDatePicker({ value, onChange }: DatePickerProps) {
   return <TextInput aria-label="Date picker" value={value} onChangeText={onChange} />;
 }
@@ -22,6 +24,7 @@ export function createFakeServices() {
         uri: `file:///cache/${fileName}`,
         name: fileName,
       })),
+      openFile: jest.fn(async () => createByteSource(new Uint8Array())),
       writeBase64: jest.fn(async (fileName) => ({
         uri: `file:///cache/${fileName}`,
         name: fileName,
@@ -35,6 +38,11 @@ export function createFakeServices() {
     mediaLibrary: {
       requestSavePermission: jest.fn(async () => true),
       saveFile: jest.fn(async () => undefined),
+    },
+    mediaPicker: { pickAssets: jest.fn(async () => []) },
+    mediaConverter: {
+      convertToJpeg: jest.fn(async (imageUri) => `${imageUri}.converted.jpg`),
+      createPosterFrame: jest.fn(async (videoUri) => `${videoUri}.poster.jpg`),
     },
     datePicker: { presentation: 'dialog', Component: FakeDatePicker },
     billing: {

@@ -1,4 +1,4 @@
-import { File, Paths, UploadType } from 'expo-file-system';
+import { File, FileMode, Paths, UploadType } from 'expo-file-system';
 
 import type { FileTransfer } from '../FileTransfer';
 
@@ -19,6 +19,23 @@ export const phoneFileTransfer: FileTransfer = {
       signal,
       onProgress: ({ bytesWritten, totalBytes }) => onProgress?.(bytesWritten / totalBytes),
     }),
+
+  async openFile(uri) {
+    const file = new File(uri);
+    return {
+      sizeBytes: file.size,
+      // File.slice would load the whole file.
+      async readBytes(offset, length) {
+        const handle = file.open(FileMode.ReadOnly);
+        try {
+          handle.offset = offset;
+          return handle.readBytes(length);
+        } finally {
+          handle.close();
+        }
+      },
+    };
+  },
 
   async writeBase64(fileName, content) {
     const file = new File(Paths.cache, fileName);

@@ -2,7 +2,9 @@ import type { PlatformServices } from '../PlatformServices';
 import { phoneBilling } from './phoneBilling';
 import { phoneDatePicker } from './phoneDatePicker';
 import { phoneFileTransfer } from './phoneFileTransfer';
+import { phoneMediaConverter } from './phoneMediaConverter';
 import { phoneMediaLibrary } from './phoneMediaLibrary';
+import { phoneMediaPicker } from './phoneMediaPicker';
 import { phoneSecureStorage } from './phoneSecureStorage';
 import { phoneShareSheet } from './phoneShareSheet';
 
@@ -11,6 +13,8 @@ export const phoneServices: PlatformServices = {
   fileTransfer: phoneFileTransfer,
   shareSheet: phoneShareSheet,
   mediaLibrary: phoneMediaLibrary,
+  mediaPicker: phoneMediaPicker,
+  mediaConverter: phoneMediaConverter,
   datePicker: phoneDatePicker,
   billing: phoneBilling,
 };

@@ -1,0 +1,126 @@
+import { selectionAsync } from 'expo-haptics';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, type ListRenderItemInfo } from 'react-native';
+import styled from 'styled-components/native';
+
+import { Badge } from '@/components/common/Badge';
+import { DashedCard } from '@/components/common/DashedCard';
+import { Icon } from '@/components/common/Icon';
+import { HStack } from '@/components/common/stacks';
+import { Touchable } from '@/components/common/Touchable';
+import { radii } from '@/design/tokens';
+import { joinDetails } from '@/domain/text';
+import type { UploadDraft } from '@/hooks/useUploadDrafts';
+import type { PickSource } from '@/platform/MediaPicker';
+
+import { MediaPreview } from './MediaPreview';
+import { PICK_SOURCE_ICONS, PICK_SOURCES } from './pickSources';
+
+const TILE_SIZE = 62;
+/** The selection ring and its gap, which also space the tiles. */
+const RING_INSET = 4;
+// The list takes only the width that it needs, so the add tiles follow it and stay in view.
+const LIST_STYLE = { flexGrow: 0 };
+
+interface DraftStripProps {
+  drafts: UploadDraft[];
+  selectedId: string;
+  canPick: boolean;
+  onSelect: (mediaId: string) => void;
+  onPick: (source: PickSource) => void;
+}
+
+export function DraftStrip({
+  drafts,
+  selectedId,
+  canPick,
+  onSelect,
+  onPick,
+}: DraftStripProps): ReactElement {
+  const { t } = useTranslation();
+
+  function selectDraft(mediaId: string): void {
+    void selectionAsync();
+    onSelect(mediaId);
+  }
+
+  function renderDraft({ item, index }: ListRenderItemInfo<UploadDraft>): ReactElement {
+    const { media, refusal, captionError } = item;
+    const problem = refusal ? t('upload.refused') : captionError;
+    const position = t('upload.position', { number: index + 1, total: drafts.length });
+    return (
+      <Ring
+        role="radio"
+        aria-checked={media.id === selectedId}
+        aria-label={joinDetails(
+          `${t(`upload.mediaTypes.${media.mediaType}`)} ${position}`,
+          problem,
+        )}
+        $isSelected={media.id === selectedId}
+        onPress={() => selectDraft(media.id)}
+      >
+        <Tile>
+          <MediaPreview media={media} />
+          {problem !== undefined && <Badge tone="danger" icon="alert-circle" />}
+          {!problem && media.mediaType === 'video' && <Badge tone="scrim" icon="play" />}
+        </Tile>
+      </Ring>
+    );
+  }
+
+  return (
+    <Container>
+      <FlatList
+        horizontal
+        data={drafts}
+        keyExtractor={({ media }) => media.id}
+        renderItem={renderDraft}
+        // Each tile decodes a full-resolution photo, so few are kept outside the viewport.
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={LIST_STYLE}
+      />
+      {canPick &&
+        PICK_SOURCES.map((source) => (
+          <AddTile
+            key={source}
+            aria-label={t(`upload.sources.${source}`)}
+            onPress={() => onPick(source)}
+          >
+            <Icon name={PICK_SOURCE_ICONS[source]} size={22} />
+          </AddTile>
+        ))}
+    </Container>
+  );
+}
+
+const Container = styled(HStack)`
+  margin: -${RING_INSET}px;
+`;
+
+const Ring = styled(Touchable)<{ $isSelected: boolean }>`
+  padding: ${RING_INSET / 2}px;
+  border-width: ${RING_INSET / 2}px;
+  border-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'primary' : 'transparent']};
+  border-radius: ${radii.field + RING_INSET}px;
+`;
+
+const Tile = styled.View`
+  width: ${TILE_SIZE}px;
+  height: ${TILE_SIZE}px;
+  align-items: flex-end;
+  padding: 2px;
+  overflow: hidden;
+  border-radius: ${radii.field}px;
+`;
+
+const AddTile = styled(DashedCard)`
+  width: ${TILE_SIZE}px;
+  height: ${TILE_SIZE}px;
+  align-items: center;
+  justify-content: center;
+  margin: ${RING_INSET}px;
+  border-radius: ${radii.field}px;
+`;

@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { RowGroup } from '@/components/common/RowGroup';
+import { Sheet } from '@/components/common/Sheet';
+import { HStack, VStack } from '@/components/common/stacks';
+import { useAccountQuery } from '@/hooks/account';
+import { removeUploads, retryUploads } from '@/services/uploadQueue';
+import { filterByStatus, isUploadActive, type Upload } from '@/stores/uploadStore';
+
+import { describeRefusal } from './describeRefusal';
+import { UploadQueueRow } from './UploadQueueRow';
+
+interface UploadQueueSheetProps {
+  uploads: Upload[];
+  onClose: () => void;
+}
+
+export function UploadQueueSheet({ uploads, onClose }: UploadQueueSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { data: account } = useAccountQuery();
+  const isActive = uploads.some(isUploadActive);
+  const failedUploads = filterByStatus(uploads, 'failed');
+  const canUpgrade = failedUploads.some(
+    ({ error, pet }) => describeRefusal(error, pet, account).canUpgrade,
+  );
+
+  const header = (
+    <VStack>
+      <HStack $justify="space-between" $wrap>
+        <AppText variant="heading" role="heading">
+          {t('upload.queue.title')}
+        </AppText>
+        <Button
+          label={t(isActive ? 'upload.queue.cancelAll' : 'upload.queue.dismissAll')}
+          variant={isActive ? 'dangerText' : 'text'}
+          shape="compact"
+          onPress={() => removeUploads(uploads)}
+        />
+      </HStack>
+      {isActive && (
+        <AppText variant="caption" color="secondaryText">
+          {t('upload.queue.hint')}
+        </AppText>
+      )}
+    </VStack>
+  );
+
+  return (
+    <Sheet title={t('upload.queue.title')} header={header} onClose={onClose}>
+      <RowGroup>
+        {uploads.map((upload) => (
+          <UploadQueueRow key={upload.id} upload={upload} account={account} />
+        ))}
+      </RowGroup>
+      {failedUploads.length > 0 && (
+        <ButtonRow>
+          <Button
+            label={t('upload.queue.retryAll')}
+            variant={canUpgrade ? 'outlined' : 'primary'}
+            onPress={() => retryUploads(failedUploads)}
+          />
+          {canUpgrade && (
+            <Button label={t('common.upgrade')} onPress={() => router.push('/paywall')} />
+          )}
+        </ButtonRow>
+      )}
+    </Sheet>
+  );
+}
