@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { openSeededAlbum } from '../support/album';
+import { createTestUser } from '../support/api';
+import { failRequests, getButton, openApp } from '../support/app';
+import { defineScreen, defineState } from '../support/scenes';
+
+async function openViewer(page: Page, tileName: RegExp, email?: string) {
+  await openSeededAlbum(page, { subpath: '/search', email });
+  await page.getByRole('button', { name: tileName }).first().click();
+  await page.getByRole('img', { name: tileName }).waitFor();
+}
+
+defineScreen('viewer', (page) => openViewer(page, /First swim/));
+
+defineState('viewer-holder', (page) => openViewer(page, /Sand in every/, 'priya@example.com'));
+
+defineState('viewer-pending', (page) => openViewer(page, /Found a stick/, 'rose@example.com'));
+
+defineState('viewer-live', (page) => openViewer(page, /^Live photo/));
+
+defineState('viewer-video', async (page) => {
+  await openViewer(page, /^Video/);
+  await getButton(page, 'Play').waitFor();
+});
+
+for (const action of ['Details', 'Edit', 'Delete']) {
+  defineState(`viewer-${action.toLowerCase()}`, async (page) => {
+    await openViewer(page, /Sand in every/);
+    await getButton(page, action).click();
+    await page.getByRole('dialog').waitFor();
+  });
+}
+
+defineState('viewer-gone', async (page) => {
+  await openApp(page, await createTestUser(), `/photos/${randomUUID()}`);
+  await page.getByText('This photo is gone').waitFor();
+});
+
+defineState('viewer-error', async (page) => {
+  const path = `/photos/${randomUUID()}`;
+  await failRequests(page, path);
+  await openApp(page, await createTestUser(), path);
+  await page.getByText('That didn’t load').waitFor();
+});
