@@ -13,7 +13,11 @@ type ArrangeScene = (page: Page) => Promise<unknown>;
 /** Waits until images have loaded, finite animations have ended and nothing moves between frames. */
 async function waitUntilSettled(page: Page) {
   await page.waitForFunction(() =>
-    [...document.images].every((image) => image.complete || !image.checkVisibility()),
+    [...document.images].every((image) => {
+      // A lazy image below the fold would never complete.
+      image.loading = 'eager';
+      return image.complete;
+    }),
   );
   await page.evaluate(async () => {
     const describeLayout = () =>

@@ -6,6 +6,7 @@ import { BarButton } from '@/components/navigation/BarButton';
 import { DeletePhotosButton } from '@/components/photoActions/DeletePhotosButton';
 import { EditPhotoSheet } from '@/components/photoActions/EditPhotoSheet';
 import { SavePhotosButton } from '@/components/photoActions/SavePhotosButton';
+import { ReportSheet } from '@/components/reports/ReportSheet';
 import { useUpdatePet } from '@/hooks/pets';
 import type { Pet, Photo } from '@/network/generated';
 import { showToast } from '@/services/toasts';
@@ -66,6 +67,9 @@ export function ViewerToolbar({ pet, photo }: ViewerToolbarProps): ReactElement 
       </HStack>
       {sheet?.name === 'edit' && (
         <EditPhotoSheet pet={pet} photo={sheet.photo} onClose={() => setSheet(null)} />
+      )}
+      {sheet?.name === 'report' && (
+        <ReportSheet photo={sheet.photo} onClose={() => setSheet(null)} />
       )}
     </>
   );
