@@ -13,6 +13,7 @@ import { PrintStack } from '@/components/common/PrintStack';
 import { Screen } from '@/components/common/Screen';
 import { ScreenBody } from '@/components/common/ScreenBody';
 import { HStack, VStack } from '@/components/common/stacks';
+import { PasskeySignIn } from '@/components/passkeys/PasskeySignIn';
 import { useRequestCode } from '@/hooks/auth';
 import { emailFormSchema } from '@/validation/authSchemas';
 
@@ -51,6 +52,7 @@ export default function SignInScreen(): ReactElement {
               isBusy={requestCode.isPending}
               onPress={submitForm}
             />
+            <PasskeySignIn />
             <HStack $justify="center" $wrap>
               <AppText color="secondaryText">{t('auth.newHere')}</AppText>
               <Button

@@ -1,6 +1,7 @@
 import './polyfills';
 
 import { phoneMediaPicker } from '@/platform/phone/phoneMediaPicker';
+import { phonePasskeys } from '@/platform/phone/phonePasskeys';
 import type { PlatformServices } from '@/platform/PlatformServices';
 
 import { fakeBilling } from '../fakeBilling';
@@ -19,5 +20,7 @@ export const services: PlatformServices = {
   mediaPicker: phoneMediaPicker,
   mediaConverter: browserMediaConverter,
   datePicker: { presentation: 'inline', Component: BrowserDatePicker },
+  // In a browser react-native-passkeys calls WebAuthn.
+  passkeys: phonePasskeys,
   billing: fakeBilling,
 };

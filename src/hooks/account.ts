@@ -5,7 +5,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { i18n } from '@/i18n/i18n';
 import {
+  deleteAccount,
   deleteAllSessions,
   deleteSession,
   updateAccount,
@@ -14,6 +16,7 @@ import {
 } from '@/network/generated';
 import { getAccountOptions, listPetsQueryKey } from '@/network/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/query/queryClient';
+import { showToast } from '@/services/toasts';
 import { setTokens } from '@/stores/sessionStore';
 
 import type { Mutation } from './mutation';
@@ -48,6 +51,17 @@ export function useSignOutEverywhere(): Mutation {
   return useMutation({
     mutationFn: () => deleteAllSessions(),
     onSuccess: () => setTokens(null),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useDeleteAccount(): Mutation {
+  return useMutation({
+    mutationFn: () => deleteAccount(),
+    onSuccess() {
+      setTokens(null);
+      showToast(i18n.t('accountData.deletion.done'));
+    },
     meta: { hasInlineError: true },
   });
 }

@@ -4,15 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { LOCALES } from '@/i18n/i18n';
 import { usePlatformServices } from '@/platform/PlatformServices';
-import { saveLanguage } from '@/services/language';
+import { setLanguagePreference } from '@/services/language';
 import type { LanguagePreference } from '@/stores/languageStore';
 
 import { useAccountQuery, useUpdateAccount } from './account';
 import type { Mutation } from './mutation';
 
-export function useSaveLanguage(): Mutation<LanguagePreference> {
+export function useSetLanguagePreference(): Mutation<LanguagePreference> {
   const { secureStorage } = usePlatformServices();
-  return useMutation({ mutationFn: (preference) => saveLanguage(secureStorage, preference) });
+  return useMutation({
+    mutationFn: (preference) => setLanguagePreference(secureStorage, preference),
+  });
 }
 
 /** Sends the app's language to the server, for mail and push. Each account refetch retries it. */

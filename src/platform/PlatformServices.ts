@@ -6,6 +6,7 @@ import type { FileTransfer } from './FileTransfer';
 import type { MediaConverter } from './MediaConverter';
 import type { MediaLibrary } from './MediaLibrary';
 import type { MediaPicker } from './MediaPicker';
+import type { Passkeys } from './Passkeys';
 import type { SecureStorage } from './SecureStorage';
 import type { ShareSheet } from './ShareSheet';
 
@@ -18,6 +19,7 @@ export interface PlatformServices {
   mediaPicker: MediaPicker;
   mediaConverter: MediaConverter;
   datePicker: DatePicker;
+  passkeys: Passkeys;
   billing: Billing;
 }
 

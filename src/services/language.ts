@@ -28,7 +28,7 @@ export async function restoreLanguage(storage: SecureStorage): Promise<void> {
   useLanguageStore.setState({ isRestored: true });
 }
 
-export async function saveLanguage(
+export async function setLanguagePreference(
   storage: SecureStorage,
   preference: LanguagePreference,
 ): Promise<void> {

@@ -45,6 +45,11 @@ export function createFakeServices() {
       createPosterFrame: jest.fn(async (videoUri) => `${videoUri}.poster.jpg`),
     },
     datePicker: { presentation: 'dialog', Component: FakeDatePicker },
+    passkeys: {
+      isSupported: jest.fn(() => true),
+      createCredential: jest.fn(async () => null),
+      getAssertion: jest.fn(async () => null),
+    },
     billing: {
       getProducts: jest.fn(async () => [
         { id: 'member', displayPrice: '$2.99', period: { unit: 'month' as const, count: 1 } },

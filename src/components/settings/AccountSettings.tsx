@@ -7,8 +7,9 @@ import { RowGroup } from '@/components/common/RowGroup';
 import type { Account } from '@/network/generated';
 import { openPublicPage } from '@/services/publicPages';
 
+import { AccountGroup } from './AccountGroup';
+import { DataGroup } from './DataGroup';
 import { DemoAlbumsRow } from './DemoAlbumsRow';
-import { DisplayNameRow } from './DisplayNameRow';
 import { LanguageRow } from './LanguageRow';
 
 interface AccountSettingsProps {
@@ -28,9 +29,8 @@ export function AccountSettings({ account }: AccountSettingsProps): ReactElement
         />
       )}
       <PlanCard account={account} />
-      <RowGroup label={t('settings.groups.account')}>
-        <DisplayNameRow account={account} />
-      </RowGroup>
+      <AccountGroup account={account} />
+      <DataGroup />
       <RowGroup label={t('settings.groups.preferences')}>
         <LanguageRow />
         <DemoAlbumsRow account={account} />

@@ -17,7 +17,7 @@ export function DisplayNameRow({ account }: DisplayNameRowProps): ReactElement {
         icon="person-outline"
         title={account.displayName}
         subtitle={account.email}
-        onPress={() => setIsEditing(true)}
+        onPress={account.isSuspended ? undefined : () => setIsEditing(true)}
       />
       {isEditing && (
         <DisplayNameSheet displayName={account.displayName} onClose={() => setIsEditing(false)} />

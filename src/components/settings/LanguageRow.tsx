@@ -6,14 +6,14 @@ import { ChoiceRow } from '@/components/common/ChoiceRow';
 import { Row } from '@/components/common/Row';
 import { RowGroup } from '@/components/common/RowGroup';
 import { Sheet } from '@/components/common/Sheet';
-import { useSaveLanguage } from '@/hooks/language';
+import { useSetLanguagePreference } from '@/hooks/language';
 import { LANGUAGE_PREFERENCES, useLanguageStore } from '@/stores/languageStore';
 
 export function LanguageRow(): ReactElement {
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
   const selectedPreference = useLanguageStore((state) => state.preference);
-  const saveLanguage = useSaveLanguage();
+  const setLanguagePreference = useSetLanguagePreference();
   const closeSheet = (): void => setIsChoosing(false);
 
   return (
@@ -33,7 +33,7 @@ export function LanguageRow(): ReactElement {
                 key={preference}
                 title={t(`settings.language.options.${preference}`)}
                 isSelected={preference === selectedPreference}
-                onPress={() => saveLanguage.mutate(preference, { onSuccess: closeSheet })}
+                onPress={() => setLanguagePreference.mutate(preference, { onSuccess: closeSheet })}
               />
             ))}
           </RowGroup>

@@ -5,6 +5,7 @@ import { phoneFileTransfer } from './phoneFileTransfer';
 import { phoneMediaConverter } from './phoneMediaConverter';
 import { phoneMediaLibrary } from './phoneMediaLibrary';
 import { phoneMediaPicker } from './phoneMediaPicker';
+import { phonePasskeys } from './phonePasskeys';
 import { phoneSecureStorage } from './phoneSecureStorage';
 import { phoneShareSheet } from './phoneShareSheet';
 
@@ -16,5 +17,6 @@ export const phoneServices: PlatformServices = {
   mediaPicker: phoneMediaPicker,
   mediaConverter: phoneMediaConverter,
   datePicker: phoneDatePicker,
+  passkeys: phonePasskeys,
   billing: phoneBilling,
 };

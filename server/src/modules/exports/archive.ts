@@ -65,12 +65,12 @@ export async function writeArchive(
   const exportedPhotos = await listExportedPhotos(db, userId);
   const mediaBytes = exportedPhotos.reduce((total, { photo }) => total + photo.sizeBytes, 0);
   let writtenBytes = 0;
+  let heartbeatAt = clock.now();
 
   async function* generateChunks(): AsyncGenerator<Buffer> {
     const chunks: AsyncIterable<Buffer> = createZipStream(
       generateEntries(context, userId, exportedPhotos),
     );
-    let heartbeatAt = clock.now();
     for await (const chunk of chunks) {
       yield chunk;
       writtenBytes += chunk.length;

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { useAddPasskey } from '@/hooks/passkeys';
+import { usePlatformServices } from '@/platform/PlatformServices';
+import { showToast } from '@/services/toasts';
+
+import { PasskeyErrorNotice } from './PasskeyErrorNotice';
+
+export function AddPasskeyButton(): ReactElement {
+  const { t } = useTranslation();
+  const { passkeys } = usePlatformServices();
+  const addPasskey = useAddPasskey();
+
+  function handlePress(): void {
+    addPasskey.mutate(undefined, {
+      onSuccess(outcome) {
+        if (outcome === 'completed') {
+          showToast(t('passkeys.added'));
+        }
+      },
+    });
+  }
+
+  if (!passkeys.isSupported()) {
+    return <Notice icon="information-circle" tone="warning" message={t('passkeys.unsupported')} />;
+  }
+  return (
+    <>
+      <PasskeyErrorNotice error={addPasskey.error} promptFailureMessage={t('passkeys.addFailed')} />
+      <Button
+        label={t('passkeys.add')}
+        icon="add"
+        isBusy={addPasskey.isPending}
+        onPress={handlePress}
+      />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { ErrorNotice } from '@/components/common/ErrorNotice';
+import { useDeletePasskey } from '@/hooks/passkeys';
+
+interface RemovePasskeyDialogProps {
+  passkeyId: string;
+  onClose: () => void;
+}
+
+export function RemovePasskeyDialog({
+  passkeyId,
+  onClose,
+}: RemovePasskeyDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const deletePasskey = useDeletePasskey();
+  return (
+    <ConfirmDialog
+      icon="key-outline"
+      title={t('passkeys.remove.title')}
+      message={t('passkeys.remove.message')}
+      confirmLabel={t('passkeys.remove.confirm')}
+      isDestructive
+      isBusy={deletePasskey.isPending}
+      onConfirm={() => deletePasskey.mutate(passkeyId, { onSuccess: onClose })}
+      onCancel={onClose}
+    >
+      <ErrorNotice error={deletePasskey.error} />
+    </ConfirmDialog>
+  );
+}
