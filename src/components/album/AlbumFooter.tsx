@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import { Button } from '@/components/common/Button';
+import { UploadStatusBar } from '@/components/upload/UploadStatusBar';
 import { radii, shadows, spacing } from '@/design/tokens';
 import type { PhotoFilter } from '@/hooks/album';
 import type { Pet } from '@/network/generated';
@@ -23,6 +24,7 @@ export function AlbumFooter({ pet, filter, onReturnToLatest }: AlbumFooterProps)
 
   return (
     <Container style={{ bottom: insets.bottom + spacing.md }}>
+      {!asSeatId && <UploadStatusBar petId={pet.id} />}
       <Buttons>
         {month !== undefined && (
           <FloatingButton
