@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
 import { usePurchaseResend } from '@/hooks/billing';
 import { useAccountLocaleSync } from '@/hooks/language';
+import { useOpenPendingInvite } from '@/hooks/useOpenPendingInvite';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -17,6 +18,7 @@ const VIEWER_OPTIONS = {
 export default function SignedInNavigator(): ReactElement {
   useAccountLocaleSync();
   usePurchaseResend();
+  useOpenPendingInvite();
   return (
     <ScreenStack>
       <Stack.Screen name="(tabs)" />

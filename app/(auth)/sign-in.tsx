@@ -13,6 +13,7 @@ import { PrintStack } from '@/components/common/PrintStack';
 import { Screen } from '@/components/common/Screen';
 import { ScreenBody } from '@/components/common/ScreenBody';
 import { HStack, VStack } from '@/components/common/stacks';
+import { PendingInviteNotice } from '@/components/invites/PendingInviteNotice';
 import { PasskeySignIn } from '@/components/passkeys/PasskeySignIn';
 import { useRequestCode } from '@/hooks/auth';
 import { emailFormSchema } from '@/validation/authSchemas';
@@ -45,6 +46,7 @@ export default function SignInScreen(): ReactElement {
             </AppText>
           </VStack>
           <VStack $gap="md">
+            <PendingInviteNotice />
             <EmailField control={control} name="email" onSubmitEditing={submitForm} />
             <ErrorNotice error={requestCode.error} />
             <Button
