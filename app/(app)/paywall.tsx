@@ -24,7 +24,7 @@ export default function PaywallScreen(): ReactElement {
 
   // With large text, pinned actions would leave no room for the comparison.
   const areActionsPinned = fontScale <= COMPACT_FONT_SCALE;
-  const actions = <PaywallActions account={account} />;
+  const actions = !plansQuery.isLoadingError && <PaywallActions account={account} />;
 
   return (
     <Screen>

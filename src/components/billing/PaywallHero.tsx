@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
@@ -11,7 +11,7 @@ import { paletteGradients } from '@/design/palettes';
 import { radii, spacing } from '@/design/tokens';
 import type { Pet } from '@/network/generated';
 
-const PORTRAIT_SIZE = 104;
+const PORTRAIT_TO_WINDOW_HEIGHT_RATIO = 0.12;
 
 interface PaywallHeroProps {
   /** The user's first own pet, if they have one. */
@@ -22,6 +22,7 @@ interface PaywallHeroProps {
 /** Fills the top of a `ScreenBody` from edge to edge. The next child overlaps its lower edge. */
 export function PaywallHero({ pet, isMember }: PaywallHeroProps): ReactElement {
   const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
   const offerTitle = pet
     ? t('billing.paywall.title', { name: pet.name })
     : t('billing.paywall.titleWithoutPet');
@@ -29,7 +30,7 @@ export function PaywallHero({ pet, isMember }: PaywallHeroProps): ReactElement {
     <Container $gap="sm" $align="center">
       <OverscrollFill />
       <LinearGradient colors={paletteGradients.teal} style={StyleSheet.absoluteFill} />
-      <Portrait>
+      <Portrait style={{ width: Math.round(windowHeight * PORTRAIT_TO_WINDOW_HEIGHT_RATIO) }}>
         <PetCover pet={pet ?? { species: 'cat', cover: null }} />
       </Portrait>
       <Titles $gap="xxs">
@@ -60,8 +61,7 @@ const OverscrollFill = styled.View`
 `;
 
 const Portrait = styled.View`
-  width: ${PORTRAIT_SIZE}px;
-  height: ${PORTRAIT_SIZE}px;
+  aspect-ratio: 1;
   overflow: hidden;
   border: 3px solid ${({ theme }) => theme.colors.highlight};
   border-radius: ${radii.full}px;

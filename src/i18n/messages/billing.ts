@@ -23,7 +23,7 @@ export const billing = defineMessages({
       explanation:
         'Pick what stays active on the free plan. The rest is read-only: the photos stay, but nobody can add more. You can change this any time.',
       upgradeTitle: 'Upgrade to keep it all active',
-      upgradeSubtitle: 'Everything unlocks straight away',
+      upgradeSubtitle: 'Everything unlocks at once',
       groups: {
         pets: 'Your pets',
         familySeats: 'Family seats',
@@ -53,7 +53,7 @@ export const billing = defineMessages({
     },
     paywall: {
       title: 'More room for {{name}}',
-      titleWithoutPet: 'More room for every memory',
+      titleWithoutPet: 'More room for your pets',
       subtitle: 'Still private. Still no ads.',
       memberTitle: 'You’re a Member',
       memberSubtitle: 'Thank you for keeping Lapful ad-free.',
@@ -151,7 +151,7 @@ export const billing = defineMessages({
     },
     paywall: {
       title: 'Más sitio para {{name}}',
-      titleWithoutPet: 'Más sitio para cada recuerdo',
+      titleWithoutPet: 'Más sitio para tus mascotas',
       subtitle: 'Igual de privado. Y sin anuncios.',
       memberTitle: 'Ya eres Miembro',
       memberSubtitle: 'Gracias por mantener Lapful sin anuncios.',

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { storeEnum } from '../../db/schema/entitlements.ts';
-import { createTextSchema } from '../../http/schemas.ts';
 
 const MAX_RECEIPT_LENGTH = 20_000;
 
@@ -10,8 +9,10 @@ const storeSchema = z.enum(storeEnum.enumValues).meta({ id: 'Store' });
 export const purchaseInputSchema = z
   .object({
     store: storeSchema,
-    receipt: createTextSchema(MAX_RECEIPT_LENGTH)
-      .min(1)
+    receipt: z
+      .string()
+      .max(MAX_RECEIPT_LENGTH)
+      .regex(/^[!-~]+$/, 'expected printable ASCII characters')
       .meta({ description: 'Apple’s signed transaction, or Google’s purchase token' }),
     allowsTransfer: z
       .boolean()

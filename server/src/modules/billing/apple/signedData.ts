@@ -10,7 +10,7 @@ const RECEIPT_SIGNER_OID = '1.2.840.113635.100.6.11.1';
 const WWDR_INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
 
 const headerSchema = z.object({ x5c: z.tuple([z.base64(), z.base64(), z.base64()]) });
-const payloadSchema = z.looseObject({ signedDate: z.coerce.date() });
+const payloadSchema = z.looseObject({ signedDate: z.number() });
 
 async function assertIssuedBy(
   certificate: X509Certificate,
@@ -39,8 +39,9 @@ export async function verifySignedData(jws: string, rootCertificate: string): Pr
   const root = new X509Certificate(rootCertificate);
 
   // A phone keeps a signed transaction after its certificate expires, so the signing date applies.
-  await assertIssuedBy(intermediate, root, WWDR_INTERMEDIATE_OID, payload.signedDate);
-  await assertIssuedBy(leaf, intermediate, RECEIPT_SIGNER_OID, payload.signedDate);
+  const signedAt = new Date(payload.signedDate);
+  await assertIssuedBy(intermediate, root, WWDR_INTERMEDIATE_OID, signedAt);
+  await assertIssuedBy(leaf, intermediate, RECEIPT_SIGNER_OID, signedAt);
   await compactVerify(jws, await leaf.publicKey.export(), { algorithms: ['ES256'] });
   return payload;
 }
