@@ -18,6 +18,10 @@ CREATE TABLE "blocks" (
 	"blocked_user_id" uuid NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "demo_versions" (
+	"checksum" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "entitlements" (
 	"store" "store" NOT NULL,
 	"subscription_id" text NOT NULL,

@@ -1,8 +1,12 @@
+import path from 'node:path';
+
 import { z } from 'zod';
 
 import { billingConfigShape } from './modules/billing/config.ts';
 import { passkeyConfigShape } from './modules/passkeys/config.ts';
 import { storageConfigSchema } from './storage/config.ts';
+
+const BUNDLED_DEMO_DIRECTORY = path.join(import.meta.dirname, '../demo');
 
 const secretSchema = z.string().min(32);
 
@@ -18,6 +22,7 @@ const baseConfigSchema = z.object({
   URL_SIGNING_SECRET: secretSchema,
 
   MEDIA_DIRECTORY: z.string().min(1),
+  DEMO_DIRECTORY: z.string().min(1).default(BUNDLED_DEMO_DIRECTORY),
 
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(1),

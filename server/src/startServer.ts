@@ -4,6 +4,7 @@ import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AppContext } from './context.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import { startJobRunner } from './jobs/runner.ts';
+import { loadDemoAlbums } from './modules/demo/service.ts';
 
 // Node's default of 5 minutes would abort a 2 GB video on a slow uplink.
 const REQUEST_TIMEOUT_MS = 4 * 60 * 60 * 1000;
@@ -16,13 +17,14 @@ async function closeHttpServer(server: Server): Promise<void> {
   clearTimeout(timeout);
 }
 
-/** Migrates, listens and runs jobs. The returned function shuts down gracefully. */
+/** Migrates, loads the demos, listens and runs jobs. The returned function shuts down gracefully. */
 export async function startServer(
   context: AppContext,
   app: RequestListener,
 ): Promise<() => Promise<void>> {
   const { config, db, logger } = context;
   await migrateDatabase(db);
+  await loadDemoAlbums(context);
 
   const server = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, app);
   server.setTimeout(IDLE_SOCKET_TIMEOUT_MS);

@@ -7,9 +7,9 @@ import { stagedUploads } from '../../db/schema/stagedUploads.ts';
 import type { Job } from '../../jobs/job.ts';
 import { createDiskStorage } from '../../storage/diskStorage.ts';
 import type { Storage } from '../../storage/storage.ts';
-import { TEMPORARY_PREFIX } from './multipart.ts';
 import { PHOTOS_PREFIX } from './service.ts';
 import { deleteStagedUploads, STAGED_PREFIX } from './staging.ts';
+import { TEMPORARY_PREFIX } from './temporaryFile.ts';
 
 // Longer than the request timeout, so that no upload in progress needs a file this old.
 const MIN_ORPHAN_AGE_HOURS = 5;

@@ -1,7 +1,4 @@
-import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, rm } from 'node:fs/promises';
-import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
 import type { Request, Response } from 'express';
@@ -11,10 +8,8 @@ import type { AppContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
 import { assertFileSize, MAX_FILE_BYTES } from './limits.ts';
 import { throwStorageError } from './storeFiles.ts';
+import { withTemporaryFile } from './temporaryFile.ts';
 import { FILE_CHUNK_BYTES } from './uploadedFile.ts';
-
-/** The directory under MEDIA_DIRECTORY that receives request bodies, with either storage driver. */
-export const TEMPORARY_PREFIX = 'tmp';
 
 const PART_LIMITS = { parts: 16, fieldSize: 4096, fieldNestingDepth: 0 };
 // An upper bound on the fields, part headers and boundaries around the file.
@@ -79,17 +74,11 @@ export async function withUploadedFile<Result>(
   const bodyBytes = Number(request.headers['content-length'] ?? 0);
   assertFileSize(bodyBytes - MAX_MULTIPART_OVERHEAD_BYTES, MAX_FILE_BYTES.video);
 
-  const directory = path.join(config.MEDIA_DIRECTORY, TEMPORARY_PREFIX, randomUUID());
-  const filePath = path.join(directory, 'file');
-  await mkdir(directory, { recursive: true, mode: 0o700 }).catch(throwStorageError);
-  try {
+  return withTemporaryFile(config, async (filePath) => {
     await receiveFile(request, response, filePath).catch(throwMultipartError);
     if (!request.file) {
       throw new ApiError('invalid_request', 'multipart body has no file part');
     }
-    return await use(filePath);
-  } finally {
-    // After an abort the file can still be opening, which makes the first attempt fail.
-    await rm(directory, { recursive: true, force: true, maxRetries: 1 });
-  }
+    return use(filePath);
+  });
 }
