@@ -2,20 +2,19 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/common/Screen';
-import { StackHeader } from '@/components/navigation/StackHeader';
-import { PetBoundary } from '@/components/petForm/PetBoundary';
+import { PetFormFrame } from '@/components/petForm/PetFormFrame';
 import { UploadForm } from '@/components/upload/UploadForm';
 
 export default function PhotoUploadScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id, galleryId } = useLocalSearchParams<{ id: string; galleryId?: string }>();
+  const { galleryId } = useLocalSearchParams<{ galleryId?: string }>();
   return (
-    <Screen>
-      <StackHeader title={t('upload.title')} exit="close" />
-      <PetBoundary petId={id} capability="upload" deniedTitle={t('upload.unavailableTitle')}>
-        {(pet) => <UploadForm pet={pet} initialGalleryId={galleryId || null} />}
-      </PetBoundary>
-    </Screen>
+    <PetFormFrame
+      title={t('upload.title')}
+      capability="upload"
+      deniedTitle={t('upload.unavailableTitle')}
+    >
+      {(pet) => <UploadForm pet={pet} initialGalleryId={galleryId || null} />}
+    </PetFormFrame>
   );
 }

@@ -1,12 +1,15 @@
-import type { ReactNode } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReadOnlyNotice } from '@/components/billing/ReadOnlyNotice';
 import { MessageState } from '@/components/common/MessageState';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
+import { Screen } from '@/components/common/Screen';
 import { ScreenBody } from '@/components/common/ScreenBody';
 import { Skeleton } from '@/components/common/Skeleton';
 import { VStack } from '@/components/common/stacks';
+import { StackHeader } from '@/components/navigation/StackHeader';
 import { radii, sizes } from '@/design/tokens';
 import { usePetQuery } from '@/hooks/pets';
 import type { Pet, PetCapabilities } from '@/network/generated';
@@ -21,22 +24,23 @@ const FORM_SKELETON = (
   </VStack>
 );
 
-interface PetBoundaryProps {
-  petId: string;
+interface PetFormFrameProps {
+  title: string;
   capability: keyof PetCapabilities;
   deniedTitle: string;
   children: (pet: Pet) => ReactNode;
 }
 
-/** Renders a form once its pet has loaded, provided that the user has `capability`. */
-export function PetBoundary({
-  petId,
+/** The screen around a form about the route's pet. It requires the user to have `capability`. */
+export function PetFormFrame({
+  title,
   capability,
   deniedTitle,
   children,
-}: PetBoundaryProps): ReactNode {
+}: PetFormFrameProps): ReactElement {
   const { t } = useTranslation();
-  const petQuery = usePetQuery(petId);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const petQuery = usePetQuery(id);
 
   function renderDenial(pet: Pet): ReactNode {
     return (
@@ -53,8 +57,11 @@ export function PetBoundary({
   }
 
   return (
-    <QueryBoundary query={petQuery} skeleton={FORM_SKELETON}>
-      {(pet) => (pet.capabilities[capability] ? children(pet) : renderDenial(pet))}
-    </QueryBoundary>
+    <Screen>
+      <StackHeader title={title} exit="close" />
+      <QueryBoundary query={petQuery} skeleton={FORM_SKELETON}>
+        {(pet) => (pet.capabilities[capability] ? children(pet) : renderDenial(pet))}
+      </QueryBoundary>
+    </Screen>
   );
 }
