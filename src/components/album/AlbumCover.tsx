@@ -1,7 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
@@ -15,6 +14,7 @@ import { formatDate } from '@/i18n/formatters';
 import type { Palette, Pet } from '@/network/generated';
 
 const MAX_DISPLAY_NAME_LENGTH = 14;
+const NO_BREAK_SPACE = '\u00a0';
 
 interface AlbumCoverProps {
   pet: Pet;
@@ -25,49 +25,56 @@ interface AlbumCoverProps {
 
 export function AlbumCover({ pet, height, palette }: AlbumCoverProps): ReactElement {
   const { t } = useTranslation();
-  const { lightScrim, scrim, transparent } = fixedColors;
-  const details = joinDetails(
-    pet.breed,
+  const { lightScrim, mediaScrim, transparent } = fixedColors;
+  const bottomColor = palette ? paletteGradients[palette][0] : mediaScrim;
+  const dates = [
     pet.birthday && t('album.born', { date: formatDate(pet.birthday, 'medium') }),
     pet.joinedDate && t('album.homeSince', { date: formatDate(pet.joinedDate, 'medium') }),
+  ];
+  const details = joinDetails(
+    pet.breed,
+    ...dates.map((text) => text?.replaceAll(' ', NO_BREAK_SPACE)),
   );
 
   return (
     <Container style={{ height }}>
       <PetCover pet={pet} />
-      <LinearGradient
-        colors={[
-          lightScrim,
-          transparent,
-          transparent,
-          palette ? paletteGradients[palette][0] : scrim,
-        ]}
-        locations={[0, 0.25, 0.45, palette ? 1 : 0.88]}
-        style={StyleSheet.absoluteFill}
-      />
-      {pet.role !== 'owner' && <Badge tone="surface" label={t(`common.roles.${pet.role}`)} />}
-      <AppText
-        variant={countCharacters(pet.name) > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
-        color="onMedia"
-        role="heading"
-        numberOfLines={3}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
-        {pet.name}
-      </AppText>
-      {details !== '' && (
-        <AppText color="onMedia" numberOfLines={3} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {details}
+      <TopScrim colors={[lightScrim, transparent]} />
+      <Caption colors={[transparent, lightScrim, bottomColor]} locations={[0, 0.4, 1]}>
+        {pet.role !== 'owner' && <Badge tone="surface" label={t(`common.roles.${pet.role}`)} />}
+        <AppText
+          variant={countCharacters(pet.name) > MAX_DISPLAY_NAME_LENGTH ? 'heading' : 'display'}
+          color="onMedia"
+          role="heading"
+          numberOfLines={3}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {pet.name}
         </AppText>
-      )}
+        {details !== '' && (
+          <AppText color="onMedia" numberOfLines={3} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {details}
+          </AppText>
+        )}
+      </Caption>
     </Container>
   );
 }
 
 const Container = styled.View`
-  align-items: flex-start;
   justify-content: flex-end;
-  gap: 2px;
-  padding: ${spacing.md}px;
   background-color: ${({ theme }) => theme.colors.brand};
+`;
+
+const TopScrim = styled(LinearGradient)`
+  position: absolute;
+  top: 0;
+  width: 100%;
+  height: 25%;
+`;
+
+const Caption = styled(LinearGradient)`
+  align-items: flex-start;
+  gap: 2px;
+  padding: ${spacing.xxl}px ${spacing.md}px ${spacing.md}px;
 `;

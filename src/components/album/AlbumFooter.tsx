@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,9 +5,12 @@ import styled from 'styled-components/native';
 
 import { Button } from '@/components/common/Button';
 import { UploadStatusBar } from '@/components/upload/UploadStatusBar';
-import { radii, shadows, spacing } from '@/design/tokens';
-import type { PhotoFilter } from '@/hooks/album';
+import { spacing } from '@/design/tokens';
+import { usePhotoListQuery, type PhotoFilter } from '@/hooks/album';
 import type { Pet } from '@/network/generated';
+
+import { AddPhotoButton } from './AddPhotoButton';
+import { SeatPreviewBanner } from './SeatPreviewBanner';
 
 interface AlbumFooterProps {
   pet: Pet;
@@ -20,30 +22,25 @@ interface AlbumFooterProps {
 export function AlbumFooter({ pet, filter, onReturnToLatest }: AlbumFooterProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { asSeatId, galleryId, month } = filter;
+  const { data: photos = [] } = usePhotoListQuery(pet.id, filter);
+  const { asSeatId, month } = filter;
 
   return (
     <Container style={{ bottom: insets.bottom + spacing.md }}>
       {!asSeatId && <UploadStatusBar petId={pet.id} />}
       <Buttons>
         {month !== undefined && (
-          <FloatingButton
+          <Button
             label={t('album.jump.latest')}
             icon="arrow-up"
             variant="outlined"
+            shape="floating"
             onPress={onReturnToLatest}
           />
         )}
-        {pet.capabilities.upload && !asSeatId && (
-          <FloatingButton
-            label={t(pet.role === 'owner' ? 'pets.addPhoto' : 'album.contribute')}
-            icon="add"
-            onPress={() =>
-              router.push({ pathname: '/pets/[id]/upload', params: { id: pet.id, galleryId } })
-            }
-          />
-        )}
+        {photos.length > 0 && <AddPhotoButton pet={pet} filter={filter} />}
       </Buttons>
+      {asSeatId !== undefined && <SeatPreviewBanner petId={pet.id} seatId={asSeatId} />}
     </Container>
   );
 }
@@ -61,8 +58,4 @@ const Buttons = styled.View`
   justify-content: flex-end;
   gap: ${spacing.xs}px;
   pointer-events: box-none;
-`;
-
-const FloatingButton = styled(Button).attrs({ style: shadows.floating })`
-  border-radius: ${radii.full}px;
 `;

@@ -10,6 +10,7 @@ import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { HeaderAction } from '@/components/navigation/HeaderAction';
 import { HeaderBar } from '@/components/navigation/HeaderBar';
+import { HolderMenuSheet } from '@/components/seats/HolderMenuSheet';
 import { COMPACT_FONT_SCALE } from '@/design/tokens';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Pet } from '@/network/generated';
@@ -82,6 +83,7 @@ export function AlbumHeader({
           />
         )}
       </HeaderBar>
+      {isMenuOpen && <HolderMenuSheet pet={pet} onClose={() => setIsMenuOpen(false)} />}
     </View>
   );
 }

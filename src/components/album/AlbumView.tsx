@@ -61,7 +61,9 @@ export function AlbumView({ pet, asSeatId }: AlbumViewProps): ReactElement {
     }
   }
 
-  const tabs = (
+  const hasTabs = galleries.length > 0 || pet.photoCount > 0;
+  const tabsHeight = hasTabs ? GALLERY_TABS_HEIGHT : 0;
+  const tabs = hasTabs && (
     <GalleryTabs
       galleries={galleries}
       hasAllTab={pet.capabilities.viewAll}
@@ -82,7 +84,7 @@ export function AlbumView({ pet, asSeatId }: AlbumViewProps): ReactElement {
         </NoticeSlot>
       )}
       {pet.capabilities.manage && <OwnerActions pet={pet} />}
-      <View onLayout={cover.handleTabsLayout} style={{ height: GALLERY_TABS_HEIGHT }}>
+      <View onLayout={cover.handleTabsLayout} style={{ height: tabsHeight }}>
         {!cover.areTabsPinned && tabs}
       </View>
       {!asSeatId && gallery === defaultGallery && <MemoryCard pet={pet} />}
@@ -110,10 +112,8 @@ export function AlbumView({ pet, asSeatId }: AlbumViewProps): ReactElement {
         filter={filter}
         selection={selection}
         isSelectable={isSelectable}
-        header={
-          month ? <View style={{ height: cover.headerHeight + GALLERY_TABS_HEIGHT }} /> : profile
-        }
-        emptyState={<AlbumEmptyState pet={pet} isGallery={gallery !== undefined} />}
+        header={month ? <View style={{ height: cover.headerHeight + tabsHeight }} /> : profile}
+        emptyState={<AlbumEmptyState pet={pet} filter={filter} />}
         onJumpToMonth={jumpToMonth}
         onScroll={month ? undefined : cover.handleScroll}
       />

@@ -41,13 +41,13 @@ export function MemoryCard({ pet }: MemoryCardProps): ReactElement | null {
           <SignedImage image={memory.cover} variant="thumbnail" />
         </Picture>
         <VStack $fill $padding="sm" $justify="center">
-          <AppText variant="subheading">
+          <AppText variant="bodyStrong">
             {t(`album.memory.${memory.kind}`, { name: pet.name, count: memory.yearCount })}
           </AppText>
           <HStack $gap="xxs">
             <Icon name={MEMORY_ICONS[memory.kind]} size={13} />
             <AppText variant="caption" color="primary">
-              {t('album.memory.lookBack', { count: memory.photoCount })}
+              {t('common.photoCount', { count: memory.photoCount })}
             </AppText>
           </HStack>
         </VStack>
@@ -74,6 +74,6 @@ const Content = styled(Touchable)`
 `;
 
 const Picture = styled.View`
-  width: 76px;
-  min-height: 76px;
+  width: 68px;
+  min-height: 68px;
 `;

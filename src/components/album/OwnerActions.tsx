@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { Button } from '@/components/common/Button';
@@ -8,21 +9,27 @@ import { HStack } from '@/components/common/stacks';
 import { spacing } from '@/design/tokens';
 import type { Pet } from '@/network/generated';
 
+const MIN_WIDTH_FOR_FULL_LABELS = 400;
+
 interface OwnerActionsProps {
   pet: Pet;
 }
 
 export function OwnerActions({ pet }: OwnerActionsProps): ReactElement {
   const { t } = useTranslation();
+  const labelSize = useWindowDimensions().width >= MIN_WIDTH_FOR_FULL_LABELS ? 'full' : 'short';
   return (
     <Container $gap="xs" $wrap>
       <Action
         label={t('galleries.title')}
         onPress={() => router.push(`/pets/${pet.id}/galleries`)}
       />
-      <Action label={t('album.manageSeats')} onPress={() => router.push(`/pets/${pet.id}/seats`)} />
       <Action
-        label={t('album.reviewQueue')}
+        label={t(`album.seats.${labelSize}`)}
+        onPress={() => router.push(`/pets/${pet.id}/seats`)}
+      />
+      <Action
+        label={t(`album.review.${labelSize}`)}
         badgeCount={pet.pendingPhotoCount}
         onPress={() => router.push(`/pets/${pet.id}/review`)}
       />

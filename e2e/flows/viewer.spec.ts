@@ -1,0 +1,72 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, test, type Page } from '@playwright/test';
+
+import { expectImageLoaded, getTiles } from '../support/album';
+import { createOwnedAlbum, createTestPhoto } from '../support/api';
+import { getButton, openApp } from '../support/app';
+
+/** Opens the first of two photos, captioned "Newer" and "Older". */
+async function openViewer(page: Page) {
+  const { owner, pet } = await createOwnedAlbum();
+  await createTestPhoto(owner, pet, { caption: 'Older' });
+  await createTestPhoto(owner, pet, { caption: 'Newer' });
+  await openApp(page, owner, `/pets/${pet.id}`);
+  await getTiles(page).first().click();
+  const image = page.getByRole('img', { name: /Newer/ });
+  await expectImageLoaded(image);
+  return image;
+}
+
+async function dragFromCenter(page: Page, deltaX: number, deltaY: number) {
+  await page.mouse.move(300, 400);
+  await page.mouse.down();
+  await page.mouse.move(300 + deltaX, 400 + deltaY, { steps: 12 });
+  await page.mouse.up();
+}
+
+test('a swipe shows the next photo', async ({ page }) => {
+  await openViewer(page);
+
+  await dragFromCenter(page, -280, 0);
+
+  await expect(page.getByText('Older')).toBeVisible();
+});
+
+test('a drag down closes the viewer', async ({ page }) => {
+  await openViewer(page);
+
+  await dragFromCenter(page, 0, 250);
+
+  await expect(page).not.toHaveURL(/viewer/);
+});
+
+test('a tap hides the controls', async ({ page }) => {
+  await openViewer(page);
+
+  await page.mouse.click(206, 400);
+
+  await expect(getButton(page, 'Close')).toBeHidden();
+});
+
+test('a double tap zooms in', async ({ page }) => {
+  const image = await openViewer(page);
+
+  await page.mouse.dblclick(206, 400);
+
+  await expect.poll(async () => (await image.boundingBox())?.width).toBeGreaterThan(800);
+});
+
+test('a video plays after its first URL is refused', async ({ page }) => {
+  const { owner, pet } = await createOwnedAlbum({ isMember: true });
+  const file = new Blob([await readFile('server/dev/seed/clip.mp4')]);
+  await createTestPhoto(owner, pet, { file, mediaType: 'video' });
+  await openApp(page, owner, `/pets/${pet.id}`);
+  await page.route('**/media/*/video?*', (route) => route.fulfill({ status: 403 }), { times: 1 });
+
+  await getTiles(page).click();
+
+  await expect
+    .poll(() => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime))
+    .toBeGreaterThan(0);
+});

@@ -1,0 +1,230 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+
+import { invalidatePet } from '@/query/invalidation';
+
+import { mockAlbum } from '../support/albumApi';
+import {
+  createPhotoPage,
+  createSharedPet,
+  createTestPet,
+  createTestPhoto,
+} from '../support/factories';
+import { getRequests, mockError, mockResponse, onRoute } from '../support/mockApi';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+
+function getLastPhotoQuery() {
+  return getRequests('GET /pets/biscuit/photos').at(-1)?.query;
+}
+
+function getTileImage() {
+  return screen.UNSAFE_getAllByType(Image).find(({ props }) => props.recyclingKey === 'photo-1')!;
+}
+
+async function openAlbum(path = '/pets/biscuit') {
+  const app = await renderApp(path);
+  await screen.findByText('December 2026');
+  return app;
+}
+
+describe('Pet Album', () => {
+  it('shows the pet’s age in the month header', async () => {
+    mockAlbum();
+
+    await openAlbum();
+
+    expect(screen.getByText('2 years, 11 months')).toBeOnTheScreen();
+  });
+
+  it('requests a gallery’s photos when its tab is pressed', async () => {
+    mockAlbum();
+    await openAlbum();
+
+    await pressControl('Walks', 'tab');
+
+    expect(getLastPhotoQuery()).toEqual({ galleryId: 'walks' });
+  });
+
+  it('opens on the first gallery for a seat without viewAll', async () => {
+    const pet = createSharedPet();
+    mockAlbum({ pet: { ...pet, capabilities: { ...pet.capabilities, viewAll: false } } });
+
+    await renderApp('/pets/biscuit');
+
+    expect(await screen.findByRole('tab', { name: 'Walks' })).toBeSelected();
+    expect(screen.queryByRole('tab', { name: 'All' })).toBeNull();
+  });
+
+  it('gives a holder Contribute in place of the owner’s actions', async () => {
+    mockAlbum({ pet: createSharedPet() });
+
+    await openAlbum();
+
+    expect(screen.getByRole('button', { name: 'Contribute' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Manage seats|Edit|Add photo/ })).toBeNull();
+  });
+
+  it('loads the next page near the end of the grid', async () => {
+    mockAlbum();
+    const olderPage = createPhotoPage([
+      createTestPhoto({ id: 'photo-2', takenDate: '2025-03-01' }),
+    ]);
+    const firstPage = createPhotoPage([createTestPhoto()], { nextCursor: 'older' });
+    onRoute('GET /pets/biscuit/photos').reply(({ url }) => [
+      200,
+      url?.includes('cursor=older') ? olderPage : firstPage,
+    ]);
+
+    await openAlbum();
+
+    expect(await screen.findByText('March 2025')).toBeOnTheScreen();
+  });
+
+  it('shows a failed request as an error, not as an empty album', async () => {
+    mockAlbum();
+    mockError('GET /pets/biscuit/photos', 500, 'internal_error');
+
+    await renderApp('/pets/biscuit');
+
+    expect(await screen.findByText('That didn’t load')).toBeOnTheScreen();
+  });
+
+  it('asks the owner of an empty album for a first photo', async () => {
+    mockAlbum({ pet: createTestPet({ photoCount: 0 }), photos: [] });
+
+    await renderApp('/pets/biscuit');
+
+    expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
+  });
+
+  it('keeps loaded photos and marks them when the phone goes offline', async () => {
+    mockAlbum();
+    await openAlbum();
+
+    act(() => onlineManager.setOnline(false));
+
+    expect(screen.getByLabelText('Photo, 8 December 2026, First swim, Offline')).toBeOnTheScreen();
+  });
+
+  it('records the visit of a holder who has new photos', async () => {
+    mockAlbum({ pet: createSharedPet({ newPhotoCount: 2 }) });
+    mockResponse('POST /pets/biscuit/visits');
+
+    await openAlbum();
+
+    expect(getRequests('POST /pets/biscuit/visits')).toHaveLength(1);
+  });
+});
+
+describe('a tile’s image', () => {
+  beforeEach(() => mockAlbum());
+
+  it('is cached in memory only', async () => {
+    await openAlbum();
+
+    expect(getTileImage().props.cachePolicy).toBe('memory');
+  });
+
+  it('keeps its URL when a refetch brings a new one', async () => {
+    await openAlbum();
+    mockAlbum({ photos: [createTestPhoto({ previewUrl: 'http://localhost/media/newer' })] });
+
+    await act(() => invalidatePet('biscuit'));
+    await advanceTime(0);
+
+    expect(getTileImage().props.source.uri).toBe('http://localhost/media/photo-1/preview');
+  });
+
+  it('requests a new URL once, however often loading fails', async () => {
+    await openAlbum();
+
+    fireEvent(getTileImage(), 'error');
+    await advanceTime(0);
+    fireEvent(getTileImage(), 'error');
+    await advanceTime(0);
+
+    expect(getRequests('GET /photos/photo-1/url')).toHaveLength(1);
+  });
+});
+
+describe('jump to a month', () => {
+  it('requests the page that starts at that month', async () => {
+    mockAlbum();
+    mockResponse('GET /pets/biscuit/months', { items: [{ month: '2018-04', photoCount: 83 }] });
+    await openAlbum();
+
+    await pressControl(/^December 2026/);
+    await pressControl('April 2018, 83 photos');
+
+    expect(getLastPhotoQuery()).toEqual({ month: '2018-04' });
+  });
+
+  it('then loads the newer months above it', async () => {
+    mockAlbum();
+    mockResponse('GET /pets/biscuit/months', { items: [{ month: '2018-04', photoCount: 1 }] });
+    await openAlbum();
+    const aprilPage = createPhotoPage([createTestPhoto({ takenDate: '2018-04-02' })], {
+      previousCursor: 'newer',
+    });
+    const mayPage = createPhotoPage([createTestPhoto({ id: 'photo-2', takenDate: '2018-05-02' })]);
+    onRoute('GET /pets/biscuit/photos').reply(({ url }) => [
+      200,
+      url?.includes('before=newer') ? mayPage : aprilPage,
+    ]);
+
+    await pressControl(/^December 2026/);
+    await pressControl('April 2018, 1 photo');
+
+    expect(await screen.findByText('May 2018')).toBeOnTheScreen();
+  });
+});
+
+describe('memory card', () => {
+  beforeEach(() => {
+    mockAlbum();
+    const memory = { kind: 'birthday', yearCount: 3, photoCount: 1, cover: createTestPhoto() };
+    mockResponse('GET /pets/biscuit/memory', { memory });
+    mockResponse('DELETE /pets/biscuit/memory');
+  });
+
+  it('opens its photos in the viewer', async () => {
+    await openAlbum();
+
+    await pressControl(/^Biscuit is 3 today/);
+
+    expect(getLastPhotoQuery()).toEqual({
+      memoryDate: getRequests('GET /pets/biscuit/memory')[0]?.query.date,
+    });
+    expect(await screen.findByText('8 December 2026')).toBeOnTheScreen();
+  });
+
+  it('disappears when dismissed', async () => {
+    await openAlbum();
+
+    await pressControl('Dismiss memory');
+
+    expect(screen.queryByText('Biscuit is 3 today')).toBeNull();
+  });
+});
+
+describe('seat preview', () => {
+  beforeEach(() => {
+    mockAlbum({ pet: createSharedPet() });
+    mockResponse('GET /pets/biscuit/seats', { items: [{ id: 'seat-1', displayName: 'Priya' }] });
+  });
+
+  it('names the seat in a banner', async () => {
+    await openAlbum('/pets/biscuit?asSeatId=seat-1');
+
+    expect(await screen.findByText('Viewing as Priya')).toBeOnTheScreen();
+  });
+
+  it('offers no action that changes the album', async () => {
+    await openAlbum('/pets/biscuit?asSeatId=seat-1');
+
+    expect(
+      screen.queryByRole('button', { name: /Contribute|Select photos|Album options/ }),
+    ).toBeNull();
+  });
+});
