@@ -13,3 +13,17 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-video', () => ({
+  useVideoPlayer: () => jest.requireActual('./fakeVideoPlayer').fakeVideoPlayer,
+  VideoView: 'VideoView',
+}));
+// The jestSetup file of FlashList 2.0.2 mocks the same module, but also an export that is gone.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const createMeasurement = (height: number) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: createMeasurement(900),
+    measureFirstChildLayout: createMeasurement(900),
+    measureItemLayout: createMeasurement(100),
+  };
+});

@@ -19,6 +19,12 @@ const SHAPES = {
     paddingHorizontal: spacing.sm,
   },
   pill: { minHeight: sizes.touchTarget, borderRadius: radii.full, paddingHorizontal: spacing.sm },
+  floating: {
+    minHeight: sizes.button,
+    borderRadius: radii.full,
+    paddingHorizontal: 18,
+    ...shadows.floating,
+  },
 };
 
 interface ButtonProps {
