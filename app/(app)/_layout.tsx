@@ -5,6 +5,7 @@ import { ScreenStack } from '@/components/navigation/ScreenStack';
 import { usePurchaseResend } from '@/hooks/billing';
 import { useAccountLocaleSync } from '@/hooks/language';
 import { useOpenPendingInvite } from '@/hooks/useOpenPendingInvite';
+import { usePushDelivery } from '@/hooks/usePushDelivery';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -16,6 +17,7 @@ const VIEWER_OPTIONS = {
 } as const;
 
 export default function SignedInNavigator(): ReactElement {
+  usePushDelivery();
   useAccountLocaleSync();
   usePurchaseResend();
   useOpenPendingInvite();

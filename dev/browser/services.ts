@@ -8,6 +8,7 @@ import { fakeBilling } from '../fakeBilling';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileTransfer } from './browserFileTransfer';
 import { browserMediaConverter } from './browserMediaConverter';
+import { browserPush } from './browserPush';
 import { browserMediaLibrary, browserShareSheet } from './browserSharing';
 import { browserStorage } from './browserStorage';
 
@@ -20,6 +21,7 @@ export const services: PlatformServices = {
   mediaPicker: phoneMediaPicker,
   mediaConverter: browserMediaConverter,
   datePicker: { presentation: 'inline', Component: BrowserDatePicker },
+  push: browserPush,
   // In a browser react-native-passkeys calls WebAuthn.
   passkeys: phonePasskeys,
   billing: fakeBilling,

@@ -4,12 +4,14 @@ import { generateSignInCode } from '../src/modules/auth/signInCodes.ts';
 import { listAppOrigins } from '../src/modules/passkeys/relyingParty.ts';
 import { createAdjustableClock, type AdjustableClock } from './clock.ts';
 import { fakeStoreVerifier } from './fakeStoreVerifier.ts';
+import { createFakePushSender, type FakePushSender } from './fakePushSender.ts';
 import type { MailCatcher } from './mailCatcher.ts';
 import { isTestLogin, TEST_LOGIN_CODE } from './testLogins.ts';
 
 export interface DevContext extends AppContext {
   clock: AdjustableClock;
   mailCatcher: MailCatcher;
+  fakePushSender: FakePushSender;
 }
 
 /** Values for the settings that production requires from its operator. */
@@ -26,9 +28,12 @@ export function createDevContext(
 ): DevContext {
   const { PREVIEW_URL = 'http://localhost:8081' } = environment;
   const config = parseConfig({ ...DEV_SETTINGS, ...environment, SMTP_URL: mailCatcher.smtpUrl });
+  const fakePushSender = createFakePushSender();
   return {
     ...createContext(config),
     mailCatcher,
+    fakePushSender,
+    pushSenders: { ios: fakePushSender, android: fakePushSender },
     passkeyOrigins: [...listAppOrigins(config), PREVIEW_URL],
     clock: createAdjustableClock(),
     storeVerifiers: { apple: fakeStoreVerifier, google: fakeStoreVerifier },

@@ -13,6 +13,7 @@ import type { DevContext } from './context.ts';
 import { setEntitlement } from './entitlement.ts';
 import { createFakeStoreRouter } from './fakeStoreRouter.ts';
 import { TEST_LOGIN_CODE, TEST_LOGINS } from './testLogins.ts';
+import { emitTestPushEvent, TEST_PUSH_EVENT_TYPES } from './testPushEvents.ts';
 
 const eta = new Eta({ views: import.meta.dirname });
 
@@ -38,6 +39,7 @@ export function createDevRouter(context: DevContext): Router {
         logins,
         code: TEST_LOGIN_CODE,
         now: clock.now(),
+        pushEventTypes: TEST_PUSH_EVENT_TYPES,
       }),
     );
   });
@@ -67,6 +69,19 @@ export function createDevRouter(context: DevContext): Router {
     const { advanceSeconds } = z.object({ advanceSeconds: z.int32() }).parse(request.body);
     clock.advanceSeconds(advanceSeconds);
     response.sendStatus(204);
+  });
+
+  router.post('/dev/push-events', async (request, response) => {
+    const { email, type } = z
+      .object({ email: emailSchema, type: z.enum(TEST_PUSH_EVENT_TYPES) })
+      .parse(request.body);
+    await emitTestPushEvent(context, await getUserId(context, email), type);
+    response.sendStatus(204);
+  });
+
+  router.post('/dev/push-deliveries', (request, response) => {
+    const { token } = z.object({ token: z.string() }).parse(request.body);
+    response.json({ items: context.fakePushSender.takeMessages(token) });
   });
 
   router.post('/dev/media-faults', (request, response) => {

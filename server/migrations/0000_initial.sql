@@ -7,6 +7,7 @@ CREATE TYPE "public"."species" AS ENUM('cat', 'dog');--> statement-breakpoint
 CREATE TYPE "public"."media_type" AS ENUM('jpg', 'live', 'video');--> statement-breakpoint
 CREATE TYPE "public"."photo_status" AS ENUM('pending', 'approved', 'hidden');--> statement-breakpoint
 CREATE TYPE "public"."video_format" AS ENUM('mp4', 'mov');--> statement-breakpoint
+CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."report_reason" AS ENUM('inappropriate', 'harassment', 'not_mine', 'other');--> statement-breakpoint
 CREATE TYPE "public"."report_status" AS ENUM('open', 'upheld', 'dismissed');--> statement-breakpoint
 CREATE TYPE "public"."seat_level" AS ENUM('family', 'friends');--> statement-breakpoint
@@ -139,6 +140,23 @@ CREATE TABLE "photos" (
 	"duration_ms" integer
 );
 --> statement-breakpoint
+CREATE TABLE "push_preferences" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"new_photos" boolean DEFAULT true NOT NULL,
+	"contributions" boolean DEFAULT true NOT NULL,
+	"review_results" boolean DEFAULT true NOT NULL,
+	"seats" boolean DEFAULT true NOT NULL,
+	"reports" boolean DEFAULT true NOT NULL,
+	"exports" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"platform" "push_platform" NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -245,6 +263,8 @@ ALTER TABLE "pets" ADD CONSTRAINT "pets_cover_photo_id_photos_id_fk" FOREIGN KEY
 ALTER TABLE "photos" ADD CONSTRAINT "photos_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_gallery_fk" FOREIGN KEY ("pet_id","gallery_id","audience") REFERENCES "public"."galleries"("pet_id","id","audience") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "push_preferences" ADD CONSTRAINT "push_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint

@@ -10,10 +10,12 @@ import { healthRoutes } from './modules/health/routes.ts';
 import { inviteRoutes } from './modules/invites/routes.ts';
 import { mediaRoutes } from './modules/media/routes.ts';
 import { passkeyRoutes } from './modules/passkeys/routes.ts';
+import { notificationRoutes } from './modules/notifications/routes.ts';
 import { petRoutes } from './modules/pets/routes.ts';
 import { photoRoutes } from './modules/photos/routes.ts';
 import { planRoutes } from './modules/plans/routes.ts';
 import { reportRoutes } from './modules/reports/routes.ts';
+import { pushRoutes } from './modules/push/routes.ts';
 import { reviewRoutes } from './modules/review/routes.ts';
 import { seatRoutes } from './modules/seats/routes.ts';
 import { uploadRoutes } from './modules/uploads/routes.ts';
@@ -30,10 +32,12 @@ export const apiRoutes: Route[] = [
   ...inviteRoutes,
   ...mediaRoutes,
   ...passkeyRoutes,
+  ...notificationRoutes,
   ...petRoutes,
   ...photoRoutes,
   ...planRoutes,
   ...reportRoutes,
+  ...pushRoutes,
   ...reviewRoutes,
   ...seatRoutes,
   ...uploadRoutes,

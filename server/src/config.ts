@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { billingConfigShape } from './modules/billing/config.ts';
 import { passkeyConfigShape } from './modules/passkeys/config.ts';
+import { pushConfigShape } from './modules/push/config.ts';
 import { storageConfigSchema } from './storage/config.ts';
 
 const BUNDLED_DEMO_DIRECTORY = path.join(import.meta.dirname, '../demo');
@@ -30,6 +31,7 @@ const baseConfigSchema = z.object({
   IOS_BUNDLE_ID: z.string().min(1).default('app.lapful'),
   ANDROID_PACKAGE_NAME: z.string().min(1).default('app.lapful'),
   ...billingConfigShape,
+  ...pushConfigShape,
   ...passkeyConfigShape,
 });
 

@@ -8,6 +8,8 @@ import { generateSignInCode } from './modules/auth/signInCodes.ts';
 import type { StoreVerifiers } from './modules/billing/storeVerifier.ts';
 import { createStoreVerifiers } from './modules/billing/verifiers.ts';
 import { listAppOrigins } from './modules/passkeys/relyingParty.ts';
+import { createPushSenders } from './modules/push/createPushSenders.ts';
+import type { PushSenders } from './modules/push/pushSender.ts';
 import { createDiskStorage } from './storage/diskStorage.ts';
 import { createS3Storage } from './storage/s3Storage.ts';
 import type { Storage } from './storage/storage.ts';
@@ -25,6 +27,7 @@ export interface AppContext {
   mailer: Mailer;
   storeVerifiers: StoreVerifiers;
   passkeyOrigins: string[];
+  pushSenders: PushSenders;
   clock: Clock;
   generateSignInCode: (email: string) => string;
 }
@@ -42,6 +45,7 @@ export function createContext(config: Config): AppContext {
     mailer: createMailer(config),
     storeVerifiers: createStoreVerifiers(config),
     passkeyOrigins: listAppOrigins(config),
+    pushSenders: createPushSenders(config),
     clock: { now: () => new Date() },
     generateSignInCode,
   };

@@ -7,6 +7,7 @@ import type { MediaConverter } from './MediaConverter';
 import type { MediaLibrary } from './MediaLibrary';
 import type { MediaPicker } from './MediaPicker';
 import type { Passkeys } from './Passkeys';
+import type { Push } from './Push';
 import type { SecureStorage } from './SecureStorage';
 import type { ShareSheet } from './ShareSheet';
 
@@ -19,6 +20,7 @@ export interface PlatformServices {
   mediaPicker: MediaPicker;
   mediaConverter: MediaConverter;
   datePicker: DatePicker;
+  push: Push;
   passkeys: Passkeys;
   billing: Billing;
 }

@@ -45,6 +45,15 @@ export function createFakeServices() {
       createPosterFrame: jest.fn(async (videoUri) => `${videoUri}.poster.jpg`),
     },
     datePicker: { presentation: 'dialog', Component: FakeDatePicker },
+    push: {
+      getPermission: jest.fn(async () => 'denied'),
+      requestPermission: jest.fn(async () => 'granted'),
+      register: jest.fn(async () => ({ platform: 'ios' as const, token: 'device-1' })),
+      unregister: jest.fn(async () => undefined),
+      onMessage: jest.fn(() => jest.fn()),
+      onOpen: jest.fn(() => jest.fn()),
+      setBadgeCount: jest.fn(async () => undefined),
+    },
     passkeys: {
       isSupported: jest.fn(() => true),
       createCredential: jest.fn(async () => null),

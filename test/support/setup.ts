@@ -25,4 +25,5 @@ beforeEach(async () => {
   axiosMock.reset();
   mockResponse('GET /me', createTestAccount());
   mockResponse('GET /pets', { items: [] });
+  mockResponse('GET /notifications/unread-count', { unreadCount: 0 });
 });

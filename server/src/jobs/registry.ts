@@ -5,6 +5,8 @@ import { deleteFilesJob } from '../modules/media/jobs.ts';
 import { deleteExpiredChallengesJob } from '../modules/passkeys/challenges.ts';
 import { deleteOrphanFilesJob } from '../modules/uploads/jobs.ts';
 import { remindModeratorsJob, sendModeratorMailJob } from '../modules/reports/jobs.ts';
+import { deleteOldNotificationsJob } from '../modules/notifications/jobs.ts';
+import { fanOutPushJob, sendPushJob } from '../modules/push/jobs.ts';
 import type { Job } from './job.ts';
 
 export const registeredJobs: Job[] = [
@@ -17,4 +19,7 @@ export const registeredJobs: Job[] = [
   remindModeratorsJob,
   sendModeratorMailJob,
   sweepExportsJob,
+  deleteOldNotificationsJob,
+  fanOutPushJob,
+  sendPushJob,
 ];

@@ -2,6 +2,8 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUnreadCountQuery } from '@/hooks/notifications';
+
 import { BarButton } from './BarButton';
 import { FloatingBar } from './FloatingBar';
 
@@ -13,6 +15,7 @@ const TABS = [
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const { data: unreadCount } = useUnreadCountQuery();
   const selectedName = state.routes[state.index]?.name;
   return (
     <FloatingBar role="tablist">
@@ -25,6 +28,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
             label={t(`common.tabs.${name}`)}
             color={isSelected ? 'primary' : 'secondaryText'}
             isSelected={isSelected}
+            badgeCount={name === 'inbox' ? unreadCount : 0}
             onPress={() => navigation.navigate(name)}
           />
         );

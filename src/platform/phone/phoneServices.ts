@@ -6,6 +6,7 @@ import { phoneMediaConverter } from './phoneMediaConverter';
 import { phoneMediaLibrary } from './phoneMediaLibrary';
 import { phoneMediaPicker } from './phoneMediaPicker';
 import { phonePasskeys } from './phonePasskeys';
+import { phonePush } from './phonePush';
 import { phoneSecureStorage } from './phoneSecureStorage';
 import { phoneShareSheet } from './phoneShareSheet';
 
@@ -17,6 +18,7 @@ export const phoneServices: PlatformServices = {
   mediaPicker: phoneMediaPicker,
   mediaConverter: phoneMediaConverter,
   datePicker: phoneDatePicker,
+  push: phonePush,
   passkeys: phonePasskeys,
   billing: phoneBilling,
 };

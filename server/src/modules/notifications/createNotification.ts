@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { and, inArray, isNotNull, isNull, lt, sql } from 'drizzle-orm';
 
 import type { Transaction } from '../../db/database.ts';
 import { notifications, type NotificationType } from '../../db/schema/notifications.ts';
+import { enqueueJob } from '../../jobs/job.ts';
+import { fanOutPushJob } from '../push/jobs.ts';
 
 type NewNotification = typeof notifications.$inferInsert;
 
@@ -36,7 +40,7 @@ async function closeExpiredBatches(tx: Transaction, userIds: string[]): Promise<
     );
 }
 
-/** Stores one notification for each of several distinct users, in a constant number of queries. */
+/** Stores and pushes one notification for each distinct user, in a constant number of queries. */
 export async function createNotifications(
   tx: Transaction,
   newNotifications: NewNotification[],
@@ -46,9 +50,15 @@ export async function createNotifications(
   }
   const userIds = newNotifications.map(({ userId }) => userId);
   await closeExpiredBatches(tx, userIds);
+
+  const rows = newNotifications.map((values) => ({
+    ...values,
+    id: randomUUID(),
+    batchKey: getBatchKey(values),
+  }));
   await tx
     .insert(notifications)
-    .values(newNotifications.map((values) => ({ ...values, batchKey: getBatchKey(values) })))
+    .values(rows)
     .onConflictDoUpdate({
       target: [notifications.userId, notifications.batchKey],
       targetWhere: isNull(notifications.readAt),
@@ -57,6 +67,8 @@ export async function createNotifications(
         addedPhotoIds: sql`${notifications.addedPhotoIds} || excluded.added_photo_ids`,
       },
     });
+  // The id of a row that merged into a batch is never stored, so a batch is pushed once.
+  await enqueueJob(tx, fanOutPushJob, { notificationIds: rows.map(({ id }) => id) });
 }
 
 export async function createNotification(

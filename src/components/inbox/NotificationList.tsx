@@ -1,0 +1,65 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/common/Button';
+import { MessageState } from '@/components/common/MessageState';
+import { PullToRefresh } from '@/components/common/PullToRefresh';
+import { sizes, spacing } from '@/design/tokens';
+import type { NotificationDay } from '@/domain/notifications';
+import { invalidateInbox } from '@/services/notifications';
+
+import { NotificationDayGroup } from './NotificationDayGroup';
+import { PushPrompt } from './PushPrompt';
+
+interface NotificationListProps {
+  query: UseInfiniteQueryResult<NotificationDay[]>;
+}
+
+export function NotificationList({ query }: NotificationListProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) {
+      void query.fetchNextPage();
+    }
+  }
+
+  return (
+    <FlatList
+      data={query.data}
+      keyExtractor={({ date }) => date}
+      renderItem={({ item }) => <NotificationDayGroup day={item} />}
+      ListHeaderComponent={PushPrompt}
+      ListEmptyComponent={
+        <MessageState
+          icon="notifications-outline"
+          title={t('inbox.emptyTitle')}
+          message={t('inbox.emptyMessage')}
+        />
+      }
+      ListFooterComponent={
+        query.hasNextPage ? (
+          <Button
+            label={t(query.isFetchNextPageError ? 'common.retry' : 'inbox.showOlder')}
+            variant="text"
+            shape="compact"
+            isBusy={query.isFetchingNextPage}
+            onPress={loadNextPage}
+          />
+        ) : null
+      }
+      onEndReached={loadNextPage}
+      refreshControl={<PullToRefresh onRefresh={invalidateInbox} />}
+      contentContainerStyle={{
+        flexGrow: 1,
+        gap: spacing.md,
+        padding: spacing.md,
+        paddingBottom: insets.bottom + sizes.tabBar + 2 * spacing.md,
+      }}
+    />
+  );
+}

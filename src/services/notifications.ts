@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+
+import { getNotificationPath, type NotificationTarget } from '@/domain/notifications';
+import {
+  getUnreadCountQueryKey,
+  listNotificationsQueryKey,
+} from '@/network/generated/@tanstack/react-query.gen';
+import type { PushMessage } from '@/platform/Push';
+import { invalidatePet } from '@/query/invalidation';
+import { queryClient } from '@/query/queryClient';
+
+import { handleSeatRevoked } from './revocation';
+
+export async function invalidateInbox(): Promise<void> {
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey: listNotificationsQueryKey() }),
+    queryClient.invalidateQueries({ queryKey: getUnreadCountQueryKey() }),
+  ]);
+}
+
+function refreshTarget({ type, petId }: NotificationTarget): void {
+  if (!petId) {
+    // An answered report or a finished export names no album, and an answer can change any.
+    void queryClient.invalidateQueries();
+  } else if (type === 'seat_revoked') {
+    handleSeatRevoked(petId);
+  } else {
+    void invalidatePet(petId);
+  }
+}
+
+export function handlePushMessage(message: PushMessage): void {
+  void invalidateInbox();
+  refreshTarget(message);
+}
+
+/** Shows the screen that a notification is about, with fresh data. */
+export function openNotificationTarget(target: NotificationTarget): void {
+  refreshTarget(target);
+  const path = getNotificationPath(target);
+  // My Pets is at the bottom of the stack, and `navigate` would push a second copy.
+  if (path === '/' && router.canDismiss()) {
+    router.dismissTo(path);
+  } else {
+    router.navigate(path);
+  }
+}
