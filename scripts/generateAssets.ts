@@ -1,26 +1,68 @@
+/** Renders the SVG files in assets/source to the PNG files that the app and app.config.ts use. */
 import sharp from 'sharp';
 
-interface Asset {
+interface Illustration {
   source: string;
   output: string;
   width: number;
   height: number;
 }
 
+interface LogoImage {
+  output: string;
+  logoSize: number;
+  padding: number;
+  color: string;
+  background?: string;
+}
+
+const TEAL = '#0C5666';
+const MINT = '#7FE8C9';
+
 // A source whose aspect ratio differs from the output's is cropped around its centre.
-const ASSETS: Asset[] = [
-  { source: 'illustrations/cat', output: 'illustrations/cat', width: 600, height: 600 },
-  { source: 'illustrations/cat', output: 'illustrations/cat-wide', width: 1200, height: 900 },
-  { source: 'illustrations/cat-gray', output: 'illustrations/cat-gray', width: 600, height: 600 },
-  { source: 'illustrations/dog', output: 'illustrations/dog', width: 600, height: 600 },
-  { source: 'illustrations/dog', output: 'illustrations/dog-wide', width: 1200, height: 900 },
+const ILLUSTRATIONS: Illustration[] = [
+  { source: 'cat', output: 'cat', width: 600, height: 600 },
+  { source: 'cat', output: 'cat-wide', width: 1200, height: 900 },
+  { source: 'cat-gray', output: 'cat-gray', width: 600, height: 600 },
+  { source: 'dog', output: 'dog', width: 600, height: 600 },
+  { source: 'dog', output: 'dog-wide', width: 1200, height: 900 },
 ];
 
-async function renderAsset({ source, output, width, height }: Asset): Promise<void> {
+const LOGO_IMAGES: LogoImage[] = [
+  // The App Store refuses an icon with an alpha channel.
+  { output: 'icon', logoSize: 704, padding: 160, color: MINT, background: TEAL },
+  // Android launchers may crop all but a central circle of 61% of the width.
+  { output: 'adaptive-icon', logoSize: 480, padding: 272, color: MINT },
+  { output: 'notification-icon', logoSize: 88, padding: 4, color: 'white' },
+  { output: 'logo-mint', logoSize: 512, padding: 0, color: MINT },
+  { output: 'logo-teal', logoSize: 512, padding: 0, color: TEAL },
+];
+
+async function renderIllustration({ source, output, width, height }: Illustration): Promise<void> {
   await sharp(`assets/source/${source}.svg`)
     .resize(width, height)
     .png({ palette: true })
+    .toFile(`assets/illustrations/${output}.png`);
+}
+
+async function renderLogo({
+  output,
+  logoSize,
+  padding,
+  color,
+  background,
+}: LogoImage): Promise<void> {
+  await sharp('assets/source/logo.svg', { svg: { stylesheet: `svg { color: ${color} }` } })
+    .resize(logoSize)
+    .flatten(background !== undefined && { background })
+    .extend({
+      top: padding,
+      right: padding,
+      bottom: padding,
+      left: padding,
+      background: background ?? 'transparent',
+    })
     .toFile(`assets/${output}.png`);
 }
 
-void Promise.all(ASSETS.map(renderAsset));
+void Promise.all([...ILLUSTRATIONS.map(renderIllustration), ...LOGO_IMAGES.map(renderLogo)]);

@@ -1,12 +1,11 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-
-import { Icon } from './Icon';
 
 export function Logo(): ReactElement {
   return (
     <Container>
-      <Icon name="paw" size={22} color="highlight" />
+      <PawImage source={require('@/assets/logo-mint.png')} alt="" />
     </Container>
   );
 }
@@ -18,4 +17,9 @@ const Container = styled.View`
   justify-content: center;
   border-radius: 10px;
   background-color: ${({ theme }) => theme.colors.brand};
+`;
+
+const PawImage = styled(Image)`
+  width: 26px;
+  height: 26px;
 `;
