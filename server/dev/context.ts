@@ -19,6 +19,8 @@ export const DEV_SETTINGS = {
   AUTH_SECRET: 'development-only-authentication-secret',
   URL_SIGNING_SECRET: 'development-only-url-signing-secret',
   MAIL_FROM: 'Lapful <hello@lapful.example>',
+  OPERATOR_NAME: 'Example Pets Ltd',
+  SUPPORT_EMAIL: 'support@lapful.example',
 };
 
 /** The production dependencies, with stand-ins for the clock, external services and test logins. */

@@ -50,7 +50,9 @@ export function createDevRouter(context: DevContext): Router {
   });
 
   router.post('/dev/sessions', async (request, response) => {
-    const user = z.object({ email: emailSchema, displayName: nameSchema }).parse(request.body);
+    const user = z
+      .object({ email: emailSchema, displayName: nameSchema, isModerator: z.boolean().optional() })
+      .parse(request.body);
     await db.insert(users).values(user).onConflictDoNothing();
     response.json(await createSession(context, db, await getUserId(context, user.email)));
   });

@@ -5,6 +5,11 @@ export const TEST_LOGINS = {
   freeOwner: { email: 'sam@example.com', displayName: 'Sam', description: 'owner, free plan' },
   familyHolder: { email: 'rose@example.com', displayName: 'Rose', description: 'Family seat' },
   friendsHolder: { email: 'priya@example.com', displayName: 'Priya', description: 'Friends seat' },
+  moderator: {
+    email: 'moderator@example.com',
+    displayName: 'Noor',
+    description: 'moderator, at /console',
+  },
 };
 
 export function isTestLogin(email: string): boolean {

@@ -1,3 +1,4 @@
+CREATE TYPE "public"."account_action_type" AS ENUM('suspended', 'reinstated');--> statement-breakpoint
 CREATE TYPE "public"."audience" AS ENUM('family', 'everyone');--> statement-breakpoint
 CREATE TYPE "public"."store" AS ENUM('apple', 'google');--> statement-breakpoint
 CREATE TYPE "public"."export_status" AS ENUM('queued', 'ready', 'failed', 'expired');--> statement-breakpoint
@@ -12,11 +13,25 @@ CREATE TYPE "public"."report_reason" AS ENUM('inappropriate', 'harassment', 'not
 CREATE TYPE "public"."report_status" AS ENUM('open', 'upheld', 'dismissed');--> statement-breakpoint
 CREATE TYPE "public"."seat_level" AS ENUM('family', 'friends');--> statement-breakpoint
 CREATE TYPE "public"."seat_status" AS ENUM('invited', 'active', 'declined', 'revoked');--> statement-breakpoint
+CREATE TABLE "account_actions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"type" "account_action_type" NOT NULL,
+	"user_id" uuid,
+	"moderator_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"blocker_id" uuid NOT NULL,
 	"blocked_user_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "console_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "demo_versions" (
@@ -245,8 +260,11 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+ALTER TABLE "account_actions" ADD CONSTRAINT "account_actions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "account_actions" ADD CONSTRAINT "account_actions_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_user_id_users_id_fk" FOREIGN KEY ("blocked_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "console_sessions" ADD CONSTRAINT "console_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "export_jobs" ADD CONSTRAINT "export_jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "galleries" ADD CONSTRAINT "galleries_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -273,8 +291,11 @@ ALTER TABLE "seats" ADD CONSTRAINT "seats_pet_id_pets_id_fk" FOREIGN KEY ("pet_i
 ALTER TABLE "seats" ADD CONSTRAINT "seats_holder_user_id_users_id_fk" FOREIGN KEY ("holder_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staged_uploads" ADD CONSTRAINT "staged_uploads_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "account_actions_user_id_index" ON "account_actions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "account_actions_moderator_id_index" ON "account_actions" USING btree ("moderator_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "blocks_blocker_id_blocked_user_id_index" ON "blocks" USING btree ("blocker_id","blocked_user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_user_id_index" ON "blocks" USING btree ("blocked_user_id");--> statement-breakpoint
+CREATE INDEX "console_sessions_user_id_index" ON "console_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "entitlements_user_id_index" ON "entitlements" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "export_jobs_user_id_created_at_index" ON "export_jobs" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "export_jobs_status_index" ON "export_jobs" USING btree ("status");--> statement-breakpoint

@@ -28,6 +28,11 @@ const baseConfigSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(1),
 
+  OPERATOR_NAME: z.string().min(1),
+  SUPPORT_EMAIL: z.email(),
+  APP_STORE_URL: z.httpUrl().optional(),
+  PLAY_STORE_URL: z.httpUrl().optional(),
+
   IOS_BUNDLE_ID: z.string().min(1).default('app.lapful'),
   ANDROID_PACKAGE_NAME: z.string().min(1).default('app.lapful'),
   ...billingConfigShape,

@@ -8,6 +8,7 @@ import { createSeat } from '../../src/modules/seats/service.ts';
 import { setEntitlement } from '../entitlement.ts';
 import { TEST_LOGINS } from '../testLogins.ts';
 import { BISCUIT, JUNO, MISO, seedAlbum } from './seedAlbums.ts';
+import { seedReports } from './seedReports.ts';
 import { uploadSeedPhoto } from './uploadSeedPhoto.ts';
 
 async function seedUser({ db }: AppContext, login: typeof users.$inferInsert): Promise<string> {
@@ -25,6 +26,7 @@ export async function seedDatabase(context: AppContext): Promise<void> {
   const sam = await seedUser(context, TEST_LOGINS.freeOwner);
   const rose = await seedUser(context, TEST_LOGINS.familyHolder);
   const priya = await seedUser(context, TEST_LOGINS.friendsHolder);
+  const noor = await seedUser(context, { ...TEST_LOGINS.moderator, isModerator: true });
   await setEntitlement(context.db, maya, true);
 
   const [biscuit, miso, juno] = await Promise.all([
@@ -49,6 +51,7 @@ export async function seedDatabase(context: AppContext): Promise<void> {
     contact: TEST_LOGINS.freeOwner.email,
   });
 
+  await seedReports(context, juno, { uploaderId: sam, reporterId: maya, moderatorId: noor });
   await uploadSeedPhoto(context, miso, { uploaderId: priya, imageIndex: 3, daysAgo: 6 });
   await uploadSeedPhoto(context, biscuit, {
     uploaderId: rose,

@@ -4,7 +4,6 @@ import type { Database, Transaction } from '../../db/database.ts';
 import { exportJobs } from '../../db/schema/exportJobs.ts';
 import { pets } from '../../db/schema/pets.ts';
 import { photos } from '../../db/schema/photos.ts';
-import { reports } from '../../db/schema/reports.ts';
 import { seats } from '../../db/schema/seats.ts';
 import { signInCodes } from '../../db/schema/signInCodes.ts';
 import { stagedUploads } from '../../db/schema/stagedUploads.ts';
@@ -13,6 +12,7 @@ import { enqueueJob } from '../../jobs/job.ts';
 import { getArchivePrefix } from '../exports/storageKeys.ts';
 import { deleteFilesJob } from '../media/jobs.ts';
 import { deletePhotoRows } from '../photos/deletion.ts';
+import { eraseReportNotes } from '../reports/service.ts';
 import { deleteStagedUploads } from '../uploads/staging.ts';
 
 /**
@@ -50,7 +50,7 @@ export async function deleteAccount(db: Database, userId: string): Promise<void>
     await deletePhotoRows(tx, eq(photos.uploaderId, userId));
     await deleteStagedUploads(tx, eq(stagedUploads.uploaderId, userId));
     await deleteExports(tx, userId);
-    await tx.update(reports).set({ note: null }).where(eq(reports.reporterId, userId));
+    await eraseReportNotes(tx, userId);
     await tx.delete(signInCodes).where(inArray(signInCodes.email, email));
     await tx.delete(users).where(eq(users.id, userId));
   });

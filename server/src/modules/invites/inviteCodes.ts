@@ -5,7 +5,7 @@ import { addDays } from 'date-fns/addDays';
 import type { SeatRow } from '../../db/schema/seats.ts';
 
 const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-const CODE_LENGTH = 8;
+export const CODE_LENGTH = 8;
 const INVITE_LIFETIME_DAYS = 7;
 
 export function generateInvite(now: Date): Pick<SeatRow, 'inviteCode' | 'inviteExpiresAt'> {

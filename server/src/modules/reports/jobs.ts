@@ -1,4 +1,3 @@
-import { addHours } from 'date-fns/addHours';
 import { and, eq, isNull, lte } from 'drizzle-orm';
 
 import type { Transaction } from '../../db/database.ts';
@@ -6,9 +5,8 @@ import { reports } from '../../db/schema/reports.ts';
 import { users } from '../../db/schema/users.ts';
 import { enqueueJob, type Job } from '../../jobs/job.ts';
 import { isActiveModerator } from '../access/moderatorAccess.ts';
+import { getDueSoonThreshold } from './deadlines.ts';
 import { createModeratorMail, type ModeratorMailType } from './moderatorMail.ts';
-
-const REMINDER_HOURS_BEFORE_DEADLINE = 4;
 
 interface ModeratorMailPayload {
   moderatorId: string;
@@ -56,7 +54,7 @@ export const remindModeratorsJob: Job = {
           and(
             eq(reports.status, 'open'),
             isNull(reports.remindedAt),
-            lte(reports.deadlineAt, addHours(now, REMINDER_HOURS_BEFORE_DEADLINE)),
+            lte(reports.deadlineAt, getDueSoonThreshold(now)),
           ),
         )
         .returning({ id: reports.id });

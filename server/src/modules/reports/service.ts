@@ -1,5 +1,4 @@
-import { addHours } from 'date-fns/addHours';
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, inArray, or } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
 import type { Executor, Transaction } from '../../db/database.ts';
@@ -12,10 +11,10 @@ import { createNotFoundError, type PetAccess } from '../access/petAccess.ts';
 import { getReportablePhoto } from '../access/reportAccess.ts';
 import { createNotifications } from '../notifications/createNotification.ts';
 import { lockPetOwner } from '../pets/lockPetOwner.ts';
+import { getAnswerDeadline } from './deadlines.ts';
 import { enqueueModeratorMail } from './jobs.ts';
 import type { Report, ReportInput } from './schemas.ts';
 
-const ANSWER_DEADLINE_HOURS = 24;
 const REPORT_RATE_LIMIT: RateLimit = {
   name: 'reports_per_user',
   maxCount: 100,
@@ -79,7 +78,7 @@ export async function createReport(
         uploaderId: photo.uploaderId,
         reporterId,
         createdAt,
-        deadlineAt: addHours(createdAt, ANSWER_DEADLINE_HOURS),
+        deadlineAt: getAnswerDeadline(createdAt),
       })
       .onConflictDoNothing()
       .returning();
@@ -99,4 +98,20 @@ export async function listReports(db: Executor, reporterId: string): Promise<Rep
     .where(eq(reports.reporterId, reporterId))
     .orderBy(desc(reports.createdAt), desc(reports.id));
   return rows.map(({ report, petName }) => toReport(report, petName));
+}
+
+/** Erases the free text of every report that involves the user, because it can name them. */
+export async function eraseReportNotes(tx: Transaction, userId: string): Promise<void> {
+  const ownPetIds = tx.select({ id: pets.id }).from(pets).where(eq(pets.ownerId, userId));
+  await tx
+    .update(reports)
+    .set({ note: null, answerNote: null })
+    .where(
+      or(
+        eq(reports.reporterId, userId),
+        eq(reports.uploaderId, userId),
+        inArray(reports.petId, ownPetIds),
+      ),
+    );
+  await tx.update(reports).set({ answerNote: null }).where(eq(reports.moderatorId, userId));
 }

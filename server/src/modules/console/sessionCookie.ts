@@ -1,0 +1,54 @@
+import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
+
+import type { RequestHandler, Response } from 'express';
+import { z } from 'zod';
+
+import type { Config } from '../../config.ts';
+import { ApiError } from '../../http/errors.ts';
+
+const COOKIE_NAME = 'lapful_console';
+
+const cookieSchema = z.string().min(1).optional().catch(undefined);
+const csrfFormSchema = z.object({ csrfToken: z.string() }).catch({ csrfToken: '' });
+
+export function generateSessionToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+export function setSessionCookie(config: Config, response: Response, sessionToken: string): void {
+  response.cookie(COOKIE_NAME, sessionToken, {
+    path: '/console',
+    httpOnly: true,
+    secure: config.PUBLIC_URL.startsWith('https:'),
+    // 'strict' would withhold the cookie when a moderator follows the link in an email.
+    sameSite: 'lax',
+  });
+}
+
+// timingSafeEqual needs inputs of equal length, which hashing gives.
+function areTokensEqual(first: string, second: string): boolean {
+  return timingSafeEqual(hash('sha256', first, 'buffer'), hash('sha256', second, 'buffer'));
+}
+
+/**
+ * Sets `sessionToken` and `csrfToken` in `response.locals`, and refuses a POST without that CSRF
+ * token. A visitor gets a cookie before signing in, so that the sign-in forms are protected too.
+ */
+export function createCsrfProtection(config: Config): RequestHandler {
+  return (request, response, next) => {
+    const cookieToken = cookieSchema.parse(request.cookies[COOKIE_NAME]);
+    const sessionToken = cookieToken ?? generateSessionToken();
+    const csrfToken = createHmac('sha256', config.AUTH_SECRET)
+      .update(`csrf:${hash('sha256', sessionToken)}`)
+      .digest('base64url');
+    const submittedToken = csrfFormSchema.parse(request.body).csrfToken;
+    if (request.method === 'POST' && !areTokensEqual(submittedToken, csrfToken)) {
+      throw new ApiError('forbidden', 'csrfToken does not match the session cookie');
+    }
+    if (cookieToken === undefined) {
+      setSessionCookie(config, response, sessionToken);
+    }
+    Object.assign(response.locals, { sessionToken, csrfToken });
+    next();
+  };
+}

@@ -1,0 +1,81 @@
+import { and, eq } from 'drizzle-orm';
+import supertest from 'supertest';
+
+import { notifications, type NotificationType } from '../../src/db/schema/notifications.ts';
+import type { Report } from '../../src/modules/reports/schemas.ts';
+import { createSharedAlbum, createTestUser, type TestUser } from './factories.ts';
+import { testContext } from './testServer.ts';
+
+export async function createTestReport(
+  reporter: TestUser,
+  photo: { id: string },
+  input = {},
+): Promise<Report> {
+  const response = await reporter
+    .post(`/photos/${photo.id}/reports`)
+    .send({ reason: 'inappropriate', ...input })
+    .expect(201);
+  return response.body;
+}
+
+/** A shared album whose holder has reported the owner's photo. */
+export async function createReportedAlbum(input = {}) {
+  const album = await createSharedAlbum();
+  return { ...album, report: await createTestReport(album.holder, album.photo, input) };
+}
+
+export async function listOwnReports(user: TestUser): Promise<Report[]> {
+  return (await user.get('/reports').expect(200)).body.items;
+}
+
+/** An HTTP client that keeps cookies, and submits console forms with their CSRF token. */
+export function createConsoleClient() {
+  const agent = supertest.agent(testContext.config.PUBLIC_URL);
+
+  async function getCsrfToken() {
+    const { text } = await agent.get('/console/sign-in');
+    return /name="csrfToken" value="(.+?)"/.exec(text)![1];
+  }
+
+  async function submitForm(path: string, fields = {}) {
+    const csrfToken = await getCsrfToken();
+    return agent
+      .post(path)
+      .type('form')
+      .send({ csrfToken, ...fields });
+  }
+
+  async function requestCode(email: string) {
+    await submitForm('/console/sign-in', { email });
+    return testContext.mailCatcher.listMail(email)[0]!.subject.slice(0, 6);
+  }
+
+  return Object.assign(agent, { getCsrfToken, submitForm, requestCode });
+}
+
+/** A console client that is signed in as a new moderator, whose app client is `user`. */
+export async function createTestModerator() {
+  const user = await createTestUser({ displayName: 'Noor', isModerator: true });
+  const client = createConsoleClient();
+  const code = await client.requestCode(user.email);
+  await client.submitForm('/console/code', { email: user.email, code });
+
+  return Object.assign(client, {
+    user,
+    answerReport: (report: Report, status: string, answerNote = '') =>
+      client.submitForm(`/console/reports/${report.id}`, { status, answerNote }),
+    applyAccountAction: (account: TestUser, type: string) =>
+      client.submitForm(`/console/accounts/${account.id}`, { type }),
+  });
+}
+
+export function listLinkedReportIds(html: string) {
+  return [...html.matchAll(/href="\/console\/reports\/([\w-]+)"/g)].map(([, id]) => id);
+}
+
+export function listNotificationRows(user: TestUser, type: NotificationType) {
+  return testContext.db
+    .select()
+    .from(notifications)
+    .where(and(eq(notifications.userId, user.id), eq(notifications.type, type)));
+}
