@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 export function Logo(): ReactElement {
   return (
     <Container>
-      <PawImage source={require('@/assets/logo-mint.png')} alt="" />
+      <PawImage source={require('@/assets/logo-mint.png')} accessibilityLabel="" />
     </Container>
   );
 }
