@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 // The endpoint and credentials are required, so that the SDK never searches for its own.
-const s3ConfigSchema = z.object({
+export const s3ConfigSchema = z.object({
   STORAGE_DRIVER: z.literal('s3'),
   S3_ENDPOINT: z.url({ protocol: /^https?$/ }),
   S3_REGION: z.string().min(1).default('us-east-1'),

@@ -12,7 +12,7 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_SOCKET_TIMEOUT_MS = 150_000;
 
 // The SDK is imported on demand, so that a server with disk storage never loads it.
-async function createClient(config: S3Config): Promise<S3> {
+export async function createS3Client(config: S3Config): Promise<S3> {
   const sdk = await import('@aws-sdk/client-s3');
   return new sdk.S3({
     endpoint: config.S3_ENDPOINT,
@@ -38,7 +38,7 @@ async function createClient(config: S3Config): Promise<S3> {
 
 export function createS3Storage(config: S3Config): Storage {
   const Bucket = config.S3_BUCKET;
-  const pendingClient = createClient(config);
+  const pendingClient = createS3Client(config);
 
   async function* listPages(
     prefix: string,

@@ -24,7 +24,7 @@ export const stagedUploadSchema = z
 export const photoFieldsSchema = z.object({
   petId: z.uuid(),
   takenDate: calendarDateSchema,
-  takenTime: z.iso.time().optional(),
+  takenTime: z.iso.time().max('HH:MM:SS.ffffff'.length).optional(),
   galleryId: z.uuid().optional(),
   caption: captionSchema.optional(),
   mediaType: mediaTypeSchema
