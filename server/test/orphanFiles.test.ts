@@ -71,7 +71,7 @@ describe('the orphan job', () => {
     expect(await listFilesUnder(`photos/${photo.id}`)).toHaveLength(4);
   });
 
-  it('keeps the temporary file of a long upload that still receives bytes', async () => {
+  it('keeps the temporary file of an upload that started 4 hours ago', async () => {
     const { owner, pet } = await createOwnedAlbum();
     const filesBefore = await listStoredFiles();
     const upload = startUpload(owner, pet, await createJpeg());

@@ -158,6 +158,16 @@ describe('a staged upload', () => {
     expect(response.status).toBe(status);
   });
 
+  it('is deleted with its uploader’s account', async () => {
+    const user = await createTestUser();
+    const stillUploadId = await stageStill(user);
+
+    await user.delete('/me').expect(204);
+    await runQueuedJobs();
+
+    expect((await listStoredFiles()).join()).not.toContain(stillUploadId);
+  });
+
   it('is deleted once it is used', async () => {
     const { owner, pet } = await createOwnedAlbum({ plan: 'member' });
     const stillUploadId = await stageStill(owner);

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { subYears } from 'date-fns/subYears';
 
 import type { AppContext } from '../../src/context.ts';
+import type { MediaType } from '../../src/db/schema/photos.ts';
 import type { GalleryInput } from '../../src/modules/galleries/schemas.ts';
 import { createGallery } from '../../src/modules/galleries/service.ts';
 import type { Pet, PetInput } from '../../src/modules/pets/schemas.ts';
@@ -12,7 +13,7 @@ interface SeedAlbum {
   pet: PetInput;
   galleries: GalleryInput[];
   firstImageIndex: number;
-  photos: [daysAgo: number, galleryName?: string, caption?: string][];
+  photos: [daysAgo: number, galleryName?: string, caption?: string, mediaType?: MediaType][];
 }
 
 // A photo from this day last year gives the album a memory card.
@@ -37,8 +38,8 @@ export const BISCUIT: SeedAlbum = {
     [1, 'Walks', 'Sand in every direction'],
     [1, 'Beach days'],
     [2, 'At home', 'Supervising breakfast'],
-    [3, 'Walks', 'Waiting outside the café'],
-    [4],
+    [3, 'Walks', 'Waiting outside the café', 'live'],
+    [4, undefined, 'The ball that got away', 'video'],
     [33, 'Walks', 'The long way home'],
     [34, 'At home', 'Not allowed on the sofa'],
     [35, 'Beach days'],
@@ -81,12 +82,13 @@ export async function seedAlbum(
   for (const input of album.galleries) {
     galleryIds.set(input.name, (await createGallery(context, ownerId, pet.id, input)).id);
   }
-  for (const [index, [daysAgo, galleryName, caption]] of album.photos.entries()) {
+  for (const [index, [daysAgo, galleryName, caption, mediaType]] of album.photos.entries()) {
     await uploadSeedPhoto(context, pet, {
       uploaderId: ownerId,
       imageIndex: album.firstImageIndex + index,
       daysAgo,
       caption,
+      mediaType,
       galleryId: galleryIds.get(galleryName),
     });
   }

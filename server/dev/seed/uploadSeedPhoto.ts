@@ -1,4 +1,4 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -6,10 +6,15 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { subDays } from 'date-fns/subDays';
 
 import type { AppContext } from '../../src/context.ts';
+import type { MediaType } from '../../src/db/schema/photos.ts';
 import type { Pet } from '../../src/modules/pets/schemas.ts';
 import type { Photo } from '../../src/modules/photos/schemas.ts';
 import { createPhoto } from '../../src/modules/uploads/service.ts';
+import { stageUpload } from '../../src/modules/uploads/staging.ts';
 import { createSeedJpeg } from './seedImages.ts';
+
+const CLIP_PATH = path.join(import.meta.dirname, 'clip.mp4');
+const CLIP_DURATION_MS = 3000;
 
 interface SeedPhoto {
   uploaderId: string;
@@ -17,25 +22,39 @@ interface SeedPhoto {
   daysAgo: number;
   caption?: string;
   galleryId?: string;
+  mediaType?: MediaType;
 }
 
 export function getDateDaysAgo(dayCount: number): string {
   return lightFormat(subDays(new Date(), dayCount), 'yyyy-MM-dd');
 }
 
+/** A trailing `free` box of a unique size keeps a repeated clip from being a duplicate. */
+async function createSeedClip(index: number): Promise<Buffer> {
+  const freeBox = Buffer.concat([Buffer.from('\0\0\0\0free'), Buffer.alloc(index)]);
+  freeBox.writeUInt32BE(freeBox.length);
+  return Buffer.concat([await readFile(CLIP_PATH), freeBox]);
+}
+
 export async function uploadSeedPhoto(
   context: AppContext,
   pet: Pet,
-  { uploaderId, imageIndex, daysAgo, ...fields }: SeedPhoto,
+  { uploaderId, imageIndex, daysAgo, mediaType = 'jpg', ...details }: SeedPhoto,
 ): Promise<Photo> {
+  const fields = { ...details, mediaType, petId: pet.id, takenDate: getDateDaysAgo(daysAgo) };
   const directory = await mkdtemp(path.join(tmpdir(), 'lapful-seed-'));
-  const filePath = path.join(directory, 'photo.jpg');
+  const filePath = path.join(directory, 'file');
   try {
     await writeFile(filePath, await createSeedJpeg(pet.species, imageIndex));
+    if (mediaType === 'jpg') {
+      return await createPhoto(context, uploaderId, filePath, fields);
+    }
+    const still = await stageUpload(context, uploaderId, filePath);
+    await writeFile(filePath, await createSeedClip(imageIndex));
     return await createPhoto(context, uploaderId, filePath, {
       ...fields,
-      petId: pet.id,
-      takenDate: getDateDaysAgo(daysAgo),
+      stillUploadId: still.id,
+      durationMs: CLIP_DURATION_MS,
     });
   } finally {
     await rm(directory, { recursive: true });

@@ -1,4 +1,4 @@
-import { createReadStream } from 'node:fs';
+import { open } from 'node:fs/promises';
 
 import type { AppContext } from '../../context.ts';
 import type { StagedUploadRow } from '../../db/schema/stagedUploads.ts';
@@ -27,7 +27,8 @@ async function waitForWrites(writes: Promise<unknown>[]): Promise<void> {
 }
 
 async function storeFile(storage: Storage, key: string, filePath: string): Promise<void> {
-  const stream = createReadStream(filePath, { highWaterMark: FILE_CHUNK_BYTES });
+  const file = await open(filePath);
+  const stream = file.createReadStream({ highWaterMark: FILE_CHUNK_BYTES });
   await storage
     .write(key, stream)
     .catch(throwStorageError)
@@ -59,6 +60,7 @@ export async function storeJpeg(
   return columns;
 }
 
+/** Stores the original, then strips the file at `filePath` in place and stores that copy too. */
 export async function storeVideo(
   storage: Storage,
   storageKey: string,

@@ -1,7 +1,5 @@
 import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
-import { pipeline } from 'node:stream/promises';
+import { open, stat } from 'node:fs/promises';
 
 import { fileTypeFromFile } from 'file-type';
 
@@ -42,8 +40,19 @@ export async function inspectFile(path: string): Promise<UploadedFile> {
   return { path, format, sizeBytes };
 }
 
+/** Reuses one buffer: with a stream, each parallel upload would leave a copy for the collector. */
 export async function computeChecksum(path: string): Promise<string> {
   const hash = createHash('sha256');
-  await pipeline(createReadStream(path, { highWaterMark: FILE_CHUNK_BYTES }), hash);
+  const buffer = Buffer.alloc(FILE_CHUNK_BYTES);
+  const file = await open(path);
+  try {
+    let bytesRead: number;
+    do {
+      ({ bytesRead } = await file.read(buffer));
+      hash.update(buffer.subarray(0, bytesRead));
+    } while (bytesRead > 0);
+  } finally {
+    await file.close();
+  }
   return hash.digest('hex');
 }
