@@ -42,20 +42,22 @@ test('acceptance check 11: an expired signed URL is renewed and the image displa
   page,
 }) => {
   const { holder, pet } = await createSharedAlbum();
-  const refusal = page.waitForResponse((response) => response.status() === 403);
+  let expiredUrlStatus = 0;
   // The URL ages between being issued and being loaded.
   await page.route(
     '**/media/**',
     async (route) => {
       await devApi.post('/clock', { advanceSeconds: 301 });
-      await route.continue();
+      const response = await route.fetch();
+      expiredUrlStatus = response.status();
+      await route.fulfill({ response });
     },
     { times: 1 },
   );
 
   await openApp(page, holder, `/pets/${pet.id}/search`);
 
-  await refusal;
+  await expect.poll(() => expiredUrlStatus).toBe(403);
   await expectImageLoaded(getTiles(page).locator('img[src*=media]').last());
   await devApi.post('/clock', { advanceSeconds: -301 });
 });

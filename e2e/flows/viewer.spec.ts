@@ -18,11 +18,26 @@ async function openViewer(page: Page) {
   return image;
 }
 
+/** The events carry their own timestamps, so the gesture's velocity is the same on any machine. */
 async function dragFromCenter(page: Page, deltaX: number, deltaY: number) {
-  await page.mouse.move(300, 400);
-  await page.mouse.down();
-  await page.mouse.move(300 + deltaX, 400 + deltaY, { steps: 12 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  const eventTypes = [
+    'mousePressed',
+    ...Array<'mouseMoved'>(12).fill('mouseMoved'),
+    'mouseReleased',
+  ] as const;
+  const startSeconds = Date.now() / 1000;
+  for (const [index, type] of eventTypes.entries()) {
+    const progress = index / (eventTypes.length - 1);
+    await session.send('Input.dispatchMouseEvent', {
+      type,
+      button: 'left',
+      clickCount: 1,
+      x: 300 + deltaX * progress,
+      y: 400 + deltaY * progress,
+      timestamp: startSeconds + 0.15 * progress,
+    });
+  }
 }
 
 test('a swipe shows the next photo', async ({ page }) => {
