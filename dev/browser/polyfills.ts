@@ -9,3 +9,10 @@ Object.assign(Linking, {
 
 // Fields draw their own focus border, as they do on a phone.
 document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none; }</style>');
+
+// expo-video ignores the promise of play(), and reports a failure through the player's status.
+window.addEventListener('unhandledrejection', (event) => {
+  if (/play\(\) request|no supported source/.test(String(event.reason))) {
+    event.preventDefault();
+  }
+});
