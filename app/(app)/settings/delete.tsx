@@ -30,7 +30,6 @@ export default function DeleteAccountScreen(): ReactElement {
         }
       >
         <Notice icon="warning" tone="danger" message={t('accountData.deletion.warning')} />
-        <DeletionSummary />
         <RowGroup label={t('accountData.deletion.before.title')}>
           <Row
             icon="archive-outline"
@@ -48,6 +47,7 @@ export default function DeleteAccountScreen(): ReactElement {
             onPress={() => openSubscriptionManagement()}
           />
         </RowGroup>
+        <DeletionSummary />
       </ScreenBody>
       {isConfirming && <DeleteAccountDialog onClose={() => setIsConfirming(false)} />}
     </Screen>

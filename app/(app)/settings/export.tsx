@@ -43,6 +43,7 @@ export default function ExportScreen(): ReactElement {
           )}
         </QueryBoundary>
         <ExportContents />
+        {exportQuery.data?.status === 'ready' && <StartExportButton state="ready" />}
       </ScreenBody>
     </Screen>
   );

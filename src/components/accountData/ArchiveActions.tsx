@@ -8,7 +8,6 @@ import { formatBytes } from '@/i18n/formatters';
 import type { ReadyExportJob } from '@/network/generated';
 
 import { LabeledProgress } from './LabeledProgress';
-import { StartExportButton } from './StartExportButton';
 
 interface ArchiveActionsProps {
   exportJob: ReadyExportJob;
@@ -46,7 +45,6 @@ export function ArchiveActions({ exportJob }: ArchiveActionsProps): ReactElement
         icon={isDownloaded ? 'share-outline' : 'download-outline'}
         onPress={shareArchive}
       />
-      <StartExportButton state="ready" />
     </>
   );
 }

@@ -15,7 +15,7 @@ export function StartExportButton({ state }: StartExportButtonProps): ReactEleme
   return (
     <Button
       label={t(`accountData.export.states.${state}.action`)}
-      variant={state === 'ready' ? 'text' : 'primary'}
+      variant={state === 'ready' ? 'outlined' : 'primary'}
       isBusy={createExport.isPending}
       onPress={createExport.mutate}
     />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/common/Row';
 import { RowGroup } from '@/components/common/RowGroup';
 import { usePasskeyListQuery } from '@/hooks/passkeys';
+import { usePushPermissionQuery } from '@/hooks/push';
 import type { Account } from '@/network/generated';
 
 import { DisplayNameRow } from './DisplayNameRow';
@@ -16,6 +17,8 @@ interface AccountGroupProps {
 export function AccountGroup({ account }: AccountGroupProps): ReactElement {
   const { t } = useTranslation();
   const { data: passkeys } = usePasskeyListQuery();
+  const { data: pushPermission } = usePushPermissionQuery();
+  const pushState = pushPermission === 'granted' ? 'on' : 'off';
   return (
     <RowGroup label={t('settings.groups.account')}>
       <DisplayNameRow account={account} />
@@ -24,6 +27,12 @@ export function AccountGroup({ account }: AccountGroupProps): ReactElement {
         title={t('passkeys.title')}
         subtitle={passkeys && t('passkeys.savedCount', { count: passkeys.length })}
         onPress={() => router.push('/settings/passkeys')}
+      />
+      <Row
+        icon="notifications-outline"
+        title={t('settings.notifications.title')}
+        subtitle={pushPermission && t(`settings.notifications.${pushState}`)}
+        onPress={() => router.push('/settings/notifications')}
       />
     </RowGroup>
   );

@@ -25,7 +25,7 @@ export function AccountSettings({ account }: AccountSettingsProps): ReactElement
           icon="lock-closed"
           tone="warning"
           message={t('errors.account_suspended')}
-          action={{ label: t('settings.contactSupport'), onPress: () => openPublicPage('support') }}
+          action={{ label: t('reports.contactSupport'), onPress: () => openPublicPage('support') }}
         />
       )}
       <PlanCard account={account} />

@@ -19,13 +19,13 @@ export function DataGroup(): ReactElement {
       <ExportRow />
       <Row
         icon="flag-outline"
-        title={t('settings.reports.title')}
+        title={t('reports.title')}
         subtitle={openReports && t('settings.reports.openCount', { count: openReports.length })}
         onPress={() => router.push('/settings/reports')}
       />
       <Row
         icon="ban-outline"
-        title={t('settings.blocked.title')}
+        title={t('reports.blocked.title')}
         subtitle={blocks && t('settings.blocked.count', { count: blocks.length })}
         onPress={() => router.push('/settings/blocked')}
       />

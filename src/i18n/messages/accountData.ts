@@ -13,7 +13,7 @@ export const accountData = defineMessages({
         },
         queued: {
           title: 'Packing your photos',
-          message: 'You can leave this screen. We’ll tell you when it’s ready.',
+          message: 'There’s no need to wait here. We’ll tell you as soon as your export is ready.',
           summary: 'Packing your photos',
         },
         ready: {
@@ -55,9 +55,9 @@ export const accountData = defineMessages({
       contents: {
         title: 'What’s inside',
         originals: 'Your photos and videos',
-        originalsDetail: 'The originals, from every album you’ve added to',
+        originalsDetail: 'The originals you added to any album',
         metadata: 'The story around them',
-        metadataDetail: 'Pets, galleries, captions, dates, seats and reports',
+        metadataDetail: 'Pet profiles, galleries, captions and dates, plus your seats and reports',
         conversion:
           'HEIC, PNG and WebP photos became full-size JPEGs when you added them, so that’s how they come back.',
       },
@@ -88,7 +88,7 @@ export const accountData = defineMessages({
         exportDetail: 'Download the export before you delete',
         subscription: 'Cancel your subscription',
         subscriptionDetail:
-          'If you pay for Lapful, cancel in the store. Deleting your account doesn’t stop the payments.',
+          'If you pay for Lapful, the store keeps charging you until you cancel there',
       },
       action: 'Delete my account',
       dialog: {
@@ -113,7 +113,8 @@ export const accountData = defineMessages({
         },
         queued: {
           title: 'Preparando tus fotos',
-          message: 'Puedes salir de esta pantalla. Te avisaremos cuando esté lista.',
+          message:
+            'No hace falta que esperes aquí. Te avisaremos cuando tu exportación esté lista.',
           summary: 'Preparando tus fotos',
         },
         ready: {
@@ -188,7 +189,7 @@ export const accountData = defineMessages({
         exportDetail: 'Descarga la exportación antes de eliminar',
         subscription: 'Cancela tu suscripción',
         subscriptionDetail:
-          'Si pagas por Lapful, cancélala en la tienda. Eliminar la cuenta no detiene los cobros.',
+          'Si pagas por Lapful, la tienda seguirá cobrándote hasta que la canceles allí',
       },
       action: 'Eliminar mi cuenta',
       dialog: {

@@ -15,19 +15,16 @@ export const settings = defineMessages({
     },
     demos: { title: 'Demo albums', subtitle: 'Show them in My Pets' },
     reports: {
-      title: 'My reports',
       openCount_zero: 'None open',
       openCount_one: '{{count}} open',
       openCount_other: '{{count}} open',
     },
     blocked: {
-      title: 'Blocked people',
       count_zero: 'Nobody',
       count_one: '{{count}} person',
       count_other: '{{count}} people',
     },
     pages: { support: 'Help and support', terms: 'Terms of use', privacy: 'Privacy policy' },
-    contactSupport: 'Contact support',
     signOut: {
       title: 'Sign out',
       message:
@@ -56,13 +53,11 @@ export const settings = defineMessages({
     },
     demos: { title: 'Álbumes de demostración', subtitle: 'Mostrarlos en Mis mascotas' },
     reports: {
-      title: 'Mis denuncias',
       openCount_zero: 'Ninguna abierta',
       openCount_one: '{{count}} abierta',
       openCount_other: '{{count}} abiertas',
     },
     blocked: {
-      title: 'Personas bloqueadas',
       count_zero: 'Nadie',
       count_one: '{{count}} persona',
       count_other: '{{count}} personas',
@@ -72,7 +67,6 @@ export const settings = defineMessages({
       terms: 'Condiciones de uso',
       privacy: 'Política de privacidad',
     },
-    contactSupport: 'Contactar con soporte',
     signOut: {
       title: 'Cerrar sesión',
       message:
