@@ -4,7 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createSharedPet, createTestAccount, createTestPet } from '../support/factories';
 import { createPickerServices, mockUploadChecks } from '../support/fakeMedia';
 import { createMovieFixture } from '../support/mediaFixtures';
-import { getRequests, mockResponse } from '../support/mockApi';
+import { getRequests, mockError, mockResponse } from '../support/mockApi';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 import {
   APRIL_JPEG,
@@ -96,6 +96,14 @@ describe('Photo Upload', () => {
 });
 
 describe('picking files', () => {
+  it('shows the first file of a later pick', async () => {
+    await renderPickedFiles(createPickerServices(TWO_PHOTOS));
+
+    await pickFromLibrary();
+
+    expect(screen.getByRole('radio', { name: 'Photo 3 of 4' })).toBeChecked();
+  });
+
   it('deletes the temporary file of a removed photo', async () => {
     const { services } = await renderPickedFiles(createPickerServices(TWO_PHOTOS));
 
@@ -205,6 +213,14 @@ describe('as the owner', () => {
 
 describe('as a contributor', () => {
   beforeEach(() => mockUploadTarget(createSharedPet()));
+
+  it('closes without asking when the seat is revoked', async () => {
+    mockError('POST /pets/biscuit/upload-checks', 403, 'seat_revoked', { petId: 'biscuit' });
+
+    const { getPathname } = await renderPickedFiles();
+
+    expect(getPathname()).toBe('/');
+  });
 
   it('says that the owner approves first', async () => {
     await renderPickedFiles();

@@ -35,6 +35,16 @@ describe('upload queue in the album', () => {
     expect(listUploads()[0]?.signal?.aborted).toBe(true);
   });
 
+  it('cancels every file after a confirmation', async () => {
+    const { listUploads } = await submitPhoto(NO_RESPONSE);
+    await pressControl('Uploading 1 of 1');
+    await pressControl('Cancel all');
+
+    await pressControl('Stop uploading');
+
+    expect(listUploads()[0]?.signal?.aborted).toBe(true);
+  });
+
   it.each(['Retry 21 Apr 2023', 'Retry all'])('sends a failed file again on "%s"', async (name) => {
     await submitPhoto(createUploadError(413, 'quota_exceeded'));
     await pressControl('1 photo wasn’t added');

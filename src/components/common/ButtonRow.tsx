@@ -6,13 +6,17 @@ import { HStack, VStack } from './stacks';
 const MIN_BUTTON_WIDTH = 130;
 
 interface ButtonRowProps {
+  minItemWidth?: number;
   children: ReactNode;
 }
 
 /** Controls of equal width side by side. They stack on a narrow screen or with large text. */
-export function ButtonRow({ children }: ButtonRowProps): ReactElement {
+export function ButtonRow({
+  minItemWidth = MIN_BUTTON_WIDTH,
+  children,
+}: ButtonRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const cellStyle = { flexBasis: MIN_BUTTON_WIDTH * fontScale, flexShrink: 1 };
+  const cellStyle = { flexBasis: minItemWidth * fontScale, flexShrink: 1 };
   return (
     <HStack $gap="sm" $align="flex-start" $wrap>
       {Children.map(

@@ -2,6 +2,8 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactNode } from 'react';
 
+import { useLostAlbumStore } from '@/stores/lostAlbumStore';
+
 import { DiscardDialog } from './DiscardDialog';
 
 interface DiscardGuard {
@@ -18,7 +20,8 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    if (isExitAllowed.current) {
+    // Changes to an album that the user has lost can no longer be saved.
+    if (isExitAllowed.current || useLostAlbumStore.getState().reason) {
       navigation.dispatch(data.action);
     } else {
       setBlockedAction(data.action);

@@ -9,10 +9,9 @@ import { SignedImage } from '@/components/common/SignedImage';
 import { Skeleton } from '@/components/common/Skeleton';
 import { HStack } from '@/components/common/stacks';
 import { Touchable } from '@/components/common/Touchable';
+import { describePhoto } from '@/components/grid/describePhoto';
 import { radii } from '@/design/tokens';
-import { joinDetails } from '@/domain/text';
 import { usePhotoListQuery } from '@/hooks/album';
-import { formatDate } from '@/i18n/formatters';
 import type { Photo } from '@/network/generated';
 
 interface CoverPhotoGridProps {
@@ -27,10 +26,7 @@ export function CoverPhotoGrid({ petId, onSelect }: CoverPhotoGridProps): ReactE
   function renderPhoto(photo: Photo): ReactElement {
     return (
       <Cell key={photo.id}>
-        <Tile
-          aria-label={joinDetails(formatDate(photo.takenDate, 'long'), photo.caption)}
-          onPress={() => onSelect(photo)}
-        >
+        <Tile aria-label={describePhoto(photo)} onPress={() => onSelect(photo)}>
           <SignedImage image={photo} variant="thumbnail" />
         </Tile>
       </Cell>

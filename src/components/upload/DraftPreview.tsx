@@ -20,13 +20,13 @@ export function DraftPreview({ draft, onRemove }: DraftPreviewProps): ReactEleme
   const { mediaType } = draft.media;
   return (
     <Frame>
-      <MediaPreview media={draft.media} placeholderIconSize={spacing.xxl} />
+      <MediaPreview media={draft.media} />
       <HStack $fill $wrap $gap="xs" $padding="xxs">
         {mediaType !== 'jpg' && (
           <Badge
             tone="scrim"
             icon={mediaType === 'video' ? 'play' : 'radio-button-on'}
-            label={t(`upload.mediaTypes.${mediaType}`)}
+            label={t(`album.mediaTypes.${mediaType}`)}
           />
         )}
         {draft.refusal !== undefined && (

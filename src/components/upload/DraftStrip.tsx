@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 import styled from 'styled-components/native';
@@ -20,6 +20,7 @@ import { PICK_SOURCE_ICONS, PICK_SOURCES } from './pickSources';
 const TILE_SIZE = 62;
 /** The selection ring and its gap, which also space the tiles. */
 const RING_INSET = 4;
+const CELL_WIDTH = TILE_SIZE + 2 * RING_INSET;
 // The list takes only the width that it needs, so the add tiles follow it and stay in view.
 const LIST_STYLE = { flexGrow: 0 };
 
@@ -39,6 +40,12 @@ export function DraftStrip({
   onPick,
 }: DraftStripProps): ReactElement {
   const { t } = useTranslation();
+  const listRef = useRef<FlatList<UploadDraft>>(null);
+  const selectedIndex = drafts.findIndex(({ media }) => media.id === selectedId);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: Math.max(selectedIndex - 1, 0) * CELL_WIDTH });
+  }, [selectedIndex]);
 
   function selectDraft(mediaId: string): void {
     void selectionAsync();
@@ -53,15 +60,12 @@ export function DraftStrip({
       <Ring
         role="radio"
         aria-checked={media.id === selectedId}
-        aria-label={joinDetails(
-          `${t(`upload.mediaTypes.${media.mediaType}`)} ${position}`,
-          problem,
-        )}
+        aria-label={joinDetails(`${t(`album.mediaTypes.${media.mediaType}`)} ${position}`, problem)}
         $isSelected={media.id === selectedId}
         onPress={() => selectDraft(media.id)}
       >
         <Tile>
-          <MediaPreview media={media} />
+          <MediaPreview media={media} isThumbnail />
           {problem !== undefined && <Badge tone="danger" icon="alert-circle" />}
           {!problem && media.mediaType === 'video' && <Badge tone="scrim" icon="play" />}
         </Tile>
@@ -72,11 +76,17 @@ export function DraftStrip({
   return (
     <Container>
       <FlatList
+        ref={listRef}
         horizontal
         data={drafts}
         keyExtractor={({ media }) => media.id}
         renderItem={renderDraft}
-        // Each tile decodes a full-resolution photo, so few are kept outside the viewport.
+        getItemLayout={(_drafts, index) => ({
+          index,
+          length: CELL_WIDTH,
+          offset: index * CELL_WIDTH,
+        })}
+        // Each tile reads an original file, so few are kept outside the viewport.
         windowSize={3}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

@@ -8,11 +8,11 @@ import { getPreviewUri, type ImportedMedia } from '@/domain/media/importedMedia'
 
 interface MediaPreviewProps {
   media: ImportedMedia;
-  placeholderIconSize?: number;
+  isThumbnail?: boolean;
 }
 
 /** Fills its parent with a picked file's picture, or a placeholder for a video without one. */
-export function MediaPreview({ media, placeholderIconSize }: MediaPreviewProps): ReactElement {
+export function MediaPreview({ media, isThumbnail = false }: MediaPreviewProps): ReactElement {
   const uri = getPreviewUri(media);
   return (
     <Container style={StyleSheet.absoluteFill}>
@@ -20,11 +20,13 @@ export function MediaPreview({ media, placeholderIconSize }: MediaPreviewProps):
         <Image
           source={{ uri }}
           cachePolicy="none"
+          // Otherwise iOS decodes each of a hundred thumbnails at full resolution first.
+          enforceEarlyResizing={isThumbnail}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon name="videocam-outline" size={placeholderIconSize} />
+        <Icon name="videocam-outline" size={isThumbnail ? 20 : 48} />
       )}
     </Container>
   );

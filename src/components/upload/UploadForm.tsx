@@ -25,6 +25,8 @@ import { RefusalNotices } from './RefusalNotices';
 import { UploadFooter } from './UploadFooter';
 import { UploadPrompt } from './UploadPrompt';
 
+const MIN_DATE_FIELD_WIDTH = 156;
+
 interface UploadFormProps {
   pet: Pet;
   initialGalleryId: string | null;
@@ -41,6 +43,8 @@ export function UploadForm({ pet, initialGalleryId }: UploadFormProps): ReactEle
   const draft = drafts[selectedIndex] ?? drafts.at(-1);
 
   function pickMedia(source: PickSource): void {
+    // The first new file will have this index.
+    setSelectedIndex(drafts.length);
     selection.pickMedia({ source, maxCount: MAX_PICK_COUNT - drafts.length, includesVideo: true });
   }
 
@@ -103,7 +107,7 @@ export function UploadForm({ pet, initialGalleryId }: UploadFormProps): ReactEle
         returnKeyType="done"
         onChangeText={(caption) => editDraft(draft.media.id, { caption })}
       />
-      <ButtonRow>
+      <ButtonRow minItemWidth={MIN_DATE_FIELD_WIDTH}>
         <DateField
           label={t('upload.date')}
           value={draft.media.takenDate}

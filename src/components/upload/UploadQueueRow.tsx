@@ -48,7 +48,7 @@ export const UploadQueueRow = memo(function UploadQueueRow({
   return (
     <Container>
       <Thumbnail>
-        <MediaPreview media={media} />
+        <MediaPreview media={media} isThumbnail />
       </Thumbnail>
       <VStack $fill $gap={status === 'sending' ? 'xxs' : undefined}>
         <AppText variant="bodyStrong" numberOfLines={1}>

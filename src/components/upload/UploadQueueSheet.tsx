@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { RowGroup } from '@/components/common/RowGroup';
 import { Sheet } from '@/components/common/Sheet';
 import { HStack, VStack } from '@/components/common/stacks';
@@ -23,6 +24,7 @@ interface UploadQueueSheetProps {
 export function UploadQueueSheet({ uploads, onClose }: UploadQueueSheetProps): ReactElement {
   const { t } = useTranslation();
   const { data: account } = useAccountQuery();
+  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
   const isActive = uploads.some(isUploadActive);
   const failedUploads = filterByStatus(uploads, 'failed');
   const canUpgrade = failedUploads.some(
@@ -39,7 +41,7 @@ export function UploadQueueSheet({ uploads, onClose }: UploadQueueSheetProps): R
           label={t(isActive ? 'upload.queue.cancelAll' : 'upload.queue.dismissAll')}
           variant={isActive ? 'dangerText' : 'text'}
           shape="compact"
-          onPress={() => removeUploads(uploads)}
+          onPress={() => (isActive ? setIsConfirmingCancel(true) : removeUploads(uploads))}
         />
       </HStack>
       {isActive && (
@@ -51,24 +53,38 @@ export function UploadQueueSheet({ uploads, onClose }: UploadQueueSheetProps): R
   );
 
   return (
-    <Sheet title={t('upload.queue.title')} header={header} onClose={onClose}>
-      <RowGroup>
-        {uploads.map((upload) => (
-          <UploadQueueRow key={upload.id} upload={upload} account={account} />
-        ))}
-      </RowGroup>
-      {failedUploads.length > 0 && (
-        <ButtonRow>
-          <Button
-            label={t('upload.queue.retryAll')}
-            variant={canUpgrade ? 'outlined' : 'primary'}
-            onPress={() => retryUploads(failedUploads)}
-          />
-          {canUpgrade && (
-            <Button label={t('common.upgrade')} onPress={() => router.push('/paywall')} />
-          )}
-        </ButtonRow>
+    <>
+      <Sheet title={t('upload.queue.title')} header={header} onClose={onClose}>
+        <RowGroup>
+          {uploads.map((upload) => (
+            <UploadQueueRow key={upload.id} upload={upload} account={account} />
+          ))}
+        </RowGroup>
+        {failedUploads.length > 0 && (
+          <ButtonRow>
+            <Button
+              label={t('upload.queue.retryAll')}
+              variant={canUpgrade ? 'outlined' : 'primary'}
+              onPress={() => retryUploads(failedUploads)}
+            />
+            {canUpgrade && (
+              <Button label={t('common.upgrade')} onPress={() => router.push('/paywall')} />
+            )}
+          </ButtonRow>
+        )}
+      </Sheet>
+      {isConfirmingCancel && (
+        <ConfirmDialog
+          icon="stop-circle-outline"
+          title={t('upload.queue.stop.title')}
+          message={t('upload.queue.stop.message')}
+          confirmLabel={t('upload.queue.stop.confirm')}
+          cancelLabel={t('upload.queue.stop.cancel')}
+          isDestructive
+          onConfirm={() => removeUploads(uploads)}
+          onCancel={() => setIsConfirmingCancel(false)}
+        />
       )}
-    </Sheet>
+    </>
   );
 }

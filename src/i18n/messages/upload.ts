@@ -4,7 +4,7 @@ export const upload = defineMessages({
   en: {
     title: 'Add photos',
     emptyTitle: 'What has {{name}} been up to?',
-    emptyMessage: 'Pick up to {{max}} at a time. Each one finds its place by the day it was taken.',
+    emptyMessage: 'Pick up to {{max}} at a time. We’ll sort them by the day they were taken.',
     sources: { library: 'Choose from library', camera: 'Take a photo' },
     denied: {
       library: {
@@ -23,12 +23,11 @@ export const upload = defineMessages({
     unreadable_other:
       '{{count}} files were left out: they aren’t photos or videos Lapful can read.',
     tooMany: 'Only the first {{max}} fit in one go. Add the rest afterwards.',
-    mediaTypes: { jpg: 'Photo', live: 'Live photo', video: 'Video' },
     position: '{{number}} of {{total}}',
     remove: 'Remove this one',
     refused: 'Won’t be added',
-    refusedCount_one: '{{count}} left out',
-    refusedCount_other: '{{count}} left out',
+    refusedCount_one: '{{count}} won’t be added',
+    refusedCount_other: '{{count}} won’t be added',
     caption: 'Caption',
     captionPlaceholder: 'Say something about it',
     date: 'Date',
@@ -78,6 +77,13 @@ export const upload = defineMessages({
       retryAll: 'Retry all',
       cancelAll: 'Cancel all',
       dismissAll: 'Dismiss all',
+      stop: {
+        title: 'Stop uploading?',
+        message:
+          'Photos that have arrived stay in the album. The rest, and their captions, won’t be added.',
+        confirm: 'Stop uploading',
+        cancel: 'Keep going',
+      },
     },
   },
   es: {
@@ -103,12 +109,11 @@ export const upload = defineMessages({
     unreadable_other:
       'Se omitieron {{count}} archivos: no son fotos ni vídeos que Lapful pueda leer.',
     tooMany: 'Solo caben las primeras {{max}} de una vez. Añade el resto después.',
-    mediaTypes: { jpg: 'Foto', live: 'Live Photo', video: 'Vídeo' },
     position: '{{number}} de {{total}}',
     remove: 'Quitar de la selección',
     refused: 'No se añadirá',
-    refusedCount_one: '{{count}} se queda fuera',
-    refusedCount_other: '{{count}} se quedan fuera',
+    refusedCount_one: '{{count}} no se añadirá',
+    refusedCount_other: '{{count}} no se añadirán',
     caption: 'Pie de foto',
     captionPlaceholder: 'Cuenta algo de este momento',
     date: 'Fecha',
@@ -158,6 +163,13 @@ export const upload = defineMessages({
       retryAll: 'Reintentar todo',
       cancelAll: 'Cancelar todo',
       dismissAll: 'Descartar todo',
+      stop: {
+        title: '¿Detener la subida?',
+        message:
+          'Las fotos que ya llegaron se quedan en el álbum. El resto, y sus pies de foto, no se añadirán.',
+        confirm: 'Detener',
+        cancel: 'Seguir subiendo',
+      },
     },
   },
 });
