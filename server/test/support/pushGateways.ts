@@ -1,0 +1,90 @@
+/** APNs and FCM on loopback. Each records its requests and answers each with `reply`. */
+import 'reflect-metadata';
+
+import { once } from 'node:events';
+import { createServer, type IncomingHttpHeaders } from 'node:http';
+import { createSecureServer } from 'node:http2';
+import type { AddressInfo, Server, Socket } from 'node:net';
+import { json } from 'node:stream/consumers';
+
+import { X509CertificateGenerator } from '@peculiar/x509';
+import express from 'express';
+import { exportPKCS8, generateKeyPair, jwtVerify } from 'jose';
+import { onTestFinished } from 'vitest';
+
+import { createApnsSender } from '../../src/modules/push/apnsSender.ts';
+import { createFcmSender } from '../../src/modules/push/fcmSender.ts';
+
+interface GatewayRequest {
+  path: string;
+  headers: IncomingHttpHeaders;
+  body: unknown;
+}
+
+async function listenDuringTest(server: Server) {
+  const sockets: Socket[] = [];
+  server.on('connection', (socket) => sockets.push(socket));
+  onTestFinished(() => {
+    server.close();
+    sockets.forEach((socket) => socket.destroy());
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return (server.address() as AddressInfo).port;
+}
+
+export async function startMockApns(reply: { status: number; reason?: string } | 'disconnect') {
+  const keys = await generateKeyPair('ES256', { extractable: true });
+  const key = await exportPKCS8(keys.privateKey);
+  const certificate = await X509CertificateGenerator.createSelfSigned({
+    name: 'CN=localhost',
+    keys,
+  });
+  const cert = certificate.toString('pem');
+
+  const requests: GatewayRequest[] = [];
+  const server = createSecureServer({ key, cert }, async (request, response) => {
+    requests.push({ path: request.url, headers: request.headers, body: await json(request) });
+    if (reply === 'disconnect') {
+      request.stream.session?.destroy();
+    } else {
+      response
+        .writeHead(reply.status)
+        .end(reply.reason ? JSON.stringify({ reason: reply.reason }) : '');
+    }
+  });
+  const port = await listenDuringTest(server);
+
+  const sender = createApnsSender('app.lapful', {
+    token: { key, keyId: 'KEY1', teamId: 'TEAM1' },
+    address: `localhost:${port}`,
+    port,
+    ca: [cert],
+  });
+  return { sender, requests, publicKey: keys.publicKey };
+}
+
+export async function startMockFcm(reply: { status: number; body: object }) {
+  const keys = await generateKeyPair('RS256', { extractable: true });
+  const requests: GatewayRequest[] = [];
+  const app = express()
+    .post('/token', express.urlencoded(), async (request, response) => {
+      const { payload } = await jwtVerify(request.body.assertion, keys.publicKey);
+      const isAllowed = payload.scope === 'https://www.googleapis.com/auth/firebase.messaging';
+      response
+        .status(isAllowed ? 200 : 400)
+        .json({ access_token: 'fcm-access-token', expires_in: 3600 });
+    })
+    .use(express.json(), ({ path, headers, body }, response) => {
+      requests.push({ path, headers, body });
+      response.status(reply.status).send(reply.body);
+    });
+  const url = `http://127.0.0.1:${await listenDuringTest(createServer(app))}`;
+
+  const sender = createFcmSender(url, {
+    project_id: 'lapful',
+    client_email: 'push@lapful.example',
+    private_key: await exportPKCS8(keys.privateKey),
+    token_uri: `${url}/token`,
+  });
+  return { sender, requests };
+}
