@@ -2,7 +2,14 @@ import type { Page } from '@playwright/test';
 
 import { acceptInvite } from '@/network/generated';
 
-import { createOwnedAlbum, createTestInvite, createTestPet, createTestUser } from '../support/api';
+import {
+  createJpeg,
+  createOwnedAlbum,
+  createTestInvite,
+  createTestPet,
+  createTestPhoto,
+  createTestUser,
+} from '../support/api';
 import { failRequests, getButton, openApp, setOffline, stallRequests } from '../support/app';
 import {
   configureFakeStore,
@@ -101,13 +108,31 @@ defineState('paywall-offline', async (page) => {
   await page.getByText('You’re offline').waitFor();
 });
 
+defineState('downgrade-settings', async (page) => {
+  const { owner } = await createOwnedAlbum({ isMember: true });
+  const secondPet = await createTestPet(owner);
+  for (const sizeBytes of [26_000_000, 27_000_000]) {
+    await createTestPhoto(owner, secondPet, { file: new Blob([await createJpeg(sizeBytes)]) });
+  }
+  await downgradeUser(owner);
+  await openApp(page, owner, '/settings');
+  await page.getByText('Some pets or seats are read-only').waitFor();
+});
+
+defineState('plan-card-member', async (page) => {
+  await openApp(page, await createTestUser({ email: 'maya@example.com' }), '/settings');
+  await page.getByText('Member plan').waitFor();
+});
+
 defineScreen('keep', async (page) => {
-  await openApp(page, await createDowngradedOwner(), '/keep');
+  const { owner } = await createDowngradedOwner();
+  await openApp(page, owner, '/keep');
   await page.getByText('Nothing gets deleted').waitFor();
 });
 
 defineState('keep-too-many', async (page) => {
-  await openApp(page, await createDowngradedOwner(), '/keep');
+  const { owner } = await createDowngradedOwner();
+  await openApp(page, owner, '/keep');
   await page.getByRole('checkbox', { name: 'Lena' }).click();
   await page.getByText('1 too many').waitFor();
 });

@@ -27,5 +27,5 @@ export async function createDowngradedOwner() {
   await createTestInvite(owner, olderPet, { displayName: 'Tom' });
   await createTestInvite(owner, newerPet, { displayName: 'Lena' });
   await downgradeUser(owner);
-  return owner;
+  return { owner, olderPet, newerPet };
 }
