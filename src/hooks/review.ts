@@ -2,34 +2,19 @@ import { useMutation } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 import { splitIntoChunks } from '@/domain/arrays';
-import { approvePhotos, rejectPhotos, type ReviewResult } from '@/network/generated';
+import { approvePhotos, rejectPhotos } from '@/network/generated';
 import { invalidatePet } from '@/query/invalidation';
+import { MAX_SELECTION_SIZE } from '@/stores/selectionStore';
 
 import type { Mutation } from './mutation';
 
-const MAX_PHOTOS_PER_REQUEST = 200;
-
-interface Rejection {
-  photoIds: string[];
-  note: string;
-}
-
-/** Resolves to the count of reviewed photos, which leaves out any that were withdrawn meanwhile. */
-async function reviewInChunks(
-  photoIds: string[],
-  sendChunk: (photoIds: string[]) => Promise<{ data: ReviewResult }>,
-): Promise<number> {
-  const responses = await Promise.all(
-    splitIntoChunks(photoIds, MAX_PHOTOS_PER_REQUEST).map(sendChunk),
-  );
-  return responses.reduce((total, { data }) => total + data.photoCount, 0);
-}
-
-export function useApprovePhotos(petId: string): Mutation<string[], number> {
+export function useApprovePhotos(petId: string): Mutation<string[]> {
   return useMutation({
     mutationFn: (selectedIds) =>
-      reviewInChunks(selectedIds, (photoIds) =>
-        approvePhotos({ path: { id: petId }, body: { photoIds } }),
+      Promise.all(
+        splitIntoChunks(selectedIds, MAX_SELECTION_SIZE).map((photoIds) =>
+          approvePhotos({ path: { id: petId }, body: { photoIds } }),
+        ),
       ),
     async onSuccess() {
       void notificationAsync(NotificationFeedbackType.Success);
@@ -38,11 +23,13 @@ export function useApprovePhotos(petId: string): Mutation<string[], number> {
   });
 }
 
-export function useRejectPhotos(petId: string): Mutation<Rejection, number> {
+export function useRejectPhotos(petId: string): Mutation<{ photoIds: string[]; note: string }> {
   return useMutation({
     mutationFn: ({ photoIds: selectedIds, note }) =>
-      reviewInChunks(selectedIds, (photoIds) =>
-        rejectPhotos({ path: { id: petId }, body: { photoIds, note } }),
+      Promise.all(
+        splitIntoChunks(selectedIds, MAX_SELECTION_SIZE).map((photoIds) =>
+          rejectPhotos({ path: { id: petId }, body: { photoIds, note } }),
+        ),
       ),
     onSuccess: () => invalidatePet(petId),
     meta: { hasInlineError: true },

@@ -32,43 +32,45 @@ export function InviteOffer({ code, invite }: InviteOfferProps): ReactElement {
   }
 
   return (
-    <ScreenBody
-      footer={
-        <ButtonRow>
-          <Button
-            label={t('invites.offer.decline')}
-            variant="outlined"
-            isDisabled={acceptInvite.isPending}
-            onPress={() => setIsDeclining(true)}
-          />
-          <Button
-            label={t('invites.offer.accept')}
-            isDisabled={!invite.canAccept}
-            isBusy={acceptInvite.isPending}
-            onPress={handleAccept}
-          />
-        </ButtonRow>
-      }
-    >
-      {!invite.canAccept && (
-        <Notice
-          icon="albums"
-          tone="warning"
-          message={t('invites.offer.quotaFull')}
-          action={upgradeAction}
-        />
-      )}
-      {/* No photo is visible before acceptance, so the card shows the species illustration. */}
-      <InviteCard
-        pet={{ cover: null, species: invite.species }}
-        level={invite.level}
-        title={t('invites.offer.heading', { ownerName, petName })}
+    <>
+      <ScreenBody
+        footer={
+          <ButtonRow>
+            <Button
+              label={t('invites.offer.decline')}
+              variant="outlined"
+              isDisabled={acceptInvite.isPending}
+              onPress={() => setIsDeclining(true)}
+            />
+            <Button
+              label={t('invites.offer.accept')}
+              isDisabled={!invite.canAccept}
+              isBusy={acceptInvite.isPending}
+              onPress={handleAccept}
+            />
+          </ButtonRow>
+        }
       >
-        <AppText variant="caption" color="secondaryText" align="center">
-          {t('invites.offer.privacy')}
-        </AppText>
-      </InviteCard>
-      <GrantedPermissionList permissions={invite.permissions} ownerName={ownerName} />
+        {!invite.canAccept && (
+          <Notice
+            icon="albums"
+            tone="warning"
+            message={t('invites.offer.quotaFull')}
+            action={upgradeAction}
+          />
+        )}
+        {/* No photo is visible before acceptance, so the card shows the species illustration. */}
+        <InviteCard
+          pet={{ cover: null, species: invite.species }}
+          level={invite.level}
+          title={t('invites.offer.heading', { ownerName, petName })}
+        >
+          <AppText variant="caption" color="secondaryText" align="center">
+            {t('invites.offer.privacy')}
+          </AppText>
+        </InviteCard>
+        <GrantedPermissionList permissions={invite.permissions} ownerName={ownerName} />
+      </ScreenBody>
       {isDeclining && (
         <DeclineInviteDialog
           code={code}
@@ -76,6 +78,6 @@ export function InviteOffer({ code, invite }: InviteOfferProps): ReactElement {
           onClose={() => setIsDeclining(false)}
         />
       )}
-    </ScreenBody>
+    </>
   );
 }

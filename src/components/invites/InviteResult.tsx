@@ -9,6 +9,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { ScreenBody } from '@/components/common/ScreenBody';
+import { PushPrompt } from '@/components/inbox/PushPrompt';
 import { lightTheme } from '@/design/themes';
 import { radii, spacing } from '@/design/tokens';
 import { formatInviteCode } from '@/domain/inviteCodes';
@@ -95,6 +96,7 @@ export function InviteResult({ pet, seat }: InviteResultProps): ReactElement {
           {t('invites.result.expiry', { date: formatDate(seat.inviteExpiresAt, 'dayAndMonth') })}
         </AppText>
       </InviteCard>
+      <PushPrompt />
     </ScreenBody>
   );
 }
