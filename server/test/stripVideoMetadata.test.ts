@@ -141,6 +141,39 @@ describe('stripVideoMetadata', () => {
     expect(stripped).toEqual(createVideo({ tracks, extraBytes: { file: freeBox } }));
   });
 
+  it('erases a box with a 64-bit size', async () => {
+    function createLargeBox(type: string, body: Buffer) {
+      const box = createBox(type, 0, 16 + body.length, body);
+      box.writeUInt32BE(1);
+      return box;
+    }
+    const userData = createLargeBox('udta', Buffer.from(VIDEO_LOCATION));
+    const freeBox = createLargeBox('free', Buffer.alloc(VIDEO_LOCATION.length));
+
+    const stripped = await stripVideo(createVideo({ tracks, extraBytes: { file: userData } }));
+
+    expect(stripped).toEqual(createVideo({ tracks, extraBytes: { file: freeBox } }));
+  });
+
+  it('erases fragment samples whose size only the movie’s defaults give', async () => {
+    const movie = createVideo({
+      tracks: [...tracks, { handlerType: 'meta', chunks: [] }],
+      extraBytes: { moov: createBox('mvex', createBox('trex', 0, 2, 1, 0, VIDEO_LOCATION.length)) },
+    });
+    const createFragment = (dataOffset: number) =>
+      createBox(
+        'moof',
+        createBox('traf', createBox('tfhd', 0, 2), createBox('trun', 1, 1, dataOffset)),
+      );
+    const fragment = createFragment(createFragment(0).length + 8);
+
+    const stripped = await stripVideo(
+      Buffer.concat([movie, fragment, createBox('mdat', VIDEO_LOCATION)]),
+    );
+
+    expect(stripped.subarray(-VIDEO_LOCATION.length)).toEqual(Buffer.alloc(VIDEO_LOCATION.length));
+  });
+
   it('refuses a moov box above 32 MB', async () => {
     const video = createVideo({
       extraBytes: { moov: createBox('udta', Buffer.alloc(32_000_000)) },
