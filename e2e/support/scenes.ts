@@ -1,10 +1,13 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
+import { API_URL } from './addresses';
+
 const VIEWPORTS = [
   { width: 412, height: 892 },
   { width: 320, height: 640 },
 ];
+const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 /** Brings `page` into the state to capture, and waits for something that only that state shows. */
@@ -44,12 +47,17 @@ async function waitUntilSettled(page: Page) {
 }
 
 async function saveScreenshots(page: Page, name: string) {
-  for (const viewport of VIEWPORTS) {
+  // The server's own pages are also read on a computer, and scroll as one document.
+  const isServerPage = page.url().startsWith(API_URL);
+  for (const viewport of isServerPage ? [...VIEWPORTS, DESKTOP_VIEWPORT] : VIEWPORTS) {
     await page.setViewportSize(viewport);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await waitUntilSettled(page);
-      await page.screenshot({ path: `screenshots/${colorScheme}-${viewport.width}/${name}.png` });
+      await page.screenshot({
+        path: `screenshots/${colorScheme}-${viewport.width}/${name}.png`,
+        fullPage: isServerPage,
+      });
     }
   }
 }
