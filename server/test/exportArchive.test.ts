@@ -98,6 +98,15 @@ describe('archive entries', () => {
     expect(Object.keys(files)).toHaveLength(1);
   });
 
+  it('includes a photo dated before 1970', async () => {
+    const { owner, pet } = await createOwnedAlbum();
+    await createTestPhoto(owner, pet, { takenDate: '1965-07-01' });
+
+    const { files } = await downloadArchive(owner);
+
+    expect(Object.keys(files)).toEqual(['1-Biscuit/1965-07-01_0001.jpg']);
+  });
+
   it('skips a photo that is deleted during the export', async () => {
     const { owner, pet, photo } = await createSharedAlbum();
     const remainingPhoto = await createTestPhoto(owner, pet);

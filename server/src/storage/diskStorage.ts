@@ -5,6 +5,9 @@ import { max } from 'date-fns/max';
 
 import type { Storage } from './storage.ts';
 
+// Each chunk is a round trip to the thread pool, which slows an export at the default of 64 KiB.
+const READ_CHUNK_BYTES = 256 * 1024;
+
 function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
   if (error.code !== 'ENOENT') {
     throw error;
@@ -28,7 +31,7 @@ export function createDiskStorage(rootDirectory: string): Storage {
     read: (key) => readFile(resolveKey(key)),
     async openStream(key, range) {
       const file = await open(resolveKey(key));
-      return file.createReadStream(range);
+      return file.createReadStream({ ...range, highWaterMark: READ_CHUNK_BYTES });
     },
     deletePrefix: (prefix) => rm(resolveKey(prefix), { recursive: true, force: true }),
     async *listPrefixes(parentPrefix) {

@@ -18,7 +18,9 @@ async function addEntries(
   signal: AbortSignal,
 ): Promise<void> {
   for await (const { name, content, modifiedAt } of entries) {
-    zipFile.addReadStream(content, name, { compress: false, mtime: modifiedAt });
+    // A DOS timestamp has no time zone. yazl's default Unix timestamp throws for a date before 1970.
+    const options = { compress: false, mtime: modifiedAt, forceDosTimestamp: true };
+    zipFile.addReadStream(content, name, options);
     // yazl neither listens for an input's errors nor closes the input when the output fails.
     await finished(content, { signal }).finally(() => content.destroy());
   }
