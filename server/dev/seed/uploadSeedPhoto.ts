@@ -1,5 +1,4 @@
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { lightFormat } from 'date-fns/lightFormat';
@@ -11,6 +10,7 @@ import type { Pet } from '../../src/modules/pets/schemas.ts';
 import type { Photo } from '../../src/modules/photos/schemas.ts';
 import { createPhoto } from '../../src/modules/uploads/service.ts';
 import { stageUpload } from '../../src/modules/uploads/staging.ts';
+import { withTemporaryFile } from '../../src/modules/uploads/temporaryFile.ts';
 import { createSeedJpeg } from './seedImages.ts';
 
 const CLIP_PATH = path.join(import.meta.dirname, 'clip.mp4');
@@ -42,21 +42,17 @@ export async function uploadSeedPhoto(
   { uploaderId, imageIndex, daysAgo, mediaType = 'jpg', ...details }: SeedPhoto,
 ): Promise<Photo> {
   const fields = { ...details, mediaType, petId: pet.id, takenDate: getDateDaysAgo(daysAgo) };
-  const directory = await mkdtemp(path.join(tmpdir(), 'lapful-seed-'));
-  const filePath = path.join(directory, 'file');
-  try {
+  return withTemporaryFile(context.config, async (filePath) => {
     await writeFile(filePath, await createSeedJpeg(pet.species, imageIndex));
     if (mediaType === 'jpg') {
-      return await createPhoto(context, uploaderId, filePath, fields);
+      return createPhoto(context, uploaderId, filePath, fields);
     }
     const still = await stageUpload(context, uploaderId, filePath);
     await writeFile(filePath, await createSeedClip(imageIndex));
-    return await createPhoto(context, uploaderId, filePath, {
+    return createPhoto(context, uploaderId, filePath, {
       ...fields,
       stillUploadId: still.id,
       durationMs: CLIP_DURATION_MS,
     });
-  } finally {
-    await rm(directory, { recursive: true });
-  }
+  });
 }
