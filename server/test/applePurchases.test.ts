@@ -189,6 +189,15 @@ describe('App Store notifications', () => {
     });
   });
 
+  it('ends the grace period when the phone sends the next period’s receipt', async () => {
+    const { user, transaction } = await createSubscriber();
+    await sendEvent(transaction, FAILED_RENEWAL);
+
+    await postPurchase(user, await signer.signPayload({ ...transaction, ...NEXT_PERIOD }));
+
+    expect(await getEntitlement(user)).toMatchObject({ status: 'renewing' });
+  });
+
   it('ends the plan at once on a refund', async () => {
     const { user, transaction } = await createSubscriber();
 

@@ -95,16 +95,17 @@ export async function saveSubscriptionReport(
   }
 }
 
-function toEntitlement(row: EntitlementRow, now: Date): Entitlement {
-  const { store, productId, graceExpiresAt } = row;
-  if (graceExpiresAt !== null && graceExpiresAt > now) {
+function toEntitlement(row: EntitlementRow): Entitlement {
+  const { store, productId, expiresAt, graceExpiresAt } = row;
+  // A paid period that outlasts the grace period means that the payment has recovered.
+  if (expiresAt !== null && graceExpiresAt !== null && graceExpiresAt >= expiresAt) {
     return { store, productId, status: 'grace', expiresAt: graceExpiresAt.toISOString() };
   }
   return {
     store,
     productId,
     status: row.willRenew ? 'renewing' : 'cancelled',
-    expiresAt: row.expiresAt?.toISOString() ?? null,
+    expiresAt: expiresAt?.toISOString() ?? null,
   };
 }
 
@@ -120,5 +121,5 @@ export async function findCurrentEntitlement(
     .where(and(condition, isEntitlementCurrent(now)))
     .orderBy(desc(entitlements.expiresAt))
     .limit(1);
-  return row ? toEntitlement(row, now) : null;
+  return row ? toEntitlement(row) : null;
 }
