@@ -21,6 +21,7 @@ export default defineConfig({
     { name: 'flows', testDir: 'e2e/flows', workers: 1 },
     { name: 'accessibility', testDir: 'e2e/screens', grep: /@screen/, fullyParallel: true },
     { name: 'screenshots', testDir: 'e2e/screens', fullyParallel: true },
+    { name: 'bench', testDir: 'e2e/bench', workers: 1, timeout: 600_000 },
   ],
   webServer: [
     {

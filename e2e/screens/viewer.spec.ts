@@ -15,7 +15,7 @@ async function openViewer(page: Page, tileName: RegExp, email?: string) {
 
 defineScreen('viewer', (page) => openViewer(page, /First swim/));
 
-defineState('viewer-holder', (page) => openViewer(page, /Sand in every/, 'priya@example.com'));
+defineState('viewer-holder', (page) => openViewer(page, /Guest of honour/, 'priya@example.com'));
 
 defineState('viewer-pending', (page) => openViewer(page, /Found a stick/, 'rose@example.com'));
 
@@ -28,7 +28,7 @@ defineState('viewer-video', async (page) => {
 
 for (const action of ['Details', 'Edit', 'Delete']) {
   defineState(`viewer-${action.toLowerCase()}`, async (page) => {
-    await openViewer(page, /Sand in every/);
+    await openViewer(page, /Guest of honour/);
     await getButton(page, action).click();
     await page.getByRole('dialog').waitFor();
   });

@@ -12,6 +12,7 @@ import { createSession } from '../src/modules/auth/sessions.ts';
 import type { DevContext } from './context.ts';
 import { setEntitlement } from './entitlement.ts';
 import { createFakeStoreRouter } from './fakeStoreRouter.ts';
+import { seedLargeAlbum } from './seed/seedLargeAlbum.ts';
 import { TEST_LOGIN_CODE, TEST_LOGINS } from './testLogins.ts';
 import { emitTestPushEvent, TEST_PUSH_EVENT_TYPES } from './testPushEvents.ts';
 
@@ -66,6 +67,13 @@ export function createDevRouter(context: DevContext): Router {
   });
 
   router.use(createFakeStoreRouter(context));
+
+  router.post('/dev/large-albums', async (request, response) => {
+    const { email, photoCount } = z
+      .object({ email: emailSchema, photoCount: z.int().min(1).max(100_000) })
+      .parse(request.body);
+    response.json(await seedLargeAlbum(context, await getUserId(context, email), photoCount));
+  });
 
   router.post('/dev/clock', (request, response) => {
     const { advanceSeconds } = z.object({ advanceSeconds: z.int32() }).parse(request.body);

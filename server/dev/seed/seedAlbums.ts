@@ -12,6 +12,7 @@ import { getDateDaysAgo, uploadSeedPhoto } from './uploadSeedPhoto.ts';
 interface SeedAlbum {
   pet: PetInput;
   galleries: GalleryInput[];
+  /** Photos take consecutive files in name order. The captions suit the bundled pictures. */
   firstImageIndex: number;
   photos: [daysAgo: number, galleryName?: string, caption?: string, mediaType?: MediaType][];
 }
@@ -23,7 +24,7 @@ export const BISCUIT: SeedAlbum = {
   pet: {
     name: 'Biscuit',
     species: 'dog',
-    breed: 'Toller',
+    breed: 'Corgi',
     birthday: getDateDaysAgo(1104),
     joinedDate: getDateDaysAgo(1032),
   },
@@ -32,29 +33,29 @@ export const BISCUIT: SeedAlbum = {
     { name: 'At home', palette: 'orange', audience: 'family' },
     { name: 'Walks', palette: 'green' },
   ],
-  firstImageIndex: 0,
+  firstImageIndex: 1,
   photos: [
     [0, 'Beach days', 'First swim of the year. No regrets.'],
-    [1, 'Walks', 'Sand in every direction'],
-    [1, 'Beach days'],
-    [2, 'At home', 'Supervising breakfast'],
-    [3, 'Walks', 'Waiting outside the café', 'live'],
-    [4, undefined, 'The ball that got away', 'video'],
+    [1, undefined, 'Guest of honour'],
+    [1, 'At home', 'Supervising breakfast'],
+    [2, 'Walks', 'First night in a tent'],
+    [3, 'Beach days', 'One more throw', 'live'],
+    [4, undefined, 'The leaves never stood a chance', 'video'],
     [33, 'Walks', 'The long way home'],
-    [34, 'At home', 'Not allowed on the sofa'],
-    [35, 'Beach days'],
-    [36, 'Walks'],
-    [66, 'Walks', 'Best stick so far'],
-    [67],
-    [160, 'Beach days', 'One more throw'],
-    [ONE_YEAR_AGO, 'Walks', 'Frost on his whiskers'],
+    [34, 'Beach days', 'Are we there yet?'],
+    [35, 'At home', 'It was like that when he found it'],
+    [36, 'Walks', 'Frost on his whiskers'],
+    [66, 'Walks'],
+    [67, 'At home', 'Betrayed'],
+    [160, 'Beach days', 'Sand in every direction'],
+    [ONE_YEAR_AGO, undefined, 'Any excuse for cake'],
     [ONE_YEAR_AGO, 'At home'],
-    [1032, 'At home', 'The day he came home'],
+    [1032, 'At home', 'Worn out after the drive home'],
   ],
 };
 
 export const MISO: SeedAlbum = {
-  pet: { name: 'Miso', species: 'cat', breed: 'Shorthair', birthday: getDateDaysAgo(1900) },
+  pet: { name: 'Miso', species: 'cat', breed: 'Calico', birthday: getDateDaysAgo(1900) },
   galleries: [{ name: 'Naps', palette: 'gray' }],
   firstImageIndex: 0,
   photos: [[2, 'Naps', 'Do not disturb'], [5], [40, 'Naps', 'This is mine now']],
@@ -68,7 +69,7 @@ export const JUNO: SeedAlbum = {
     joinedDate: getDateDaysAgo(230),
   },
   galleries: [],
-  firstImageIndex: 8,
+  firstImageIndex: 10,
   photos: [[3, undefined, 'Ears at full height'], [12], [50]],
 };
 

@@ -55,9 +55,9 @@ export async function seedDatabase(context: AppContext): Promise<void> {
   await uploadSeedPhoto(context, miso, { uploaderId: priya, imageIndex: 3, daysAgo: 6 });
   await uploadSeedPhoto(context, biscuit, {
     uploaderId: rose,
-    imageIndex: 21,
+    imageIndex: 18,
     daysAgo: 0,
     caption: 'Found a stick bigger than he is.',
   });
-  await uploadSeedPhoto(context, biscuit, { uploaderId: priya, imageIndex: 27, daysAgo: 1 });
+  await uploadSeedPhoto(context, biscuit, { uploaderId: priya, imageIndex: 23, daysAgo: 1 });
 }

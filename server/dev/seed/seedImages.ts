@@ -18,7 +18,7 @@ async function listImageNames(species: string): Promise<string[]> {
 /** Cycles through the directory. The EXIF description keeps a repeated picture from being a duplicate. */
 export async function createSeedJpeg(species: string, index: number): Promise<Buffer> {
   const imageNames = await listImageNames(species);
-  const imageName = imageNames.toReversed()[index % imageNames.length];
+  const imageName = imageNames[index % imageNames.length];
   if (imageName === undefined) {
     throw new Error(`SEED_PHOTOS_DIRECTORY ${IMAGE_DIRECTORY} contains no JPEG file`);
   }

@@ -44,7 +44,7 @@ export function EditPhotoSheet({ pet, photo, onClose }: EditPhotoSheetProps): Re
         characterLimit={MAX_CAPTION_LENGTH}
         multiline
       />
-      <ButtonRow>
+      <ButtonRow minItemWidth={156}>
         <DateField
           label={t('album.selection.date')}
           value={takenDate.value}
