@@ -1,4 +1,4 @@
-/** Renders the SVG files in assets/source to the PNG files that the app and app.config.ts use. */
+/** Renders the SVG files in assets/source to the PNG files of the app and the invite page. */
 import sharp from 'sharp';
 
 interface Illustration {
@@ -21,11 +21,13 @@ const MINT = '#7FE8C9';
 
 // A source whose aspect ratio differs from the output's is cropped around its centre.
 const ILLUSTRATIONS: Illustration[] = [
-  { source: 'cat', output: 'cat', width: 600, height: 600 },
-  { source: 'cat', output: 'cat-wide', width: 1200, height: 900 },
-  { source: 'cat-gray', output: 'cat-gray', width: 600, height: 600 },
-  { source: 'dog', output: 'dog', width: 600, height: 600 },
-  { source: 'dog', output: 'dog-wide', width: 1200, height: 900 },
+  { source: 'cat', output: 'assets/illustrations/cat', width: 600, height: 600 },
+  { source: 'cat', output: 'assets/illustrations/cat-wide', width: 1200, height: 900 },
+  { source: 'cat-gray', output: 'assets/illustrations/cat-gray', width: 600, height: 600 },
+  { source: 'dog', output: 'assets/illustrations/dog', width: 600, height: 600 },
+  { source: 'dog', output: 'assets/illustrations/dog-wide', width: 1200, height: 900 },
+  { source: 'cat', output: 'server/public/cat', width: 300, height: 300 },
+  { source: 'dog', output: 'server/public/dog', width: 300, height: 300 },
 ];
 
 const LOGO_IMAGES: LogoImage[] = [
@@ -42,7 +44,7 @@ async function renderIllustration({ source, output, width, height }: Illustratio
   await sharp(`assets/source/${source}.svg`)
     .resize(width, height)
     .png({ palette: true })
-    .toFile(`assets/illustrations/${output}.png`);
+    .toFile(`${output}.png`);
 }
 
 async function renderLogo({

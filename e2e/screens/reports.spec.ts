@@ -58,7 +58,13 @@ defineState('report-sheet-sent', async (page) => {
 defineScreen('my-reports', async (page) => {
   const { user } = await getSeededAlbum();
   await openApp(page, user, '/settings/reports');
-  await page.getByText('Upheld').scrollIntoViewIfNeeded();
+  await page.getByText('Upheld').waitFor();
+});
+
+defineState('my-reports-answered', async (page) => {
+  const { user } = await getSeededAlbum();
+  await openApp(page, user, '/settings/reports');
+  await getButton(page, 'Contact support').scrollIntoViewIfNeeded();
 });
 
 defineState('my-reports-overdue', async (page) => {

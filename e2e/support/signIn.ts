@@ -5,7 +5,9 @@ import { getButton } from './app';
 
 export async function readEmailedCode(email: string): Promise<string> {
   const { data } = await devApi.get('/mail', { params: { to: email } });
-  return data.items[0].subject.slice(0, 6);
+  // A moderator's newest mail can be about a report.
+  const mail = data.items.find(({ subject }: { subject: string }) => /^\d{6} /.test(subject));
+  return mail.subject.slice(0, 6);
 }
 
 export async function requestSignInCode(page: Page, email: string) {

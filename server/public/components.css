@@ -108,11 +108,11 @@ main.container {
 }
 
 .button:hover {
-  opacity: 0.9;
+  filter: brightness(0.95);
 }
 
 .button:active {
-  opacity: 0.7;
+  filter: brightness(0.85);
 }
 
 .button-danger {

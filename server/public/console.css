@@ -225,7 +225,7 @@ a.row:hover {
 .media video {
   display: block;
   width: 100%;
-  max-height: 70dvh;
+  max-height: 80dvh;
   background: var(--media-background);
   object-fit: contain;
 }

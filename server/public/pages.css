@@ -29,6 +29,10 @@
   padding-left: 24px;
 }
 
+.document dl {
+  margin-bottom: 12px;
+}
+
 .document dt {
   margin-top: 12px;
   padding-top: 12px;
@@ -53,6 +57,27 @@
   color: var(--primary);
   font-size: 0.75rem;
   font-weight: 600;
+}
+
+.illustrations {
+  display: flex;
+  padding-block: 8px 20px;
+}
+
+.illustrations img {
+  box-sizing: content-box;
+  width: 96px;
+  height: 96px;
+  margin-inline: -6px;
+  padding: 6px 6px 18px;
+  border-radius: var(--field-radius);
+  background: var(--on-media);
+  box-shadow: var(--floating-shadow);
+  rotate: 7deg;
+}
+
+.illustrations img:first-child {
+  rotate: -8deg;
 }
 
 .invite-code {

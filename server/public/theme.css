@@ -28,6 +28,7 @@
   --full-radius: 999px;
   --touch-target: 44px;
   --card-shadow: 0 2px 8px rgb(10 22 25 / 5%);
+  --floating-shadow: 0 6px 20px rgb(10 22 25 / 20%);
   --brand-gradient: linear-gradient(135deg, #0c5666, #147d8a);
   --on-media: #ffffff;
   --media-background: #000000;

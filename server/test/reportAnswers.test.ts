@@ -8,11 +8,11 @@ import {
   createTestSeat,
   listPhotoIds,
 } from './support/factories.ts';
+import { listInbox } from './support/inbox.ts';
 import {
   createReportedAlbum,
   createTestModerator,
   createTestReport,
-  listNotificationRows,
   listOwnReports,
 } from './support/moderation.ts';
 import { listStoredFiles, runQueuedJobs, testContext } from './support/testServer.ts';
@@ -58,7 +58,7 @@ describe.each(['upheld', 'dismissed'] as const)('a report that is %s', (status) 
 
     await owner.delete(`/pets/${pet.id}`).expect(204);
 
-    expect(await listNotificationRows(holder, `report_${status}`)).toHaveLength(1);
+    expect(await listInbox(holder, `report_${status}`)).toHaveLength(1);
   });
 
   it('is answered although its pet was deleted first', async () => {
@@ -97,7 +97,7 @@ describe('upholding', () => {
     await moderator.answerReport(report, 'upheld');
 
     expect(await listOwnReports(otherHolder)).toMatchObject([{ status: 'upheld' }]);
-    expect(await listNotificationRows(otherHolder, 'report_upheld')).toHaveLength(1);
+    expect(await listInbox(otherHolder, 'report_upheld')).toHaveLength(1);
   });
 });
 

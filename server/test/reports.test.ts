@@ -13,12 +13,8 @@ import {
   listPhotoIds,
   type TestUser,
 } from './support/factories.ts';
-import {
-  createReportedAlbum,
-  createTestReport,
-  listNotificationRows,
-  listOwnReports,
-} from './support/moderation.ts';
+import { listInbox } from './support/inbox.ts';
+import { createReportedAlbum, createTestReport, listOwnReports } from './support/moderation.ts';
 import { testContext } from './support/testServer.ts';
 
 function postReport(user: TestUser, photo: { id: string }, input = {}) {
@@ -66,8 +62,8 @@ describe('POST /photos/:id/reports', () => {
     await createTestReport(holder, contribution, { note: 'From Priya' });
 
     for (const user of [owner, uploader]) {
-      expect(await listNotificationRows(user, 'photo_under_review')).toMatchObject([
-        { petId: pet.id, actorId: null, note: null },
+      expect(await listInbox(user, 'photo_under_review')).toMatchObject([
+        { petId: pet.id, actorName: null, note: null },
       ]);
     }
   });
@@ -78,7 +74,7 @@ describe('POST /photos/:id/reports', () => {
 
     await postReport(otherHolder, photo).expect(201);
 
-    expect(await listNotificationRows(owner, 'photo_under_review')).toHaveLength(1);
+    expect(await listInbox(owner, 'photo_under_review')).toHaveLength(1);
   });
 
   it('stores one report for two concurrent requests of one user', async () => {

@@ -1,7 +1,5 @@
-import { and, eq } from 'drizzle-orm';
 import supertest from 'supertest';
 
-import { notifications, type NotificationType } from '../../src/db/schema/notifications.ts';
 import type { Report } from '../../src/modules/reports/schemas.ts';
 import { createSharedAlbum, createTestUser, type TestUser } from './factories.ts';
 import { testContext } from './testServer.ts';
@@ -71,11 +69,4 @@ export async function createTestModerator() {
 
 export function listLinkedReportIds(html: string) {
   return [...html.matchAll(/href="\/console\/reports\/([\w-]+)"/g)].map(([, id]) => id);
-}
-
-export function listNotificationRows(user: TestUser, type: NotificationType) {
-  return testContext.db
-    .select()
-    .from(notifications)
-    .where(and(eq(notifications.userId, user.id), eq(notifications.type, type)));
 }

@@ -43,7 +43,7 @@ export const reports = defineMessages({
     block: {
       title: 'Block {{name}}?',
       message:
-        'You both lose your seats on each other’s albums, along with photos still waiting for approval. Invites between you stop working. We won’t say that you blocked them.',
+        'Your seats on each other’s albums end, photos awaiting approval are deleted, and invites between you stop working. We won’t tell them why.',
       confirm: 'Block',
       done: 'You blocked {{name}}',
     },
@@ -105,7 +105,7 @@ export const reports = defineMessages({
     block: {
       title: '¿Bloquear a {{name}}?',
       message:
-        'Se acaban tus plazas en sus álbumes y las suyas en los tuyos, y se eliminan las fotos pendientes de aprobación. Las invitaciones entre ambos dejan de funcionar. No le avisaremos del bloqueo.',
+        'Se acaban tus plazas en sus álbumes y las suyas en los tuyos, y se eliminan las fotos pendientes de aprobación. Las invitaciones entre ambos dejan de funcionar. No le diremos por qué.',
       confirm: 'Bloquear',
       done: 'Has bloqueado a {{name}}',
     },
