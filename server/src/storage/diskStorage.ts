@@ -6,7 +6,7 @@ import { max } from 'date-fns/max';
 import type { Storage } from './storage.ts';
 
 // Each chunk is a round trip to the thread pool, which slows an export at the default of 64 KiB.
-const READ_CHUNK_BYTES = 256 * 1024;
+const READ_CHUNK_BYTES = 512 * 1024;
 
 function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
   if (error.code !== 'ENOENT') {

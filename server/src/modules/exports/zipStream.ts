@@ -4,7 +4,7 @@ import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 
 // Lets the next read and its checksum overlap the current write, and makes each write large.
-const OUTPUT_BUFFER_BYTES = 1024 * 1024;
+const OUTPUT_BUFFER_BYTES = 512 * 1024;
 
 export interface ZipEntry {
   name: string;
