@@ -69,7 +69,7 @@ export const JUNO: SeedAlbum = {
     joinedDate: getDateDaysAgo(230),
   },
   galleries: [],
-  firstImageIndex: 10,
+  firstImageIndex: 9,
   photos: [[3, undefined, 'Ears at full height'], [12], [50]],
 };
 
