@@ -1,7 +1,6 @@
-import { scheduleNotificationAsync } from 'expo-notifications';
-
 import { phonePush } from '@/platform/phone/phonePush';
 import type { Push } from '@/platform/Push';
+import { scheduleNotificationAsync } from 'expo-notifications';
 
 import { createFakePushGateway } from './fakePushGateway';
 

@@ -1,8 +1,7 @@
-import axios from 'axios';
-import { randomUUID } from 'expo-crypto';
-
 import { API_URL } from '@/config/apiUrl';
 import type { Push, PushMessage } from '@/platform/Push';
+import axios from 'axios';
+import { randomUUID } from 'expo-crypto';
 
 const POLL_INTERVAL_MS = 1500;
 

@@ -32,14 +32,16 @@ export function useRequestPushPermission(): Mutation {
   });
 }
 
-/** Whether the user of this phone has answered the prompt with "Not now". */
-export function usePushPromptDismissalQuery(): UseQueryResult<boolean> {
+/** True until the user of this phone answers the system's request or chooses "Not now". */
+export function useIsPushPromptDue(): boolean {
   const { secureStorage } = usePlatformServices();
-  return useQuery({
+  const { data: permission } = usePushPermissionQuery();
+  const { data: isDismissed = true } = useQuery({
     queryKey: [DISMISSAL_STORAGE_KEY],
     queryFn: async () => (await secureStorage.getItem(DISMISSAL_STORAGE_KEY)) !== null,
     networkMode: 'always',
   });
+  return permission === 'undetermined' && !isDismissed;
 }
 
 export function useDismissPushPrompt(): Mutation {

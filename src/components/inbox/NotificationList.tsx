@@ -9,6 +9,7 @@ import { MessageState } from '@/components/common/MessageState';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { sizes, spacing } from '@/design/tokens';
 import type { NotificationDay } from '@/domain/notifications';
+import { useIsPushPromptDue } from '@/hooks/push';
 import { invalidateInbox } from '@/services/notifications';
 
 import { NotificationDayGroup } from './NotificationDayGroup';
@@ -21,6 +22,7 @@ interface NotificationListProps {
 export function NotificationList({ query }: NotificationListProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isPushPromptDue = useIsPushPromptDue();
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) {
@@ -33,7 +35,8 @@ export function NotificationList({ query }: NotificationListProps): ReactElement
       data={query.data}
       keyExtractor={({ date }) => date}
       renderItem={({ item }) => <NotificationDayGroup day={item} />}
-      ListHeaderComponent={PushPrompt}
+      // An empty header would still add a gap.
+      ListHeaderComponent={isPushPromptDue ? PushPrompt : null}
       ListEmptyComponent={
         <MessageState
           icon="notifications-outline"

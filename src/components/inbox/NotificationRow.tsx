@@ -8,13 +8,15 @@ import { IconTile } from '@/components/common/IconTile';
 import { HStack, VStack } from '@/components/common/stacks';
 import { Touchable } from '@/components/common/Touchable';
 import type { Tone } from '@/design/themes';
-import { radii, spacing } from '@/design/tokens';
+import { radii, sizes, spacing } from '@/design/tokens';
 import { useMarkNotificationRead } from '@/hooks/notifications';
 import { formatDate } from '@/i18n/formatters';
 import type { Notification, NotificationType } from '@/network/generated';
 import { openNotificationTarget } from '@/services/notifications';
 
 import { NotificationThumbnail } from './NotificationThumbnail';
+
+const STRIP_THUMBNAIL_WIDTH = 64;
 
 const TYPE_TILES: Record<NotificationType, { icon: IconName; tone: Tone }> = {
   photos_added: { icon: 'images-outline', tone: 'primary' },
@@ -40,6 +42,7 @@ export function NotificationRow({ notification }: NotificationRowProps): ReactEl
   const { mutate: markRead } = useMarkNotificationRead();
   const { id, type, isRead, actorName, petName, photoCount, photos, note, createdAt } =
     notification;
+  const onlyImage = photos.length === 1 ? photos[0] : undefined;
 
   function handlePress(): void {
     if (!isRead) {
@@ -50,7 +53,11 @@ export function NotificationRow({ notification }: NotificationRowProps): ReactEl
 
   return (
     <Container onPress={handlePress}>
-      <IconTile {...TYPE_TILES[type]} />
+      {onlyImage ? (
+        <NotificationThumbnail image={onlyImage} width={sizes.iconTile} />
+      ) : (
+        <IconTile {...TYPE_TILES[type]} />
+      )}
       <VStack $fill $gap="xs">
         <VStack>
           <AppText variant={isRead ? 'body' : 'bodyStrong'}>
@@ -70,10 +77,10 @@ export function NotificationRow({ notification }: NotificationRowProps): ReactEl
             <AppText variant="caption">{t('inbox.note', { note })}</AppText>
           </Note>
         ) : null}
-        {photos.length > 0 && (
+        {photos.length > 1 && (
           <HStack $gap="xxs">
             {photos.map((image) => (
-              <NotificationThumbnail key={image.id} image={image} />
+              <NotificationThumbnail key={image.id} image={image} width={STRIP_THUMBNAIL_WIDTH} />
             ))}
           </HStack>
         )}

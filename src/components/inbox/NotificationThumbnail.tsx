@@ -8,11 +8,12 @@ import type { PhotoImage } from '@/network/generated';
 
 interface NotificationThumbnailProps {
   image: PhotoImage;
+  width: number;
 }
 
-export function NotificationThumbnail({ image }: NotificationThumbnailProps): ReactElement {
+export function NotificationThumbnail({ image, width }: NotificationThumbnailProps): ReactElement {
   return (
-    <Container>
+    <Container style={{ width }}>
       {image.thumbhash ? (
         <SignedImage image={image} variant="thumbnail" />
       ) : (
@@ -23,7 +24,7 @@ export function NotificationThumbnail({ image }: NotificationThumbnailProps): Re
 }
 
 const Container = styled.View`
-  width: 64px;
+  align-self: flex-start;
   flex-shrink: 1;
   aspect-ratio: 1;
   align-items: center;

@@ -2,27 +2,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import {
-  useDismissPushPrompt,
-  usePushPermissionQuery,
-  usePushPromptDismissalQuery,
-} from '@/hooks/push';
+import { useDismissPushPrompt, useIsPushPromptDue } from '@/hooks/push';
 
 import { PushPermissionCard } from './PushPermissionCard';
 
 /** Explains notifications before the system asks. Renders nothing once the user has answered. */
 export function PushPrompt(): ReactElement | null {
   const { t } = useTranslation();
-  const { data: permission } = usePushPermissionQuery();
-  const { data: isDismissed = true } = usePushPromptDismissalQuery();
+  const isDue = useIsPushPromptDue();
   const dismissal = useDismissPushPrompt();
 
-  if (permission !== 'undetermined' || isDismissed) {
+  if (!isDue) {
     return null;
   }
   return (
     <PushPermissionCard
-      permission={permission}
+      permission="undetermined"
       secondaryAction={
         <Button
           label={t('common.notNow')}
