@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
@@ -8,6 +9,9 @@ import { Card } from '@/components/common/Card';
 import { VStack } from '@/components/common/stacks';
 import { PetCover } from '@/components/pets/PetCover';
 import type { Pet, SeatLevel } from '@/network/generated';
+
+// On a shorter screen the cover would push the invite code out of view.
+const MIN_HEIGHT_FOR_COVER = 720;
 
 interface InviteCardProps {
   pet: Pick<Pet, 'cover' | 'species'>;
@@ -18,16 +22,19 @@ interface InviteCardProps {
 
 export function InviteCard({ pet, level, title, children }: InviteCardProps): ReactElement {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   return (
     <Card>
-      <CoverFrame>
-        <PetCover pet={pet} />
-      </CoverFrame>
+      {height >= MIN_HEIGHT_FOR_COVER && (
+        <CoverFrame>
+          <PetCover pet={pet} />
+        </CoverFrame>
+      )}
       <VStack $padding="md" $gap="xs" $align="center">
         <Badge label={t(`seats.levelSeat.${level}`)} />
-        <AppText variant="heading" role="heading" align="center">
+        <Title variant="heading" role="heading" align="center">
           {title}
-        </AppText>
+        </Title>
         {children}
       </VStack>
     </Card>
@@ -35,5 +42,9 @@ export function InviteCard({ pet, level, title, children }: InviteCardProps): Re
 }
 
 const CoverFrame = styled.View`
-  aspect-ratio: 2;
+  aspect-ratio: 1.85;
+`;
+
+const Title = styled(AppText)`
+  max-width: 240px;
 `;

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
-import { ButtonRow } from '@/components/common/ButtonRow';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Row';
-import { VStack } from '@/components/common/stacks';
+import { HStack, VStack } from '@/components/common/stacks';
 import { Touchable } from '@/components/common/Touchable';
 import { describePhoto } from '@/components/grid/describePhoto';
 import { PhotoThumbnail } from '@/components/grid/PhotoThumbnail';
@@ -21,7 +21,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatTimeAgo } from '@/i18n/formatters';
 import type { Photo } from '@/network/generated';
 
-const MIN_ASPECT_RATIO = 1;
+const MIN_ASPECT_RATIO = 5 / 4;
 const MAX_ASPECT_RATIO = 16 / 9;
 
 /** The photo's own shape, within limits that keep a card's buttons on screen. */
@@ -90,15 +90,15 @@ export function ContributionCard({
       </Touchable>
       <VStack $padding="md" $gap="sm">
         {photo.caption !== null && <AppText>{photo.caption}</AppText>}
-        <ButtonRow>
-          <Button
+        <HStack $gap="sm" $wrap>
+          <DecisionButton
             label={t('review.reject')}
             variant="outlined"
             shape="compact"
             isDisabled={!isOnline || approvePhotos.isPending}
             onPress={onReject}
           />
-          <Button
+          <DecisionButton
             label={t('review.approve')}
             icon="checkmark"
             shape="compact"
@@ -106,8 +106,14 @@ export function ContributionCard({
             isBusy={approvePhotos.isPending}
             onPress={() => approvePhotos.mutate([photo.id])}
           />
-        </ButtonRow>
+        </HStack>
       </VStack>
     </Card>
   );
 }
+
+// Narrower than a ButtonRow cell, so that both fit side by side on a 320 pt screen.
+const DecisionButton = styled(Button)`
+  flex-grow: 1;
+  min-width: 45%;
+`;

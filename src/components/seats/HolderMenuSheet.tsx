@@ -33,7 +33,7 @@ export function HolderMenuSheet({ pet, onClose }: HolderMenuSheetProps): ReactEl
           <PersonHeader
             name={ownerName}
             title={title}
-            subtitle={t('seats.holder.sharedBy', { ownerName })}
+            details={[t('seats.holder.sharedBy', { ownerName })]}
             badge={<Badge label={t(`common.roles.${pet.role}`)} />}
           />
         }

@@ -7,31 +7,34 @@ import { HStack, VStack } from '@/components/common/stacks';
 interface PersonHeaderProps {
   name: string;
   title?: string;
-  subtitle: string;
+  /** One line each. Absent ones are skipped. */
+  details: (string | null | undefined)[];
   badge: ReactNode;
 }
 
-/** The header of a sheet about a seat, from the owner's side or the holder's. */
+/** The header of a sheet about a seat. The badge wraps under a long title. */
 export function PersonHeader({
   name,
   title = name,
-  subtitle,
+  details,
   badge,
 }: PersonHeaderProps): ReactElement {
   return (
-    <HStack $gap="sm">
+    <HStack $gap="sm" $align="flex-start">
       <Avatar name={name} />
-      <VStack $fill>
-        <AppText variant="heading" role="heading">
-          {title}
-        </AppText>
-        {subtitle !== '' && (
-          <AppText variant="caption" color="secondaryText">
-            {subtitle}
+      <HStack $fill $wrap $gap="xs" $justify="space-between">
+        <VStack style={{ flexShrink: 1 }}>
+          <AppText variant="heading" role="heading">
+            {title}
           </AppText>
-        )}
-      </VStack>
-      {badge}
+          {details.filter(Boolean).map((detail) => (
+            <AppText key={detail} variant="caption" color="secondaryText">
+              {detail}
+            </AppText>
+          ))}
+        </VStack>
+        {badge}
+      </HStack>
     </HStack>
   );
 }

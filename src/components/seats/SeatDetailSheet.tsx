@@ -8,7 +8,6 @@ import { Sheet } from '@/components/common/Sheet';
 import { VStack } from '@/components/common/stacks';
 import { BlockDialog } from '@/components/reports/BlockDialog';
 import { hasSeatEnded } from '@/domain/seats';
-import { joinDetails } from '@/domain/text';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Pet, Seat, SeatList } from '@/network/generated';
 
@@ -43,7 +42,7 @@ export function SeatDetailSheet({ pet, seat, usage, onClose }: SeatDetailSheetPr
         header={
           <PersonHeader
             name={seat.displayName}
-            subtitle={joinDetails(describeSeatHolder(seat), describeSeatDate(seat), seat.contact)}
+            details={[describeSeatHolder(seat), describeSeatDate(seat), seat.contact]}
             badge={<SeatStateBadge seat={seat} />}
           />
         }

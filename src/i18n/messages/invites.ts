@@ -38,7 +38,7 @@ export const invites = defineMessages({
     join: {
       title: 'Join an album',
       heading: 'Got an invite?',
-      message: 'Type the code, or paste the link or the whole message you were sent.',
+      message: 'Type the code, or paste the link or the whole message.',
       code: 'Invite code',
       placeholder: 'ABCD 1234',
       paste: 'Paste',
@@ -102,7 +102,7 @@ export const invites = defineMessages({
     join: {
       title: 'Unirme a un álbum',
       heading: '¿Tienes una invitación?',
-      message: 'Escribe el código, o pega el enlace o el mensaje entero que te enviaron.',
+      message: 'Escribe el código, o pega el enlace o el mensaje entero.',
       code: 'Código de invitación',
       placeholder: 'ABCD 1234',
       paste: 'Pegar',
