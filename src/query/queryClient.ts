@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 
 import { isTransientError } from '@/network/errors';
 import { showErrorToast } from '@/services/toasts';
+import { useLostAlbumStore } from '@/stores/lostAlbumStore';
 import { onSessionEnd } from '@/stores/sessionStore';
 
 declare module '@tanstack/react-query' {
@@ -27,7 +28,9 @@ export const queryClient = new QueryClient({
   },
   mutationCache: new MutationCache({
     onError(error, _variables, _result, mutation) {
-      if (!mutation.meta?.hasInlineError) {
+      // The loss of an album has its own explanation on My Pets.
+      const isAlbumLost = useLostAlbumStore.getState().reason !== null;
+      if (!mutation.meta?.hasInlineError && !isAlbumLost) {
         showErrorToast(error);
       }
     },

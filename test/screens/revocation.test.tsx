@@ -45,6 +45,17 @@ describe('losing an open album', () => {
     },
   );
 
+  it('adds no error toast when a failed action reveals the revocation', async () => {
+    await openSharedAlbum();
+    await pressControl(/First swim/);
+    mockError('GET /photos/[^/]+/url', 403, 'seat_revoked', { petId: 'biscuit' });
+
+    await pressControl('Save');
+
+    await screen.findByText(REVOKED_TITLE);
+    expect(screen.queryByText('This album is no longer shared with you.')).toBeNull();
+  });
+
   it('stays in the album when only a photo is not found', async () => {
     const { getPathname } = await openSharedAlbum();
     mockError('GET /photos/[^/]+/url', 404, 'not_found');
