@@ -33,8 +33,9 @@ async function dragFromCenter(page: Page, deltaX: number, deltaY: number) {
       type,
       button: 'left',
       clickCount: 1,
-      x: 300 + deltaX * progress,
-      y: 400 + deltaY * progress,
+      // A finger accelerates. The pager reads the direction from the first few small movements.
+      x: 300 + deltaX * progress ** 2,
+      y: 400 + deltaY * progress ** 2,
       timestamp: startSeconds + 0.15 * progress,
     });
   }

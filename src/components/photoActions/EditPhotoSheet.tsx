@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
-import { DateField } from '@/components/common/DateField';
+import { DateField, MIN_DATE_FIELD_WIDTH } from '@/components/common/DateField';
 import { FormTextField } from '@/components/common/FormTextField';
 import { Sheet } from '@/components/common/Sheet';
 import { GalleryField } from '@/components/galleries/GalleryField';
@@ -44,7 +44,7 @@ export function EditPhotoSheet({ pet, photo, onClose }: EditPhotoSheetProps): Re
         characterLimit={MAX_CAPTION_LENGTH}
         multiline
       />
-      <ButtonRow minItemWidth={156}>
+      <ButtonRow minItemWidth={MIN_DATE_FIELD_WIDTH}>
         <DateField
           label={t('album.selection.date')}
           value={takenDate.value}

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ButtonRow } from '@/components/common/ButtonRow';
-import { DateField } from '@/components/common/DateField';
+import { DateField, MIN_DATE_FIELD_WIDTH } from '@/components/common/DateField';
 import { Notice } from '@/components/common/Notice';
 import { ScreenBody } from '@/components/common/ScreenBody';
 import { TextField } from '@/components/common/TextField';
@@ -24,8 +24,6 @@ import { MAX_PICK_COUNT } from './pickSources';
 import { RefusalNotices } from './RefusalNotices';
 import { UploadFooter } from './UploadFooter';
 import { UploadPrompt } from './UploadPrompt';
-
-const MIN_DATE_FIELD_WIDTH = 156;
 
 interface UploadFormProps {
   pet: Pet;
