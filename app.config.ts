@@ -83,6 +83,7 @@ const config: ExpoConfig = {
       data: { scheme: 'https', host, pathPrefix: '/invite/' },
     })),
   },
+  experiments: { typedRoutes: true },
   plugins: [
     '@react-native-community/datetimepicker',
     'expo-font',

@@ -24,7 +24,7 @@ export interface TileFrame {
 }
 
 /** `YYYY-MM` */
-export function getMonth({ takenDate }: Photo): string {
+function getMonth({ takenDate }: Photo): string {
   return takenDate.slice(0, 7);
 }
 

@@ -1,5 +1,8 @@
+import type { Href } from 'expo-router';
+
 import type { Notification, NotificationType } from '@/network/generated';
 
+import { groupConsecutive } from './arrays';
 import { toCalendarDate } from './calendarDates';
 
 export interface NotificationTarget {
@@ -14,11 +17,11 @@ export interface NotificationDay {
   notifications: Notification[];
 }
 
-function getPhotoOrAlbumPath({ petId, photoId }: NotificationTarget): string {
+function getPhotoOrAlbumPath({ petId, photoId }: NotificationTarget): Href {
   return photoId ? `/photos/${photoId}` : `/pets/${petId}`;
 }
 
-const PATH_BUILDERS: Record<NotificationType, (target: NotificationTarget) => string> = {
+const PATH_BUILDERS: Record<NotificationType, (target: NotificationTarget) => Href> = {
   photos_added: getPhotoOrAlbumPath,
   contribution_pending: ({ petId }) => `/pets/${petId}/review`,
   contribution_approved: getPhotoOrAlbumPath,
@@ -38,21 +41,13 @@ export function isKnownNotificationType(type: unknown): type is NotificationType
   return typeof type === 'string' && type in PATH_BUILDERS;
 }
 
-export function getNotificationPath(target: NotificationTarget): string {
+export function getNotificationPath(target: NotificationTarget): Href {
   return PATH_BUILDERS[target.type](target);
 }
 
 /** `notifications` must be sorted by time. */
 export function groupNotificationsByDay(notifications: Notification[]): NotificationDay[] {
-  const days: NotificationDay[] = [];
-  for (const notification of notifications) {
-    const date = toCalendarDate(new Date(notification.createdAt));
-    const lastDay = days.at(-1);
-    if (lastDay?.date === date) {
-      lastDay.notifications.push(notification);
-    } else {
-      days.push({ date, notifications: [notification] });
-    }
-  }
-  return days;
+  return groupConsecutive(notifications, ({ createdAt }) =>
+    toCalendarDate(new Date(createdAt)),
+  ).map(({ key, items }) => ({ date: key, notifications: items }));
 }

@@ -10,7 +10,7 @@ import type { MediaSelection } from './useMediaSelection';
 
 const captionSchema = createTextSchema(MAX_CAPTION_LENGTH);
 
-export interface DraftEdit {
+interface DraftEdit {
   caption?: string;
   takenDate?: string;
 }

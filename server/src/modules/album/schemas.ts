@@ -60,7 +60,7 @@ export const memoryQuerySchema = z.object({
   date: calendarDateSchema.meta({ description: 'The viewer’s local date' }),
 });
 
-export const memorySchema = z
+const memorySchema = z
   .object({
     kind: z.enum(['birthday', 'homecoming', 'on_this_day']),
     yearCount: z.int(),

@@ -4,7 +4,7 @@ import { nameSchema } from '../../http/schemas.ts';
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .overwrite((code) => code.replace(/\s/g, ''))
   .regex(/^\d{6}$/);
