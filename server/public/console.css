@@ -169,6 +169,10 @@ a.row:hover {
   min-width: 0;
 }
 
+.timestamp {
+  white-space: nowrap;
+}
+
 .excerpt {
   overflow: hidden;
   text-overflow: ellipsis;

@@ -41,6 +41,16 @@ describe.each(['upheld', 'dismissed'] as const)('a report that is %s', (status) 
     ]);
   });
 
+  it('sends a push message to the reporter', async () => {
+    const { holder, report } = await createReportedAlbum();
+    await holder.put('/me/push-token').send({ platform: 'ios', token: holder.id }).expect(204);
+
+    await moderator.answerReport(report, status);
+    await runQueuedJobs();
+
+    expect(testContext.fakePushSender.takeMessages(holder.id)).toHaveLength(1);
+  });
+
   it('records the moderator and the time', async () => {
     const { report } = await createReportedAlbum();
 

@@ -8,7 +8,7 @@ import { ApiError } from '../../http/errors.ts';
 
 const COOKIE_NAME = 'lapful_console';
 
-const cookieSchema = z.string().min(1).optional().catch(undefined);
+const cookiesSchema = z.object({ [COOKIE_NAME]: z.string().min(1).optional().catch(undefined) });
 const csrfFormSchema = z.object({ csrfToken: z.string() }).catch({ csrfToken: '' });
 
 export function generateSessionToken(): string {
@@ -36,7 +36,7 @@ function areTokensEqual(first: string, second: string): boolean {
  */
 export function createCsrfProtection(config: Config): RequestHandler {
   return (request, response, next) => {
-    const cookieToken = cookieSchema.parse(request.cookies[COOKIE_NAME]);
+    const cookieToken = cookiesSchema.parse(request.cookies)[COOKIE_NAME];
     const sessionToken = cookieToken ?? generateSessionToken();
     const csrfToken = createHmac('sha256', config.AUTH_SECRET)
       .update(`csrf:${hash('sha256', sessionToken)}`)
