@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
 
 import type { AppContext } from './context.ts';
 import { migrateDatabase } from './db/migrate.ts';
@@ -30,7 +31,8 @@ export async function startServer(
   server.setTimeout(IDLE_SOCKET_TIMEOUT_MS);
   await once(server.listen(config.PORT, config.HOST), 'listening');
   const jobRunner = await startJobRunner(context);
-  logger.info({ host: config.HOST, port: config.PORT }, 'server listening');
+  const { port } = server.address() as AddressInfo;
+  logger.info({ host: config.HOST, port }, 'server listening');
 
   return async () => {
     await Promise.all([closeHttpServer(server), jobRunner.stop()]);

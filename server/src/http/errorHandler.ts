@@ -1,6 +1,7 @@
 import type { NextFunction, Request, Response } from 'express';
 import { ZodError } from 'zod';
 
+import { isMissingRowError, isTransientError } from '../db/errors.ts';
 import { ApiError } from './errors.ts';
 
 /** Express and its body parsers mark the errors that the client caused with a 4xx `status`. */
@@ -20,6 +21,14 @@ export function toApiError(error: unknown): ApiError {
   }
   if (isClientError(error)) {
     return new ApiError(error.status === 413 ? 'body_too_large' : 'invalid_request', error.message);
+  }
+  if (isMissingRowError(error)) {
+    return new ApiError('not_found', 'a resource was deleted during the request');
+  }
+  if (isTransientError(error)) {
+    return new ApiError('service_unavailable', 'database or storage is temporarily unavailable', {
+      cause: error,
+    });
   }
   return new ApiError('internal_error', 'internal server error', { cause: error });
 }

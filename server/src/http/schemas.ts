@@ -7,6 +7,8 @@ export const calendarDateSchema = z.iso
   .date()
   .refine((date) => date >= '1900-01-01', 'date is before the minimum 1900-01-01');
 
+export const timeOfDaySchema = z.iso.time().max('HH:MM:SS.ffffff'.length);
+
 /** Trimmed text whose length is counted in Unicode code points. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z

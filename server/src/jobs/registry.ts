@@ -8,6 +8,7 @@ import { remindModeratorsJob, sendModeratorMailJob } from '../modules/reports/jo
 import { deleteOldNotificationsJob } from '../modules/notifications/jobs.ts';
 import { fanOutPushJob, sendPushJob } from '../modules/push/jobs.ts';
 import type { Job } from './job.ts';
+import { unlockStalledJobsJob } from './stalledJobs.ts';
 
 export const registeredJobs: Job[] = [
   acknowledgePurchaseJob,
@@ -22,4 +23,5 @@ export const registeredJobs: Job[] = [
   deleteOldNotificationsJob,
   fanOutPushJob,
   sendPushJob,
+  unlockStalledJobsJob,
 ];

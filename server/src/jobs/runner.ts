@@ -1,6 +1,7 @@
 import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
 
 import type { AppContext } from '../context.ts';
+import { isTransientError } from '../db/errors.ts';
 import { registeredJobs } from './registry.ts';
 
 const JOB_CONCURRENCY = 4;
@@ -27,7 +28,19 @@ export function createRunnerOptions(context: AppContext): RunnerOptions {
   };
 }
 
+/**
+ * graphile-worker does not await the query that records a job's result, so an outage at that moment
+ * would end the process. The job stays locked until `unlockStalledJobsJob` releases it.
+ */
+function handleUnhandledRejection({ logger }: AppContext, error: unknown): void {
+  if (!isTransientError(error)) {
+    throw error;
+  }
+  logger.warn({ err: error }, 'job result was not recorded');
+}
+
 export function startJobRunner(context: AppContext): Promise<Runner> {
+  process.on('unhandledRejection', (error) => handleUnhandledRejection(context, error));
   const cronItems = registeredJobs.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule, options: { maxAttempts: 1 } }] : [],
   );

@@ -1,6 +1,8 @@
-import { eq, inArray, or } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 
 import type { Database, Transaction } from '../../db/database.ts';
+import { lockUsersWhere } from '../../db/locks.ts';
 import { exportJobs } from '../../db/schema/exportJobs.ts';
 import { pets } from '../../db/schema/pets.ts';
 import { photos } from '../../db/schema/photos.ts';
@@ -20,17 +22,13 @@ import { deleteStagedUploads } from '../uploads/staging.ts';
  * One statement in id order lets two users who share albums delete their accounts at once.
  */
 async function lockUserAndAlbumOwners(tx: Transaction, userId: string): Promise<void> {
+  const ownId = tx.select({ id: users.id }).from(users).where(eq(users.id, userId));
   const ownerIds = tx
     .select({ id: pets.ownerId })
     .from(seats)
     .innerJoin(pets, eq(pets.id, seats.petId))
     .where(eq(seats.holderUserId, userId));
-  await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(or(eq(users.id, userId), inArray(users.id, ownerIds)))
-    .orderBy(users.id)
-    .for('no key update');
+  await lockUsersWhere(tx, inArray(users.id, unionAll(ownId, ownerIds)));
 }
 
 /** A running export fails at its next heartbeat, and removes whatever it wrote after this. */

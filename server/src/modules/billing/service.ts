@@ -2,11 +2,11 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
 import type { Transaction } from '../../db/database.ts';
+import { lockUsers } from '../../db/locks.ts';
 import { entitlements, type Store } from '../../db/schema/entitlements.ts';
 import { ApiError } from '../../http/errors.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts';
 import { enqueueJob } from '../../jobs/job.ts';
-import { lockPlanLimits } from '../plans/plan.ts';
 import { acknowledgePurchaseJob } from './jobs.ts';
 import {
   assignSubscription,
@@ -62,7 +62,7 @@ export async function verifyPurchase(
   }
   const key = { store, subscriptionId: report.subscriptionId };
   return context.db.transaction(async (tx) => {
-    await lockPlanLimits(tx, userId, now);
+    await lockUsers(tx, [userId]);
     await saveSubscriptionReport(tx, store, report);
     if (!(await assignSubscription(tx, key, { userId, allowsTransfer }))) {
       throw new ApiError(

@@ -2,6 +2,7 @@ import { and, desc, eq, type SQL } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
 import { getSingleRow, type Executor, type Transaction } from '../../db/database.ts';
+import { lockUsers } from '../../db/locks.ts';
 import { blocks } from '../../db/schema/blocks.ts';
 import { pets } from '../../db/schema/pets.ts';
 import { seats } from '../../db/schema/seats.ts';
@@ -9,7 +10,6 @@ import { users } from '../../db/schema/users.ts';
 import { ApiError } from '../../http/errors.ts';
 import { createNotFoundError, getPetAccess } from '../access/petAccess.ts';
 import { endSeat } from '../seats/endSeat.ts';
-import { lockUsers } from '../uploads/lockUsers.ts';
 import type { Block, BlockTarget } from './schemas.ts';
 
 async function getTargetUserId(

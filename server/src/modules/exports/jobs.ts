@@ -1,9 +1,9 @@
 import { subHours } from 'date-fns/subHours';
-import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, isNull, lt, lte } from 'drizzle-orm';
 
 import { exportJobs } from '../../db/schema/exportJobs.ts';
 import { enqueueJob, type Job } from '../../jobs/job.ts';
+import { getStallThreshold } from '../../jobs/stalledJobs.ts';
 import { writeArchive } from './archive.ts';
 import { getArchivePrefix } from './storageKeys.ts';
 import {
@@ -13,8 +13,6 @@ import {
   completeExport,
   isQueued,
 } from './transitions.ts';
-
-const STALL_TIMEOUT_MINUTES = 3;
 
 export const buildExportJob: Job<{ exportId: string }> = {
   name: 'build_export',
@@ -35,14 +33,14 @@ export const buildExportJob: Job<{ exportId: string }> = {
   },
 };
 
-/** Also recovers from a killed server, whose jobs graphile-worker keeps locked for four hours. */
+/** Expires old archives, and fails or restarts the exports of a killed server. */
 export const sweepExportsJob: Job = {
   name: 'sweep_exports',
   schedule: '* * * * *',
   async run({ db, clock }) {
     const now = clock.now();
     const expiryThreshold = subHours(now, ARCHIVE_LIFETIME_HOURS);
-    const stallThreshold = subMinutes(now, STALL_TIMEOUT_MINUTES);
+    const stallThreshold = getStallThreshold(now);
     await closeExports(db, 'expired', lte(exportJobs.readyAt, expiryThreshold));
     await closeExports(db, 'failed', lt(exportJobs.heartbeatAt, stallThreshold));
 

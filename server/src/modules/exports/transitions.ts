@@ -3,8 +3,8 @@ import { and, eq, isNull, type SQL } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
 import type { Executor } from '../../db/database.ts';
+import { lockUsers } from '../../db/locks.ts';
 import { exportJobs, type ExportJobRow } from '../../db/schema/exportJobs.ts';
-import { users } from '../../db/schema/users.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { deleteFilesJob } from '../media/jobs.ts';
 import { createNotification } from '../notifications/createNotification.ts';
@@ -70,8 +70,7 @@ export async function completeExport(
 ): Promise<void> {
   const readyAt = clock.now();
   await db.transaction(async (tx) => {
-    // Account deletion locks the user before the exports. The same order here avoids a deadlock.
-    await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+    await lockUsers(tx, [userId]);
     await closeExports(tx, 'expired', eq(exportJobs.userId, userId));
     await updateQueuedExport(tx, id, { status: 'ready', progress: 1, sizeBytes, readyAt });
     await createNotification(tx, userId, { type: 'export_ready' });

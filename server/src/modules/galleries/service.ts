@@ -3,6 +3,7 @@ import { and, count, eq, inArray, max, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import { getSingleRow } from '../../db/database.ts';
 import type { Audience } from '../../db/schema/audience.ts';
+import { lockUsers } from '../../db/locks.ts';
 import { galleries, type GalleryRow } from '../../db/schema/galleries.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { ApiError } from '../../http/errors.ts';
@@ -10,7 +11,6 @@ import { assertPetCapability } from '../access/capabilities.ts';
 import { createNotFoundError, getPetAccess, type PetAccess } from '../access/petAccess.ts';
 import { getAlbumAccess } from '../access/seatPreview.ts';
 import { PLAN_LIMITS, type Plan } from '../plans/limits.ts';
-import { lockPlanLimits } from '../plans/plan.ts';
 import { findGalleries } from './repository.ts';
 import {
   MAX_GALLERY_COUNT,
@@ -61,7 +61,7 @@ export async function createGallery(
     assertPaletteInPlan(input.palette, access.ownerPlan);
   }
   const gallery = await context.db.transaction(async (tx) => {
-    await lockPlanLimits(tx, userId, context.clock.now());
+    await lockUsers(tx, [userId]);
     const { galleryCount, lastPosition } = await tx
       .select({ galleryCount: count(), lastPosition: max(galleries.position) })
       .from(galleries)
@@ -102,7 +102,10 @@ export async function updateGallery(
   if (palette !== gallery.palette) {
     assertPaletteInPlan(palette, access.ownerPlan);
   }
-  await context.db.update(galleries).set(update).where(eq(galleries.id, galleryId));
+  await context.db.transaction(async (tx) => {
+    await lockUsers(tx, [userId]);
+    await tx.update(galleries).set(update).where(eq(galleries.id, galleryId));
+  });
   return getSingleRow(await findGalleries(context, access, eq(galleries.id, galleryId)));
 }
 
@@ -114,10 +117,13 @@ export async function reorderGalleries(
   galleryIds: string[],
 ): Promise<void> {
   await getPetAccess(context, userId, petId, 'edit');
-  await context.db
-    .update(galleries)
-    .set({ position: sql`array_position(${sql.param(galleryIds)}::uuid[], ${galleries.id}) - 1` })
-    .where(and(eq(galleries.petId, petId), inArray(galleries.id, galleryIds)));
+  await context.db.transaction(async (tx) => {
+    await lockUsers(tx, [userId]);
+    await tx
+      .update(galleries)
+      .set({ position: sql`array_position(${sql.param(galleryIds)}::uuid[], ${galleries.id}) - 1` })
+      .where(and(eq(galleries.petId, petId), inArray(galleries.id, galleryIds)));
+  });
 }
 
 export async function deleteGallery(
@@ -132,7 +138,7 @@ export async function deleteGallery(
   }
   await context.db.transaction(async (tx) => {
     // The lock keeps new photos out of the gallery between the next two statements.
-    await tx.select().from(galleries).where(eq(galleries.id, galleryId)).for('update');
+    await lockUsers(tx, [userId]);
     await tx
       .update(photos)
       .set({ galleryId: null, audience })

@@ -2,6 +2,7 @@ import { and, eq, not } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
 import type { Executor, Transaction } from '../../db/database.ts';
+import { lockUsers } from '../../db/locks.ts';
 import { pets, type PetRow } from '../../db/schema/pets.ts';
 import { seats, type SeatRow } from '../../db/schema/seats.ts';
 import { users } from '../../db/schema/users.ts';
@@ -134,6 +135,7 @@ export async function acceptInvite(
   const { pet } = await getOpenInvite(context, userId, code);
   const now = context.clock.now();
   await context.db.transaction(async (tx) => {
+    await lockUsers(tx, [userId, pet.ownerId]);
     const limits = await lockPlanLimits(tx, userId, now);
     // Blocking takes the same lock, so this sees a block that committed after the first lookup.
     await getInviteRow(tx, userId, code);
@@ -160,6 +162,7 @@ export async function declineInvite(
 ): Promise<void> {
   const { pet } = await getOpenInvite(context, userId, code);
   await context.db.transaction(async (tx) => {
+    await lockUsers(tx, [userId, pet.ownerId]);
     await consumeInvite(tx, code, { status: 'declined' });
     await createNotification(tx, pet.ownerId, {
       type: 'invite_declined',

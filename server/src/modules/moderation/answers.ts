@@ -2,13 +2,13 @@ import { and, eq, inArray } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
 import type { Transaction } from '../../db/database.ts';
+import { lockPetOwners } from '../../db/locks.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { reports, type ReportRow } from '../../db/schema/reports.ts';
 import { seats } from '../../db/schema/seats.ts';
 import { createNotFoundError } from '../access/petAccess.ts';
 import { unhiddenStatus } from '../access/reportAccess.ts';
 import { createNotifications } from '../notifications/createNotification.ts';
-import { lockPetOwner } from '../pets/lockPetOwner.ts';
 import { deletePhotoRows } from '../photos/deletion.ts';
 
 export interface ReportAnswer {
@@ -19,7 +19,7 @@ export interface ReportAnswer {
 /** Of two moderators who answer at once, the second waits here and finds the report answered. */
 async function lockOpenReports(tx: Transaction, { petId, photoId }: ReportRow): Promise<string[]> {
   if (petId !== null) {
-    await lockPetOwner(tx, petId);
+    await lockPetOwners(tx, [petId]);
   }
   const openReports = await tx
     .select({ id: reports.id })

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { notificationTypeEnum } from '../../db/schema/notifications.ts';
-import { createCursorSchema } from '../../http/cursor.ts';
+import { createCursorSchema, cursorTimestampSchema } from '../../http/cursor.ts';
 import { photoImageSchema } from '../media/schemas.ts';
 
 const notificationSchema = z
@@ -26,7 +26,7 @@ const notificationSchema = z
   .meta({ id: 'Notification' });
 
 export const notificationPageQuerySchema = z.object({
-  cursor: createCursorSchema(z.tuple([z.iso.datetime().startsWith('2'), z.uuid()])).optional(),
+  cursor: createCursorSchema(z.tuple([cursorTimestampSchema, z.uuid()])).optional(),
   limit: z.coerce.number().int().min(1).max(100).default(30),
 });
 

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { assertNotFutureDate } from '../../calendarDates.ts';
 import type { AppContext } from '../../context.ts';
 import { getSingleRow } from '../../db/database.ts';
+import { lockUsers } from '../../db/locks.ts';
 import { pets } from '../../db/schema/pets.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { ApiError } from '../../http/errors.ts';
@@ -130,7 +131,10 @@ export async function updatePet(
   if (update.coverPhotoId) {
     await assertCoverPhoto(context, access, update.coverPhotoId);
   }
-  await context.db.update(pets).set(update).where(eq(pets.id, petId));
+  await context.db.transaction(async (tx) => {
+    await lockUsers(tx, [userId]);
+    await tx.update(pets).set(update).where(eq(pets.id, petId));
+  });
   return getPet(context, userId, petId);
 }
 
@@ -138,7 +142,7 @@ export async function deletePet(context: AppContext, userId: string, petId: stri
   await getPetAccess(context, userId, petId, 'manage');
   await context.db.transaction(async (tx) => {
     // Uploads take this lock too, so none commits between the two deletions.
-    await lockPlanLimits(tx, userId, context.clock.now());
+    await lockUsers(tx, [userId]);
     await deletePhotoRows(tx, eq(photos.petId, petId));
     await tx.delete(pets).where(eq(pets.id, petId));
   });

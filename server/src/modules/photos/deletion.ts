@@ -1,6 +1,7 @@
-import { inArray, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import type { Transaction } from '../../db/database.ts';
+import { lockPetOwners } from '../../db/locks.ts';
 import { pets } from '../../db/schema/pets.ts';
 import { photos, type PhotoRow } from '../../db/schema/photos.ts';
 import { users } from '../../db/schema/users.ts';
@@ -8,18 +9,6 @@ import { enqueueJob } from '../../jobs/job.ts';
 import { deleteFilesJob } from '../media/jobs.ts';
 
 type DeletedPhoto = Pick<PhotoRow, 'petId' | 'uploaderId' | 'sizeBytes' | 'storageKey'>;
-
-// Uploads lock the owner before they write a photo. The same order here avoids a deadlock.
-async function lockOwners(tx: Transaction, condition: SQL): Promise<void> {
-  const petIds = tx.select({ id: photos.petId }).from(photos).where(condition);
-  const ownerIds = tx.select({ id: pets.ownerId }).from(pets).where(inArray(pets.id, petIds));
-  await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(inArray(users.id, ownerIds))
-    .orderBy(users.id)
-    .for('no key update');
-}
 
 async function releaseStorage(tx: Transaction, deletedPhotos: DeletedPhoto[]): Promise<void> {
   const petIds = sql.param(deletedPhotos.map(({ petId }) => petId));
@@ -41,7 +30,7 @@ export async function deletePhotoRows(
   ...conditions: [SQL, ...SQL[]]
 ): Promise<DeletedPhoto[]> {
   const condition = sql.join(conditions, sql` and `);
-  await lockOwners(tx, condition);
+  await lockPetOwners(tx, tx.select({ id: photos.petId }).from(photos).where(condition));
   const deletedPhotos = await tx.delete(photos).where(condition).returning({
     petId: photos.petId,
     uploaderId: photos.uploaderId,

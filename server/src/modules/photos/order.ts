@@ -2,8 +2,8 @@ import { asc, desc, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { photos } from '../../db/schema/photos.ts';
-import { createCursorSchema } from '../../http/cursor.ts';
-import { calendarDateSchema } from '../../http/schemas.ts';
+import { createCursorSchema, cursorTimestampSchema } from '../../http/cursor.ts';
+import { calendarDateSchema, timeOfDaySchema } from '../../http/schemas.ts';
 import type { Photo } from './schemas.ts';
 
 // These expressions match photos_album_order_index.
@@ -18,7 +18,7 @@ export const newestFirst = sortColumns.map(desc);
 export const oldestFirst = sortColumns.map(asc);
 
 export const photoCursorSchema = createCursorSchema(
-  z.tuple([calendarDateSchema, z.iso.time(), z.iso.datetime().startsWith('2'), z.uuid()]),
+  z.tuple([calendarDateSchema, timeOfDaySchema, cursorTimestampSchema, z.uuid()]),
 );
 
 type PhotoSortKey = z.infer<typeof photoCursorSchema>;

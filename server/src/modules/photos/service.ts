@@ -3,6 +3,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { assertNotFutureDate } from '../../calendarDates.ts';
 import type { AppContext } from '../../context.ts';
 import type { Transaction } from '../../db/database.ts';
+import { lockUsers } from '../../db/locks.ts';
 import { photos, type PhotoRow } from '../../db/schema/photos.ts';
 import { ApiError } from '../../http/errors.ts';
 import { assertPetCapability, assertPhotoCapability } from '../access/capabilities.ts';
@@ -16,12 +17,13 @@ import { deletePhotoRows } from './deletion.ts';
 import { getPhotoById } from './repository.ts';
 import type { Photo, PhotoUpdate } from './schemas.ts';
 
-/** Returns every selected photo, or throws if the user cannot see one of them. */
-async function getSelectedPhotos(
+/** Locks the album and returns every selected photo. Throws if the user cannot see one of them. */
+async function lockSelectedPhotos(
   tx: Transaction,
   access: PetAccess,
   photoIds: string[],
 ): Promise<PhotoRow[]> {
+  await lockUsers(tx, [access.pet.ownerId]);
   const selectedPhotos = await tx
     .select()
     .from(photos)
@@ -84,7 +86,7 @@ async function applyUpdate(
   const { caption, galleryId, takenDate } = update;
   assertNotFutureDate('takenDate', takenDate, context.clock.now());
   await context.db.transaction(async (tx) => {
-    for (const photo of await getSelectedPhotos(tx, access, photoIds)) {
+    for (const photo of await lockSelectedPhotos(tx, access, photoIds)) {
       authorizeUpdate(access, photo, update);
       if (caption !== undefined) {
         await notifyCaptionChange(tx, access, photo, caption);
@@ -136,11 +138,10 @@ async function applyDeletion(
   photoIds: string[],
 ): Promise<void> {
   await db.transaction(async (tx) => {
-    for (const photo of await getSelectedPhotos(tx, access, photoIds)) {
+    for (const photo of await lockSelectedPhotos(tx, access, photoIds)) {
       assertPhotoCapability(access, photo, 'delete');
     }
-    // Checking visibility again spares a photo that a concurrent report has just hidden.
-    await deletePhotoRows(tx, inArray(photos.id, photoIds), isPhotoVisible(access.scope));
+    await deletePhotoRows(tx, inArray(photos.id, photoIds));
   });
 }
 

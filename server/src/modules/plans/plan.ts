@@ -1,6 +1,7 @@
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { getSingleRow, type Transaction } from '../../db/database.ts';
+import { lockUsers } from '../../db/locks.ts';
 import { entitlements } from '../../db/schema/entitlements.ts';
 import { users } from '../../db/schema/users.ts';
 import { PLAN_LIMITS, type Plan, type PlanLimits } from './limits.ts';
@@ -26,11 +27,11 @@ export async function lockPlanLimits(
   userId: string,
   now: Date,
 ): Promise<PlanLimits> {
+  await lockUsers(tx, [userId]);
   const { plan } = await tx
     .select({ plan: selectPlan(users.id, now) })
     .from(users)
     .where(eq(users.id, userId))
-    .for('no key update')
     .then(getSingleRow);
   return PLAN_LIMITS[plan];
 }

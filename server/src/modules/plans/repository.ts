@@ -4,6 +4,7 @@ import type { Executor } from '../../db/database.ts';
 import { pets } from '../../db/schema/pets.ts';
 import { seats, type SeatLevel } from '../../db/schema/seats.ts';
 import { users } from '../../db/schema/users.ts';
+import { isSeatOccupied } from '../seats/repository.ts';
 import { isExcessGivenSeat, isExcessHeldSeat, isExcessPet } from './excess.ts';
 import type { KeepGroup, KeepItem } from './schemas.ts';
 
@@ -37,13 +38,7 @@ export function listGivenSeatItems(
     })
     .from(seats)
     .innerJoin(pets, eq(pets.id, seats.petId))
-    .where(
-      and(
-        eq(pets.ownerId, userId),
-        eq(seats.level, level),
-        inArray(seats.status, ['invited', 'active']),
-      ),
-    )
+    .where(and(eq(pets.ownerId, userId), eq(seats.level, level), isSeatOccupied))
     .orderBy(seats.createdAt, seats.id);
 }
 

@@ -2,6 +2,7 @@ import { desc, eq, inArray, or } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
 import type { Executor, Transaction } from '../../db/database.ts';
+import { lockPetOwners } from '../../db/locks.ts';
 import { pets } from '../../db/schema/pets.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { reports, type ReportRow } from '../../db/schema/reports.ts';
@@ -10,7 +11,6 @@ import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts';
 import { createNotFoundError, type PetAccess } from '../access/petAccess.ts';
 import { getReportablePhoto } from '../access/reportAccess.ts';
 import { createNotifications } from '../notifications/createNotification.ts';
-import { lockPetOwner } from '../pets/lockPetOwner.ts';
 import { getAnswerDeadline } from './deadlines.ts';
 import { enqueueModeratorMail } from './jobs.ts';
 import type { Report, ReportInput } from './schemas.ts';
@@ -39,7 +39,7 @@ function toReport(row: ReportRow, petName: string | null): Report {
 /** Hides the photo and tells its owner and uploader, unless an earlier report already has. */
 async function hidePhoto(tx: Transaction, access: PetAccess, photoId: string): Promise<void> {
   const { pet, userId: reporterId } = access;
-  await lockPetOwner(tx, pet.id);
+  await lockPetOwners(tx, [pet.id]);
   const [photo] = await tx.select().from(photos).where(eq(photos.id, photoId));
   if (!photo) {
     throw createNotFoundError();

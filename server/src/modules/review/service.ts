@@ -2,6 +2,7 @@ import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
 import type { Transaction } from '../../db/database.ts';
+import { lockPetOwners } from '../../db/locks.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { ApiError } from '../../http/errors.ts';
 import { getPetAccess } from '../access/petAccess.ts';
@@ -11,7 +12,6 @@ import {
   type NotificationEvent,
 } from '../notifications/createNotification.ts';
 import { notifyPhotosAdded } from '../notifications/notifyPhotosAdded.ts';
-import { lockPetOwner } from '../pets/lockPetOwner.ts';
 import { deletePhotoRows } from '../photos/deletion.ts';
 import type { Photo } from '../photos/schemas.ts';
 import { getPhoto } from '../photos/service.ts';
@@ -52,7 +52,7 @@ export async function approvePhotos(
 ): Promise<ReviewResult> {
   await getPetAccess(context, userId, petId, 'edit');
   return context.db.transaction(async (tx) => {
-    await lockPetOwner(tx, petId);
+    await lockPetOwners(tx, [petId]);
     const approvedPhotos = await tx
       .update(photos)
       .set({ status: 'approved', approvedAt: context.clock.now() })

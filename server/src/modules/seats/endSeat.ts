@@ -1,10 +1,10 @@
 import { and, eq } from 'drizzle-orm';
 
 import type { Transaction } from '../../db/database.ts';
+import { lockPetOwners } from '../../db/locks.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { seats } from '../../db/schema/seats.ts';
 import { createNotification } from '../notifications/createNotification.ts';
-import { lockPetOwner } from '../pets/lockPetOwner.ts';
 import { deletePhotoRows } from '../photos/deletion.ts';
 import { isSeatOccupied } from './repository.ts';
 
@@ -14,7 +14,7 @@ export async function endSeat(
   seatId: string,
   status: 'revoked' | 'declined',
 ): Promise<void> {
-  await lockPetOwner(tx, tx.select({ id: seats.petId }).from(seats).where(eq(seats.id, seatId)));
+  await lockPetOwners(tx, tx.select({ id: seats.petId }).from(seats).where(eq(seats.id, seatId)));
   const [seat] = await tx
     .update(seats)
     .set({ status })

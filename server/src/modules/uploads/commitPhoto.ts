@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
 import type { Transaction } from '../../db/database.ts';
+import { lockUsers } from '../../db/locks.ts';
 import { photos, type PhotoRow } from '../../db/schema/photos.ts';
 import { stagedUploads } from '../../db/schema/stagedUploads.ts';
 import { users } from '../../db/schema/users.ts';
@@ -10,7 +11,6 @@ import { getPetAccess } from '../access/petAccess.ts';
 import { createNotification } from '../notifications/createNotification.ts';
 import { notifyPhotosAdded } from '../notifications/notifyPhotosAdded.ts';
 import { createDuplicateError } from './duplicates.ts';
-import { lockUsers } from './lockUsers.ts';
 import { assertUploadAllowed } from './quota.ts';
 import { deleteStagedUploads } from './staging.ts';
 

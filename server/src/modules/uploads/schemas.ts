@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { calendarDateSchema } from '../../http/schemas.ts';
+import { calendarDateSchema, timeOfDaySchema } from '../../http/schemas.ts';
 import { captionSchema, mediaTypeSchema } from '../photos/schemas.ts';
 
 export const uploadCheckSchema = z
@@ -24,7 +24,7 @@ export const stagedUploadSchema = z
 export const photoFieldsSchema = z.object({
   petId: z.uuid(),
   takenDate: calendarDateSchema,
-  takenTime: z.iso.time().max('HH:MM:SS.ffffff'.length).optional(),
+  takenTime: timeOfDaySchema.optional(),
   galleryId: z.uuid().optional(),
   caption: captionSchema.optional(),
   mediaType: mediaTypeSchema

@@ -6,12 +6,12 @@ import { and, desc, eq, gt, inArray, type SQL } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
 import type { Executor, Transaction } from '../../db/database.ts';
+import { lockUsers } from '../../db/locks.ts';
 import { stagedUploads, type StagedUploadRow } from '../../db/schema/stagedUploads.ts';
 import { ApiError } from '../../http/errors.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { deleteFilesJob } from '../media/jobs.ts';
 import { MAX_STAGED_UPLOADS_PER_USER } from './limits.ts';
-import { lockUsers } from './lockUsers.ts';
 import type { StagedUpload } from './schemas.ts';
 import { storeJpeg, withFileRollback } from './storeFiles.ts';
 import { inspectFile } from './uploadedFile.ts';
