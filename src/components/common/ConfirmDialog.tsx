@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, type ViewStyle } from 'react-native';
+import { ScrollView, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import styled from 'styled-components/native';
 
@@ -8,6 +8,7 @@ import { radii, spacing } from '@/design/tokens';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { DialogOverlay } from './DialogOverlay';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { IsInSheetContext } from './sheetContext';
@@ -52,14 +53,7 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const tone = isDestructive ? 'danger' : 'primary';
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <DialogOverlay label={title} onRequestClose={onCancel}>
       <Backdrop behavior="padding">
         <ScrollView
           contentContainerStyle={CENTERED_CONTENT}
@@ -97,7 +91,7 @@ export function ConfirmDialog({
           </Panel>
         </ScrollView>
       </Backdrop>
-    </Modal>
+    </DialogOverlay>
   );
 }
 

@@ -7,10 +7,7 @@ import { MessageState } from '@/components/common/MessageState';
 import { Sheet } from '@/components/common/Sheet';
 import { setAlbumLossReason, useLostAlbumStore } from '@/stores/lostAlbumStore';
 
-/**
- * Explains on My Pets why an album closed. It is a sheet because iOS cannot present a dialog
- * while one of the album's dialogs is still closing.
- */
+/** Explains on My Pets why an album closed. */
 export function LostAlbumSheet(): ReactElement | null {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
