@@ -3,6 +3,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -13,7 +14,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { AppText } from './AppText';
 import { DiscardDialog } from './DiscardDialog';
 import { IsInSheetContext } from './sheetContext';
-import { SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
+import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './sheetParts';
 
 interface SheetProps {
   title: string;
@@ -34,11 +35,21 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const modalRef = useRef<BottomSheetModal>(null);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const requestClose = hasUnsavedChanges ? () => setIsConfirmingClose(true) : onClose;
 
   useEffect(() => modalRef.current?.present(), []);
-  useBackButton(hasUnsavedChanges ? () => setIsConfirmingClose(true) : onClose);
+  useBackButton(requestClose);
+
+  // iOS's back swipe would close the screen, and the sheet with it, without asking.
+  useEffect(() => {
+    if (hasUnsavedChanges) {
+      navigation.setOptions({ gestureEnabled: false });
+      return () => navigation.setOptions({ gestureEnabled: true });
+    }
+  }, [navigation, hasUnsavedChanges]);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -70,6 +81,7 @@ export function Sheet({
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
+        containerComponent={SheetContainer}
         backdropComponent={renderBackdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
@@ -80,7 +92,7 @@ export function Sheet({
             role="dialog"
             aria-label={title}
             aria-modal
-            onAccessibilityEscape={onClose}
+            onAccessibilityEscape={requestClose}
             $bottomInset={insets.bottom}
           >
             {header ?? (

@@ -3,8 +3,9 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 
 import { radii, spacing } from '@/design/tokens';
@@ -29,6 +30,15 @@ export function SheetBackdrop({ onPress, ...backdropProps }: SheetBackdropProps)
   );
 }
 
+/** VoiceOver skips only the siblings of a modal view, and the screen is this view's sibling. */
+export function SheetContainer({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Container accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+      {children}
+    </Container>
+  );
+}
+
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <Background style={style} />;
 }
@@ -36,6 +46,10 @@ export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactEle
 export function SheetHandle(): ReactElement {
   return <Handle />;
 }
+
+const Container = styled.View`
+  pointer-events: box-none;
+`;
 
 const Background = styled.View`
   border-top-left-radius: ${radii.sheet}px;
