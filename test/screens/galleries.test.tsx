@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { mockAlbum } from '../support/albumApi';
 import { createTestGallery } from '../support/factories';
 import { getRequests, mockError, mockResponse } from '../support/mockApi';
-import { enterText, pressControl, renderApp } from '../support/renderApp';
+import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp';
 
 const familyGallery = createTestGallery({ id: 'home', name: 'At home', audience: 'family' });
 
@@ -83,5 +84,26 @@ describe('Galleries', () => {
     await pressControl('Delete');
 
     expect(getRequests('DELETE /galleries/home')[0]?.query).toEqual({ audience: 'everyone' });
+  });
+
+  it('refetches on pull to refresh', async () => {
+    await openGalleries();
+    await screen.findByText('Walks');
+    mockAlbum({ galleries: [createTestGallery({ name: 'Hikes' })] });
+
+    await act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1)?.props.onRefresh());
+
+    expect(await screen.findByText('Hikes')).toBeOnTheScreen();
+  });
+
+  it('asks before a screen reader’s escape gesture discards a typed name', async () => {
+    await openGalleries();
+    await pressControl(/^Walks/);
+    await enterText('Name', 'Hikes');
+
+    fireEvent(screen.getByLabelText('Name'), 'accessibilityEscape');
+    await advanceTime(0);
+
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
   });
 });

@@ -1,15 +1,21 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 interface PullToRefreshProps extends Omit<RefreshControlProps, 'refreshing'> {
+  /** On Android, a gesture-handler list works only with that library's RefreshControl. */
+  component?: ComponentType<RefreshControlProps>;
   onRefresh: () => Promise<unknown>;
 }
 
 /** For a list's `refreshControl`. It spins for a pull only, not for background refetches. */
-export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps): ReactElement {
+export function PullToRefresh({
+  component: Control = RefreshControl,
+  onRefresh,
+  ...controlProps
+}: PullToRefreshProps): ReactElement {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -20,7 +26,7 @@ export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps
   }
 
   return (
-    <RefreshControl
+    <Control
       {...controlProps}
       refreshing={isRefreshing && isOnline}
       onRefresh={handleRefresh}

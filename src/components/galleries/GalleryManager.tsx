@@ -1,20 +1,30 @@
 import { selectionAsync } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import DraggableFlatList, { ScaleDecorator } from 'react-native-draggable-flatlist';
+import DraggableFlatList, {
+  ScaleDecorator,
+  type DragEndParams,
+} from 'react-native-draggable-flatlist';
+import { RefreshControl } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ReadOnlyNotice } from '@/components/billing/ReadOnlyNotice';
 import { DashedCard } from '@/components/common/DashedCard';
 import { MessageState } from '@/components/common/MessageState';
+import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { Row } from '@/components/common/Row';
 import { spacing } from '@/design/tokens';
 import { moveItem } from '@/domain/arrays';
 import { useReorderGalleries } from '@/hooks/galleries';
 import type { Gallery, Pet } from '@/network/generated';
+import { invalidatePet } from '@/query/invalidation';
 
 import { GalleryCard } from './GalleryCard';
 import { GallerySheet } from './GallerySheet';
+
+// An active drag gesture cancels scrolling, pull to refresh and iOS's back swipe, so it must not
+// activate until a long press has lifted a card.
+const DRAG_ACTIVATION_DISTANCES = { idle: 10_000, lifted: 1 };
 
 interface GalleryManagerProps {
   pet: Pet;
@@ -28,6 +38,7 @@ export function GalleryManager({ pet, savedGalleries }: GalleryManagerProps): Re
   // The new order shows while it is saved, and reverts if saving fails.
   const galleries = reorderGalleries.isPending ? reorderGalleries.variables : savedGalleries;
   const [sheet, setSheet] = useState<{ gallery?: Gallery } | null>(null);
+  const [dragState, setDragState] = useState<'idle' | 'lifted'>('idle');
   const canEdit = pet.capabilities.edit;
   const createAction = {
     label: t('galleries.create'),
@@ -42,6 +53,18 @@ export function GalleryManager({ pet, savedGalleries }: GalleryManagerProps): Re
     return canMove
       ? () => reorderGalleries.mutate(moveItem(galleries, index, index + offset))
       : undefined;
+  }
+
+  function handleDragBegin(): void {
+    void selectionAsync();
+    setDragState('lifted');
+  }
+
+  function handleDragEnd({ data, from, to }: DragEndParams<Gallery>): void {
+    setDragState('idle');
+    if (from !== to) {
+      reorderGalleries.mutate(data);
+    }
   }
 
   const createCard = (
@@ -64,10 +87,17 @@ export function GalleryManager({ pet, savedGalleries }: GalleryManagerProps): Re
             />
           </ScaleDecorator>
         )}
-        activationDistance={1}
-        onDragBegin={() => void selectionAsync()}
+        activationDistance={DRAG_ACTIVATION_DISTANCES[dragState]}
+        onDragBegin={handleDragBegin}
         onPlaceholderIndexChange={() => void selectionAsync()}
-        onDragEnd={({ data, from, to }) => from !== to && reorderGalleries.mutate(data)}
+        onDragEnd={handleDragEnd}
+        refreshControl={
+          <PullToRefresh
+            component={RefreshControl}
+            enabled={dragState === 'idle'}
+            onRefresh={() => invalidatePet(pet.id)}
+          />
+        }
         ListHeaderComponent={canEdit ? null : <ReadOnlyNotice pet={pet} />}
         ListHeaderComponentStyle={{ marginBottom: spacing.md }}
         ListEmptyComponent={
