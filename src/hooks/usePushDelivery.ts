@@ -8,6 +8,7 @@ import { onSessionEnd } from '@/stores/sessionStore';
 
 import { useMarkNotificationRead, useUnreadCountQuery } from './notifications';
 import { usePushPermissionQuery } from './push';
+import { useCloseModalScreen } from './useCloseModalScreen';
 
 const REGISTRATION_STALE_TIME_MS = 60 * 60 * 1000;
 
@@ -21,6 +22,7 @@ export function usePushDelivery(): void {
   const { data: permission } = usePushPermissionQuery();
   const { data: unreadCount } = useUnreadCountQuery();
   const { mutate: markRead } = useMarkNotificationRead();
+  const closeModalScreen = useCloseModalScreen();
 
   // As a query, it repeats on reconnect and in the foreground, after a failure or a token change.
   useQuery({
@@ -43,9 +45,10 @@ export function usePushDelivery(): void {
     () =>
       push.onOpen((message) => {
         markRead(message.notificationId);
+        closeModalScreen();
         openNotificationTarget(message);
       }),
-    [push, markRead],
+    [push, markRead, closeModalScreen],
   );
 
   useEffect(() => {

@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import type { PushMessage, PushPermission } from '@/platform/Push';
 import { setTokens } from '@/stores/sessionStore';
 
+import { mockAlbum } from '../support/albumApi';
 import { createSharedPet } from '../support/factories';
 import { createFakeServices } from '../support/fakeServices';
 import { getRequests, mockError, mockResponse, onRoute } from '../support/mockApi';
@@ -137,6 +138,19 @@ describe('push messages', () => {
     await waitFor(() =>
       expect(getRequests('POST /notifications/notification-1/read')).toHaveLength(1),
     );
+  });
+
+  it('closes the viewer before it opens a tapped message', async () => {
+    mockAlbum();
+    const { services, getPathname } = await renderApp('/pets/biscuit');
+    act(() => router.push('/pets/biscuit/viewer'));
+    await advanceTime(0);
+    const [handleOpen] = services.push.onOpen.mock.calls[0]!;
+
+    act(() => handleOpen({ notificationId: 'notification-1', type: 'report_upheld' }));
+    await pressControl('Back');
+
+    expect(getPathname()).toBe('/pets/biscuit');
   });
 
   it('closes the open screens for a tapped revocation', async () => {

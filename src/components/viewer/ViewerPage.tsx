@@ -35,6 +35,8 @@ export function ViewerPage({ photo, isCurrent, clip }: ViewerPageProps): ReactEl
         <VideoView
           player={clip.player}
           nativeControls={false}
+          // The pager takes every touch, so iOS's Live Text button could not be pressed.
+          allowsVideoFrameAnalysis={false}
           surfaceType="textureView"
           style={[{ position: 'absolute', opacity: isClipVisible ? 1 : 0 }, size]}
         />
