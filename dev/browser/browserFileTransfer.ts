@@ -32,6 +32,9 @@ export const browserFileTransfer: FileTransfer = {
     return { uri: URL.createObjectURL(data), name: fileName };
   },
 
+  // A download is held in memory, and never reaches the disk.
+  deleteDownload: async () => undefined,
+
   async openFile(uri) {
     const file = await readBlob(uri);
     return {

@@ -1,13 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import type { FileTransfer, LocalFile } from '@/platform/FileTransfer';
+import type { LocalFile } from '@/platform/FileTransfer';
 import { usePlatformServices } from '@/platform/PlatformServices';
+import { ARCHIVE_FILE_NAME } from '@/services/exportArchive';
 import { showErrorToast } from '@/services/toasts';
-import { onSessionEnd } from '@/stores/sessionStore';
-
-// Always the same name, so that each download replaces the previous one in the cache directory.
-const ARCHIVE_FILE_NAME = 'lapful-export.zip';
 
 interface ArchiveDownload {
   status: 'idle' | 'pending' | 'success' | 'error';
@@ -15,16 +12,6 @@ interface ArchiveDownload {
   /** Opens the share sheet, after downloading the archive unless that is already done. */
   shareArchive: () => void;
   cancelDownload: () => void;
-}
-
-// Not straight after sharing: on Android the receiving app reads the file after the sheet closes.
-function deleteOnSessionEnd(fileTransfer: FileTransfer, file: LocalFile): void {
-  const unsubscribe = onSessionEnd(() => {
-    unsubscribe();
-    fileTransfer
-      .deleteFile(file.uri)
-      .catch((error: unknown) => console.warn(`failed to delete ${file.name}`, error));
-  });
 }
 
 /** Leaving the screen cancels the download. */
@@ -35,7 +22,6 @@ export function useArchiveDownload(url: string): ArchiveDownload {
     mutationFn: ({ signal }: AbortController) =>
       fileTransfer.download({ url, fileName: ARCHIVE_FILE_NAME, signal, onProgress: setProgress }),
     onMutate: () => setProgress(0),
-    onSuccess: (file) => deleteOnSessionEnd(fileTransfer, file),
     meta: { hasInlineError: true },
   });
 

@@ -27,6 +27,8 @@ export interface FileTransfer {
   upload(request: UploadRequest): Promise<{ status: number; body: string }>;
   /** Rejects unless the status is 2xx. */
   download(request: TransferRequest & { fileName: string }): Promise<LocalFile>;
+  /** Does nothing if no file of that name was downloaded. */
+  deleteDownload(fileName: string): Promise<void>;
   openFile(uri: string): Promise<ByteSource>;
   writeBase64(fileName: string, content: string): Promise<LocalFile>;
   deleteFile(uri: string): Promise<void>;

@@ -123,12 +123,19 @@ describe('archive download', () => {
     expect(await screen.findByText(/The download stopped/)).toBeOnTheScreen();
   });
 
-  it('deletes the local copy when the session ends', async () => {
+  it('keeps the local copy during the session', async () => {
     const { services } = await renderExportScreen(createReadyExport());
+
     await pressControl(/Download/);
+
+    expect(services.fileTransfer.deleteDownload).not.toHaveBeenCalled();
+  });
+
+  it('deletes a copy from any launch when the session ends', async () => {
+    const { services } = await renderExportScreen(createReadyExport());
 
     await act(async () => setTokens(null));
 
-    expect(services.fileTransfer.deleteFile).toHaveBeenCalledWith(ARCHIVE_FILE.uri);
+    expect(services.fileTransfer.deleteDownload).toHaveBeenCalledWith('lapful-export.zip');
   });
 });

@@ -24,6 +24,7 @@ export function createFakeServices() {
         uri: `file:///cache/${fileName}`,
         name: fileName,
       })),
+      deleteDownload: jest.fn(async () => undefined),
       openFile: jest.fn(async () => createByteSource(new Uint8Array())),
       writeBase64: jest.fn(async (fileName) => ({
         uri: `file:///cache/${fileName}`,

@@ -1,7 +1,14 @@
 import { phoneFileTransfer } from './phoneFileTransfer';
 
 const mockHandle = { offset: 0, readBytes: jest.fn(), close: jest.fn() };
-const mockFile = { size: 9000, open: () => mockHandle, upload: jest.fn(), write: jest.fn() };
+const mockFile = {
+  size: 9000,
+  exists: true,
+  delete: jest.fn(),
+  open: () => mockHandle,
+  upload: jest.fn(),
+  write: jest.fn(),
+};
 
 jest.mock('expo-file-system', () => ({
   File: Object.assign(
@@ -69,5 +76,20 @@ describe('phoneFileTransfer', () => {
 
     expect(File).toHaveBeenCalledWith('cache', 'invite.png');
     expect(mockFile.write).toHaveBeenCalledWith('AAAA', { encoding: 'base64' });
+  });
+
+  it('deletes a download from the cache directory', async () => {
+    await phoneFileTransfer.deleteDownload('export.zip');
+
+    expect(File).toHaveBeenCalledWith('cache', 'export.zip');
+    expect(mockFile.delete).toHaveBeenCalled();
+  });
+
+  it('skips the deletion of a download that does not exist', async () => {
+    File.mockReturnValueOnce({ ...mockFile, exists: false });
+
+    await phoneFileTransfer.deleteDownload('export.zip');
+
+    expect(mockFile.delete).not.toHaveBeenCalled();
   });
 });

@@ -20,6 +20,13 @@ export const phoneFileTransfer: FileTransfer = {
       onProgress: ({ bytesWritten, totalBytes }) => onProgress?.(bytesWritten / totalBytes),
     }),
 
+  async deleteDownload(fileName) {
+    const file = new File(Paths.cache, fileName);
+    if (file.exists) {
+      file.delete();
+    }
+  },
+
   async openFile(uri) {
     const file = new File(uri);
     return {
