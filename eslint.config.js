@@ -17,7 +17,7 @@ const importZones = [
   { target: ['app', 'src', 'modules', 'index.tsx'], from: ['dev', 'server', 'test', 'e2e'] },
 ];
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx,ios.tsx,android.tsx}', 'test/**', 'e2e/**'];
 
 module.exports = defineConfig(
   globalIgnores(['server', '**/dist', '**/.expo', 'coverage', 'src/network/generated']),

@@ -1,6 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns/parseISO';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -9,32 +9,57 @@ import { toCalendarDate } from '@/domain/calendarDates';
 
 import type { DatePicker, DatePickerProps } from '../DatePicker';
 
-const presentation = Platform.OS === 'ios' ? 'inline' : 'dialog';
+interface NativePickerProps {
+  mode: 'date';
+  value: Date;
+  minimumDate?: Date;
+  maximumDate: Date;
+  onValueChange: (event: unknown, date: Date) => void;
+}
 
-function PhoneDatePicker({
-  label,
+function toNativeProps({
   value,
   minimumDate,
   maximumDate,
   onChange,
-  onDismiss,
-}: DatePickerProps): ReactElement {
+}: DatePickerProps): NativePickerProps {
+  return {
+    mode: 'date',
+    value: parseISO(value),
+    minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
+    maximumDate: parseISO(maximumDate),
+    onValueChange: (_event, date) => onChange(toCalendarDate(date)),
+  };
+}
+
+function IosCalendar(props: DatePickerProps): ReactElement {
   const { colors } = useTheme();
   const { i18n } = useTranslation();
   return (
     <DateTimePicker
-      mode="date"
-      display={presentation === 'inline' ? 'inline' : 'default'}
-      accessibilityLabel={label}
+      {...toNativeProps(props)}
+      display="inline"
+      accessibilityLabel={props.label}
       locale={i18n.language}
       accentColor={colors.primary}
-      value={parseISO(value)}
-      minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
-      maximumDate={parseISO(maximumDate)}
-      onValueChange={(_event, date) => onChange(toCalendarDate(date))}
-      onDismiss={onDismiss}
+      style={{ alignSelf: 'center' }}
     />
   );
 }
 
-export const phoneDatePicker: DatePicker = { presentation, Component: PhoneDatePicker };
+/** Opens once. The library's component resets the chosen day whenever its callbacks change. */
+function AndroidDateDialog(props: DatePickerProps): null {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({ ...toNativeProps(props), onDismiss: props.onDismiss }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
+}
+
+export const phoneDatePicker: DatePicker =
+  Platform.OS === 'ios'
+    ? { presentation: 'inline', Component: IosCalendar }
+    : { presentation: 'dialog', Component: AndroidDateDialog };

@@ -6,7 +6,9 @@ const mockManipulate = jest.fn((_source: unknown) => ({
   release: jest.fn(),
 }));
 const mockPlayer = {
-  replaceAsync: jest.fn(),
+  addListener: jest.fn((_name: string, listener: (event: object) => void) =>
+    listener({ status: 'readyToPlay' }),
+  ),
   generateThumbnailsAsync: jest.fn(),
   release: jest.fn(),
 };
@@ -41,5 +43,15 @@ describe('phoneMediaConverter', () => {
     await expect(phoneMediaConverter.createPosterFrame('clip.mov')).rejects.toThrow('no frame');
 
     expect(mockPlayer.release).toHaveBeenCalled();
+  });
+
+  it('rejects when the video cannot be loaded', async () => {
+    mockPlayer.addListener.mockImplementationOnce((_name, listener) =>
+      listener({ status: 'error', error: { message: 'unsupported codec' } }),
+    );
+
+    await expect(phoneMediaConverter.createPosterFrame('clip.mov')).rejects.toThrow(
+      'unsupported codec',
+    );
   });
 });

@@ -1,5 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { createVideoPlayer, type VideoThumbnail } from 'expo-video';
+import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 
 import { JPEG_QUALITY, type MediaConverter } from '../MediaConverter';
 
@@ -15,13 +15,26 @@ async function saveAsJpeg(source: string | VideoThumbnail): Promise<string> {
   return uri;
 }
 
+// On iOS, `replaceAsync` resolves before the player has its item, and thumbnails need the item.
+function waitUntilReady(player: VideoPlayer): Promise<void> {
+  return new Promise((resolve, reject) => {
+    player.addListener('statusChange', ({ status, error }) => {
+      if (status === 'readyToPlay') {
+        resolve();
+      } else if (status === 'error') {
+        reject(new Error(`player failed to load its source: ${error?.message}`));
+      }
+    });
+  });
+}
+
 export const phoneMediaConverter: MediaConverter = {
   convertToJpeg: saveAsJpeg,
 
   async createPosterFrame(videoUri) {
-    const player = createVideoPlayer(null);
+    const player = createVideoPlayer(videoUri);
     try {
-      await player.replaceAsync(videoUri);
+      await waitUntilReady(player);
       const [frame] = await player.generateThumbnailsAsync([0], POSTER_BOUNDS);
       if (!frame) {
         throw new Error(`videoUri ${videoUri} has no frame at time 0`);

@@ -1,0 +1,28 @@
+import { phoneMediaLibrary } from './phoneMediaLibrary';
+
+jest.mock('expo-media-library', () => ({
+  Asset: { create: jest.fn() },
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
+
+const { Asset, requestPermissionsAsync } = jest.requireMock('expo-media-library');
+
+describe('phoneMediaLibrary', () => {
+  it('requests write-only access', async () => {
+    await phoneMediaLibrary.requestSavePermission();
+
+    expect(requestPermissionsAsync).toHaveBeenCalledWith(true);
+  });
+
+  it('reports denied access', async () => {
+    requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+
+    expect(await phoneMediaLibrary.requestSavePermission()).toBe(false);
+  });
+
+  it('creates an asset from the file', async () => {
+    await phoneMediaLibrary.saveFile({ uri: 'file:///cache/a.jpg', name: 'a.jpg' });
+
+    expect(Asset.create).toHaveBeenCalledWith('file:///cache/a.jpg');
+  });
+});
