@@ -312,7 +312,7 @@ CREATE INDEX "pets_owner_id_index" ON "pets" USING btree ("owner_id");--> statem
 CREATE INDEX "pets_cover_photo_id_index" ON "pets" USING btree ("cover_photo_id");--> statement-breakpoint
 CREATE INDEX "pets_is_demo_index" ON "pets" USING btree ("is_demo");--> statement-breakpoint
 CREATE INDEX "photos_album_order_index" ON "photos" USING btree ("pet_id","taken_date",coalesce("taken_time", '00:00'),"created_at","id");--> statement-breakpoint
-CREATE INDEX "photos_pet_id_status_approved_at_index" ON "photos" USING btree ("pet_id","status","approved_at");--> statement-breakpoint
+CREATE INDEX "photos_count_index" ON "photos" USING btree ("pet_id","status","approved_at","audience","gallery_id","uploader_id");--> statement-breakpoint
 CREATE INDEX "photos_gallery_order_index" ON "photos" USING btree ("gallery_id","taken_date",coalesce("taken_time", '00:00'),"created_at","id");--> statement-breakpoint
 CREATE INDEX "photos_storage_key_index" ON "photos" USING btree ("storage_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "photos_uploader_id_pet_id_checksum_index" ON "photos" USING btree ("uploader_id","pet_id","checksum");--> statement-breakpoint

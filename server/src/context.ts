@@ -1,9 +1,12 @@
+import type { webcrypto } from 'node:crypto';
+
 import { type Logger } from 'pino';
 
 import type { Config } from './config.ts';
 import { createDatabase, type Database } from './db/database.ts';
 import { createLogger } from './logger.ts';
 import { createMailer, type Mailer } from './mail/mailer.ts';
+import { importAccessTokenKey } from './modules/auth/sessions.ts';
 import { generateSignInCode } from './modules/auth/signInCodes.ts';
 import type { StoreVerifiers } from './modules/billing/storeVerifier.ts';
 import { createStoreVerifiers } from './modules/billing/verifiers.ts';
@@ -26,6 +29,7 @@ export interface AppContext {
   storage: Storage;
   mailer: Mailer;
   storeVerifiers: StoreVerifiers;
+  accessTokenKey: Promise<webcrypto.CryptoKey>;
   passkeyOrigins: string[];
   pushSenders: PushSenders;
   clock: Clock;
@@ -44,6 +48,7 @@ export function createContext(config: Config): AppContext {
         : createDiskStorage(config.MEDIA_DIRECTORY),
     mailer: createMailer(config),
     storeVerifiers: createStoreVerifiers(config),
+    accessTokenKey: importAccessTokenKey(config.AUTH_SECRET),
     passkeyOrigins: listAppOrigins(config),
     pushSenders: createPushSenders(config),
     clock: { now: () => new Date() },

@@ -73,7 +73,15 @@ export const photos = pgTable(
       table.createdAt,
       table.id,
     ),
-    index().on(table.petId, table.status, table.approvedAt),
+    // Holds every column that decides visibility, so that an album's counts read only this index.
+    index('photos_count_index').on(
+      table.petId,
+      table.status,
+      table.approvedAt,
+      table.audience,
+      table.galleryId,
+      table.uploaderId,
+    ),
     index('photos_gallery_order_index').on(
       table.galleryId,
       table.takenDate,

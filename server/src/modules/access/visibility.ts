@@ -42,6 +42,16 @@ export const joinedScope = {
   seeCaptions: sql<boolean>`coalesce(${seats.seeCaptions}, true)`,
 } satisfies ViewerScope;
 
+/** The scope within a prepared query, which receives the fields of `PetAccess.scope` as values. */
+export const placeholderScope: ViewerScope = {
+  viewerId: sql.placeholder('viewerId'),
+  canOpenAlbum: sql.placeholder('canOpenAlbum'),
+  isOwner: sql.placeholder('isOwner'),
+  viewAll: sql.placeholder('viewAll'),
+  viewFamilyGalleries: sql.placeholder('viewFamilyGalleries'),
+  seeCaptions: sql.placeholder('seeCaptions'),
+};
+
 /** Whether the seat's permissions cover an approved photo in this placement. */
 export function isPlacementVisible(
   scope: ViewerScope,

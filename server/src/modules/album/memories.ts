@@ -1,14 +1,47 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNull, notExists, sql } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
+import { definePreparedQuery } from '../../db/database.ts';
 import { memoryDismissals } from '../../db/schema/memoryDismissals.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { getPetAccess } from '../access/petAccess.ts';
+import { placeholderScope } from '../access/visibility.ts';
 import { createPhotoImage } from '../media/signedUrls.ts';
 import { newestFirst } from '../photos/order.ts';
-import { countYearsBetween, findPetAnniversary } from './anniversaries.ts';
-import { matchesAlbumFilter } from './filter.ts';
+import { countYearsBetween, findPetAnniversary, listMemoryDates } from './anniversaries.ts';
+import { isTakenOn, isVisibleInAlbum } from './filter.ts';
 import type { Memory } from './schemas.ts';
+
+/** The newest image of a memory, with the memory's photo count. A dismissed memory has no row. */
+const getMemoryQuery = definePreparedQuery((db) => {
+  const petId = sql.placeholder('petId');
+  const dismissal = db
+    .select()
+    .from(memoryDismissals)
+    .where(
+      and(
+        eq(memoryDismissals.userId, placeholderScope.viewerId),
+        eq(memoryDismissals.petId, petId),
+        eq(memoryDismissals.date, sql.placeholder('date')),
+      ),
+    );
+  return db
+    .select({
+      cover: { id: photos.id, thumbhash: photos.thumbhash, takenDate: photos.takenDate },
+      photoCount: sql`count(*) over ()`.mapWith(Number),
+    })
+    .from(photos)
+    .where(
+      and(
+        isVisibleInAlbum(petId, placeholderScope),
+        isTakenOn(sql.placeholder('takenDates')),
+        notExists(dismissal),
+      ),
+    )
+    .orderBy(isNull(photos.thumbhash), ...newestFirst)
+    .limit(1)
+    .prepare('get_memory');
+});
 
 export async function findMemory(
   context: AppContext,
@@ -16,29 +49,17 @@ export async function findMemory(
   petId: string,
   date: string,
 ): Promise<Memory | null> {
-  const { db } = context;
   const access = await getPetAccess(context, userId, petId);
-  const isInMemory = matchesAlbumFilter(access, { memoryDate: date });
-  const [dismissalCount, photoCount, [cover]] = await Promise.all([
-    db.$count(
-      memoryDismissals,
-      and(
-        eq(memoryDismissals.userId, userId),
-        eq(memoryDismissals.petId, petId),
-        eq(memoryDismissals.date, date),
-      ),
-    ),
-    db.$count(photos, isInMemory),
-    db
-      .select()
-      .from(photos)
-      .where(and(isInMemory, isNotNull(photos.thumbhash)))
-      .orderBy(...newestFirst)
-      .limit(1),
-  ]);
-  if (dismissalCount > 0 || !cover) {
+  const [row] = await getMemoryQuery(context.db).execute({
+    ...access.scope,
+    petId,
+    date,
+    takenDates: listMemoryDates(access.pet, date),
+  });
+  if (!row?.cover.thumbhash) {
     return null;
   }
+  const { cover, photoCount } = row;
   const anniversary = findPetAnniversary(access.pet, date) ?? {
     kind: 'on_this_day',
     yearCount: countYearsBetween(cover.takenDate, date),

@@ -1,4 +1,4 @@
-import { hash, randomBytes } from 'node:crypto';
+import { hash, randomBytes, webcrypto } from 'node:crypto';
 
 import { addMinutes } from 'date-fns/addMinutes';
 import { addYears } from 'date-fns/addYears';
@@ -31,12 +31,24 @@ const getCallerQuery = definePreparedQuery((db) =>
     .prepare('get_caller'),
 );
 
-function signAccessToken({ config, clock }: AppContext, sessionId: string): Promise<string> {
+/** Given the secret's bytes, jose would import the key again for every request. */
+export function importAccessTokenKey(secret: string): Promise<webcrypto.CryptoKey> {
+  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+  return webcrypto.subtle.importKey('raw', Buffer.from(secret), algorithm, false, [
+    'sign',
+    'verify',
+  ]);
+}
+
+async function signAccessToken(
+  { accessTokenKey, clock }: AppContext,
+  sessionId: string,
+): Promise<string> {
   return new SignJWT()
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(sessionId)
     .setExpirationTime(addMinutes(clock.now(), ACCESS_TOKEN_LIFETIME_MINUTES))
-    .sign(Buffer.from(config.AUTH_SECRET));
+    .sign(await accessTokenKey);
 }
 
 function generateRefreshToken(now: Date): {
@@ -95,11 +107,11 @@ export async function refreshSession(
 
 /** Reads the session on every request, so that sign-out and deletion take effect at once. */
 export async function authenticateRequest(
-  { config, clock, db }: AppContext,
+  { accessTokenKey, clock, db }: AppContext,
   authorization = '',
 ): Promise<Caller> {
   const accessToken = authorization.replace(/^Bearer /i, '');
-  const { payload } = await jwtVerify(accessToken, Buffer.from(config.AUTH_SECRET), {
+  const { payload } = await jwtVerify(accessToken, await accessTokenKey, {
     algorithms: ['HS256'],
     currentDate: clock.now(),
   }).catch(() => {

@@ -1,25 +1,20 @@
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
+import { definePreparedQuery, getSingleRow } from '../../db/database.ts';
 import { galleries } from '../../db/schema/galleries.ts';
 import { photos } from '../../db/schema/photos.ts';
 import type { PetAccess } from '../access/petAccess.ts';
-import { isGalleryVisible, isPhotoVisible } from '../access/visibility.ts';
+import { isGalleryVisible, isPhotoVisible, placeholderScope } from '../access/visibility.ts';
 import { createPhotoImage } from '../media/signedUrls.ts';
 import { newestFirst } from '../photos/order.ts';
 import type { Gallery } from './schemas.ts';
 
-/** Reads the galleries that the viewer can see, with that viewer's counts and covers. */
-export async function findGalleries(
-  context: AppContext,
-  access: PetAccess,
-  where?: SQL,
-): Promise<Gallery[]> {
-  const { db } = context;
+const getGalleryListQuery = definePreparedQuery((db) => {
   const isInGallery = and(
     eq(photos.galleryId, galleries.id),
     eq(photos.status, 'approved'),
-    isPhotoVisible(access.scope),
+    isPhotoVisible(placeholderScope),
   );
   const cover = db
     .select({ id: photos.id, thumbhash: photos.thumbhash })
@@ -29,7 +24,7 @@ export async function findGalleries(
     .limit(1)
     .as('cover');
 
-  const rows = await db
+  return db
     .select({
       id: galleries.id,
       petId: galleries.petId,
@@ -42,10 +37,28 @@ export async function findGalleries(
     })
     .from(galleries)
     .leftJoinLateral(cover, sql`true`)
-    .where(and(eq(galleries.petId, access.pet.id), isGalleryVisible(access.scope), where))
-    .orderBy(galleries.position, galleries.createdAt);
+    .where(and(eq(galleries.petId, sql.placeholder('petId')), isGalleryVisible(placeholderScope)))
+    .orderBy(galleries.position, galleries.createdAt)
+    .prepare('list_galleries');
+});
+
+/** Reads the galleries that the viewer can see, with that viewer's counts and covers. */
+export async function findGalleries(context: AppContext, access: PetAccess): Promise<Gallery[]> {
+  const rows = await getGalleryListQuery(context.db).execute({
+    ...access.scope,
+    petId: access.pet.id,
+  });
   return rows.map((row) => ({
     ...row,
     cover: row.cover && createPhotoImage(context, access.userId, row.cover),
   }));
+}
+
+export async function getGalleryById(
+  context: AppContext,
+  access: PetAccess,
+  galleryId: string,
+): Promise<Gallery> {
+  const visibleGalleries = await findGalleries(context, access);
+  return getSingleRow(visibleGalleries.filter(({ id }) => id === galleryId));
 }

@@ -11,7 +11,7 @@ import { assertPetCapability } from '../access/capabilities.ts';
 import { createNotFoundError, getPetAccess, type PetAccess } from '../access/petAccess.ts';
 import { getAlbumAccess } from '../access/seatPreview.ts';
 import { PLAN_LIMITS, type Plan } from '../plans/limits.ts';
-import { findGalleries } from './repository.ts';
+import { findGalleries, getGalleryById } from './repository.ts';
 import {
   MAX_GALLERY_COUNT,
   type Gallery,
@@ -80,7 +80,7 @@ export async function createGallery(
       .returning()
       .then(getSingleRow);
   });
-  return getSingleRow(await findGalleries(context, access, eq(galleries.id, gallery.id)));
+  return getGalleryById(context, access, gallery.id);
 }
 
 export async function updateGallery(
@@ -106,7 +106,7 @@ export async function updateGallery(
     await lockUsers(tx, [userId]);
     await tx.update(galleries).set(update).where(eq(galleries.id, galleryId));
   });
-  return getSingleRow(await findGalleries(context, access, eq(galleries.id, galleryId)));
+  return getGalleryById(context, access, galleryId);
 }
 
 /** A gallery that `galleryIds` omits, such as one just made on another device, keeps its position. */

@@ -57,16 +57,24 @@ export function verifySignedUrl(
   return viewer;
 }
 
+function getMediaPath(photoId: string, variant: Variant): string {
+  return `/media/${photoId}/${variant}`;
+}
+
+function getMediaExpiryMs({ clock }: AppContext): number {
+  return clock.now().getTime() + MEDIA_URL_LIFETIME_MS;
+}
+
 export function createMediaUrl(
   context: AppContext,
   viewerId: string,
   photoId: string,
   variant: Variant,
 ): Pick<SignedUrl, 'url' | 'expiresAt'> {
-  const expiresAt = new Date(context.clock.now().getTime() + MEDIA_URL_LIFETIME_MS);
+  const expiresAtMs = getMediaExpiryMs(context);
   return {
-    url: signUrl(context, `/media/${photoId}/${variant}`, viewerId, expiresAt.getTime()),
-    expiresAt: expiresAt.toISOString(),
+    url: signUrl(context, getMediaPath(photoId, variant), viewerId, expiresAtMs),
+    expiresAt: new Date(expiresAtMs).toISOString(),
   };
 }
 
@@ -75,10 +83,11 @@ export function createPhotoImage(
   viewerId: string,
   { id, thumbhash }: Pick<PhotoImage, 'id' | 'thumbhash'>,
 ): PhotoImage {
+  const expiresAtMs = getMediaExpiryMs(context);
   return {
     id,
     thumbhash,
-    thumbnailUrl: createMediaUrl(context, viewerId, id, 'thumbnail').url,
-    previewUrl: createMediaUrl(context, viewerId, id, 'preview').url,
+    thumbnailUrl: signUrl(context, getMediaPath(id, 'thumbnail'), viewerId, expiresAtMs),
+    previewUrl: signUrl(context, getMediaPath(id, 'preview'), viewerId, expiresAtMs),
   };
 }

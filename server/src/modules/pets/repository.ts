@@ -1,7 +1,7 @@
-import { and, eq, gt, inArray, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, ne, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import type { Executor } from '../../db/database.ts';
+import { definePreparedQuery, type Executor } from '../../db/database.ts';
 import { pets } from '../../db/schema/pets.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { seats } from '../../db/schema/seats.ts';
@@ -25,17 +25,12 @@ export interface AlbumSummary {
 
 const covers = alias(photos, 'covers');
 
-/** Counts and covers of several albums as one viewer sees them, in one query. */
-export function listAlbumSummaries(
-  db: Executor,
-  viewerId: string,
-  petIds: string[],
-): Promise<AlbumSummary[]> {
+const getSummaryQuery = definePreparedQuery((db) => {
   const isVisible = and(eq(photos.petId, pets.id), isPhotoVisible(joinedScope));
   const isApproved = and(isVisible, eq(photos.status, 'approved'));
   const isNew = and(
     gt(photos.approvedAt, sql`coalesce(${seats.lastVisitedAt}, ${seats.acceptedAt})`),
-    ne(photos.uploaderId, viewerId),
+    ne(photos.uploaderId, viewers.id),
   );
   const chosenCoverId = db
     .select({ id: photos.id })
@@ -59,8 +54,18 @@ export function listAlbumSummaries(
     })
     .from(pets)
     .innerJoin(owners, eq(owners.id, pets.ownerId))
-    .innerJoin(viewers, eq(viewers.id, viewerId))
+    .innerJoin(viewers, eq(viewers.id, sql.placeholder('viewerId')))
     .leftJoin(seats, isViewerSeat)
     .leftJoin(covers, eq(covers.id, sql`coalesce(${chosenCoverId}, ${newestImageId})`))
-    .where(inArray(pets.id, petIds));
+    .where(sql`${pets.id} = any(${sql.placeholder('petIds')})`)
+    .prepare('list_album_summaries');
+});
+
+/** Counts and covers of several albums as one viewer sees them, in one query. */
+export function listAlbumSummaries(
+  db: Executor,
+  viewerId: string,
+  petIds: string[],
+): Promise<AlbumSummary[]> {
+  return getSummaryQuery(db).execute({ viewerId, petIds });
 }
