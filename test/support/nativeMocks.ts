@@ -1,3 +1,8 @@
+// Hermes lacks these, so plurals and formats must work without them.
+for (const name of ['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter']) {
+  Reflect.deleteProperty(Intl, name);
+}
+
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,

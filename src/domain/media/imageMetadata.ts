@@ -1,4 +1,3 @@
-import { DOMParser } from '@xmldom/xmldom';
 import { load as loadTags, type ExpandedTags } from 'exifreader';
 
 import type { ByteSource } from './bytes';
@@ -10,12 +9,7 @@ const JPEG_HEADER_LENGTH = 1_000_000;
 
 function parseTags(bytes: Uint8Array): ExpandedTags {
   try {
-    return loadTags(bytes, {
-      expanded: true,
-      includeTags: { exif: true, xmp: true },
-      // Hermes has no DOMParser, and without one exifreader skips XMP.
-      domParser: new DOMParser(),
-    });
+    return loadTags(bytes, { expanded: true, includeTags: { exif: true, xmp: true } });
   } catch {
     // An image with malformed metadata is still a valid upload.
     return {};
