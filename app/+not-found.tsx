@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MessageState } from '@/components/common/MessageState';
 import { Screen } from '@/components/common/Screen';
+import { SpotIllustration } from '@/components/common/SpotIllustration';
 import { useSessionStore } from '@/stores/sessionStore';
 
 export default function NotFoundScreen(): ReactElement {
@@ -12,7 +13,7 @@ export default function NotFoundScreen(): ReactElement {
   return (
     <Screen>
       <MessageState
-        icon="paw-outline"
+        illustration={<SpotIllustration name="box" />}
         title={t('common.notFoundTitle')}
         message={t('common.notFoundMessage')}
         action={{ label: t('common.goToPets'), onPress: () => router.replace(homePath) }}

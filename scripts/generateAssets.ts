@@ -1,4 +1,6 @@
-/** Renders the SVG files in assets/source to the PNG files of the app and the invite page. */
+/** Renders the SVG sources to the PNG files of the app and the invite page. */
+import path from 'node:path';
+
 import sharp from 'sharp';
 
 interface Illustration {
@@ -19,15 +21,45 @@ interface LogoImage {
 const TEAL = '#0C5666';
 const MINT = '#7FE8C9';
 
+const SPOT_SCENES = [
+  'cat/box',
+  'cat/full-moon',
+  'cat/window-nap',
+  'dog/campfire',
+  'dog/lake-sunset',
+  'dog/road-trip',
+];
+
 // A source whose aspect ratio differs from the output's is cropped around its centre.
 const ILLUSTRATIONS: Illustration[] = [
-  { source: 'cat', output: 'assets/illustrations/cat', width: 600, height: 600 },
-  { source: 'cat', output: 'assets/illustrations/cat-wide', width: 1200, height: 900 },
-  { source: 'cat-gray', output: 'assets/illustrations/cat-gray', width: 600, height: 600 },
-  { source: 'dog', output: 'assets/illustrations/dog', width: 600, height: 600 },
-  { source: 'dog', output: 'assets/illustrations/dog-wide', width: 1200, height: 900 },
-  { source: 'cat', output: 'server/public/cat', width: 300, height: 300 },
-  { source: 'dog', output: 'server/public/dog', width: 300, height: 300 },
+  { source: 'assets/source/cat', output: 'assets/illustrations/cat', width: 600, height: 600 },
+  {
+    source: 'assets/source/cat',
+    output: 'assets/illustrations/cat-wide',
+    width: 1200,
+    height: 900,
+  },
+  {
+    source: 'assets/source/cat-gray',
+    output: 'assets/illustrations/cat-gray',
+    width: 600,
+    height: 600,
+  },
+  { source: 'assets/source/dog', output: 'assets/illustrations/dog', width: 600, height: 600 },
+  {
+    source: 'assets/source/dog',
+    output: 'assets/illustrations/dog-wide',
+    width: 1200,
+    height: 900,
+  },
+  { source: 'assets/source/cat', output: 'server/public/cat', width: 300, height: 300 },
+  { source: 'assets/source/dog', output: 'server/public/dog', width: 300, height: 300 },
+  ...SPOT_SCENES.map((scene) => ({
+    source: `server/demo/${scene}`,
+    output: `assets/illustrations/spot-${path.basename(scene)}`,
+    width: 480,
+    height: 480,
+  })),
 ];
 
 const LOGO_IMAGES: LogoImage[] = [
@@ -41,10 +73,7 @@ const LOGO_IMAGES: LogoImage[] = [
 ];
 
 async function renderIllustration({ source, output, width, height }: Illustration): Promise<void> {
-  await sharp(`assets/source/${source}.svg`)
-    .resize(width, height)
-    .png({ palette: true })
-    .toFile(`${output}.png`);
+  await sharp(`${source}.svg`).resize(width, height).png({ palette: true }).toFile(`${output}.png`);
 }
 
 async function renderLogo({

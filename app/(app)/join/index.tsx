@@ -9,6 +9,7 @@ import { Button } from '@/components/common/Button';
 import { MessageState } from '@/components/common/MessageState';
 import { Screen } from '@/components/common/Screen';
 import { ScreenBody } from '@/components/common/ScreenBody';
+import { SpotIllustration } from '@/components/common/SpotIllustration';
 import { VStack } from '@/components/common/stacks';
 import { TextField } from '@/components/common/TextField';
 import { StackHeader } from '@/components/navigation/StackHeader';
@@ -37,7 +38,7 @@ export default function JoinScreen(): ReactElement {
       <ScreenBody footer={<Button label={t('invites.join.submit')} onPress={submitForm} />}>
         <VStack>
           <MessageState
-            icon="ticket-outline"
+            illustration={<SpotIllustration name="roadTrip" />}
             title={t('invites.join.heading')}
             message={t('invites.join.message')}
           />

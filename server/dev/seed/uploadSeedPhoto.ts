@@ -13,7 +13,7 @@ import { stageUpload } from '../../src/modules/uploads/staging.ts';
 import { withTemporaryFile } from '../../src/modules/uploads/temporaryFile.ts';
 import { createSeedJpeg } from './seedImages.ts';
 
-const CLIP_PATH = path.join(import.meta.dirname, 'clip.mp4');
+const CLIP_NAMES = { video: 'clip.mp4', live: 'live-clip.mp4' };
 const CLIP_DURATION_MS = 3000;
 
 interface SeedPhoto {
@@ -30,10 +30,10 @@ export function getDateDaysAgo(dayCount: number): string {
 }
 
 /** A trailing `free` box of a unique size keeps a repeated clip from being a duplicate. */
-async function createSeedClip(index: number): Promise<Buffer> {
+async function createSeedClip(name: string, index: number): Promise<Buffer> {
   const freeBox = Buffer.concat([Buffer.from('\0\0\0\0free'), Buffer.alloc(index)]);
   freeBox.writeUInt32BE(freeBox.length);
-  return Buffer.concat([await readFile(CLIP_PATH), freeBox]);
+  return Buffer.concat([await readFile(path.join(import.meta.dirname, name)), freeBox]);
 }
 
 export async function uploadSeedPhoto(
@@ -48,7 +48,7 @@ export async function uploadSeedPhoto(
       return createPhoto(context, uploaderId, filePath, fields);
     }
     const still = await stageUpload(context, uploaderId, filePath);
-    await writeFile(filePath, await createSeedClip(imageIndex));
+    await writeFile(filePath, await createSeedClip(CLIP_NAMES[mediaType], imageIndex));
     return createPhoto(context, uploaderId, filePath, {
       ...fields,
       stillUploadId: still.id,

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
@@ -14,7 +15,7 @@ import { formatDate } from '@/i18n/formatters';
 import type { Palette, Pet } from '@/network/generated';
 
 const MAX_DISPLAY_NAME_LENGTH = 14;
-const NO_BREAK_SPACE = '\u00a0';
+const AVERAGE_CHARACTER_WIDTH = 7.6;
 
 interface AlbumCoverProps {
   pet: Pet;
@@ -25,16 +26,19 @@ interface AlbumCoverProps {
 
 export function AlbumCover({ pet, height, palette }: AlbumCoverProps): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const { lightScrim, mediaScrim, transparent } = fixedColors;
   const bottomColor = palette ? paletteGradients[palette][0] : mediaScrim;
-  const dates = [
-    pet.birthday && t('album.born', { date: formatDate(pet.birthday, 'medium') }),
-    pet.joinedDate && t('album.homeSince', { date: formatDate(pet.joinedDate, 'medium') }),
-  ];
-  const details = joinDetails(
+  const birthDetails = joinDetails(
     pet.breed,
-    ...dates.map((text) => text?.replaceAll(' ', NO_BREAK_SPACE)),
+    pet.birthday && t('album.born', { date: formatDate(pet.birthday, 'medium') }),
   );
+  const homeDetails =
+    pet.joinedDate && t('album.homeSince', { date: formatDate(pet.joinedDate, 'medium') });
+  const fitsOneLine =
+    joinDetails(birthDetails, homeDetails).length * AVERAGE_CHARACTER_WIDTH * fontScale <
+    width - 2 * spacing.md;
+  const details = [birthDetails, homeDetails].filter(Boolean).join(fitsOneLine ? ' · ' : '\n');
 
   return (
     <Container style={{ height }}>

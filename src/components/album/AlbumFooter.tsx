@@ -10,7 +10,6 @@ import { usePhotoListQuery, type PhotoFilter } from '@/hooks/album';
 import type { Pet } from '@/network/generated';
 
 import { AddPhotoButton } from './AddPhotoButton';
-import { SeatPreviewBanner } from './SeatPreviewBanner';
 
 interface AlbumFooterProps {
   pet: Pet;
@@ -40,7 +39,6 @@ export function AlbumFooter({ pet, filter, onReturnToLatest }: AlbumFooterProps)
         )}
         {photos.length > 0 && <AddPhotoButton pet={pet} filter={filter} />}
       </Buttons>
-      {asSeatId !== undefined && <SeatPreviewBanner petId={pet.id} seatId={asSeatId} />}
     </Container>
   );
 }

@@ -1,7 +1,8 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type LayoutChangeEvent } from 'react-native';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { HStack } from '@/components/common/stacks';
@@ -29,6 +30,7 @@ export function GalleryTabs({
   onStartSelection,
 }: GalleryTabsProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const scrollRef = useRef<ScrollView>(null);
   const tabs = hasAllTab ? [undefined, ...galleries] : galleries;
 
@@ -59,6 +61,7 @@ export function GalleryTabs({
       </ScrollView>
       {onStartSelection && (
         <SelectSlot>
+          <EdgeFade colors={[`${colors.background}00`, colors.background]} />
           <IconButton
             icon="checkmark-circle-outline"
             variant="text"
@@ -80,8 +83,14 @@ const TabList = styled(HStack)`
   padding: 0 ${spacing.md}px;
 `;
 
+const EdgeFade = styled(LinearGradient).attrs({ start: { x: 0, y: 0 }, end: { x: 1, y: 0 } })`
+  position: absolute;
+  left: -${spacing.lg}px;
+  width: ${spacing.lg}px;
+  height: 100%;
+  pointer-events: none;
+`;
+
 const SelectSlot = styled.View`
-  padding: 0 ${spacing.xxs}px;
-  border-left-width: 1px;
-  border-left-color: ${({ theme }) => theme.colors.divider};
+  padding-right: ${spacing.xxs}px;
 `;

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { HStack, VStack } from '@/components/common/stacks';
-import { radii, shadows, spacing } from '@/design/tokens';
 import { useSeatListQuery } from '@/hooks/seats';
 import { goBack } from '@/services/navigation';
 
@@ -19,23 +17,17 @@ export function SeatPreviewBanner({ petId, seatId }: SeatPreviewBannerProps): Re
   const { t } = useTranslation();
   const seat = useSeatListQuery(petId).data?.items.find(({ id }) => id === seatId);
   return (
-    <Container $gap="sm" style={shadows.floating}>
-      <Icon name="eye" size={24} color="highlight" />
+    <HStack $gap="sm">
+      <Icon name="eye" size={24} />
       <VStack $fill>
-        <AppText variant="bodyStrong" color="onMedia" numberOfLines={2}>
+        <AppText variant="bodyStrong" color="primary" numberOfLines={2}>
           {t('album.preview.title', { name: seat?.displayName ?? '…' })}
         </AppText>
-        <AppText variant="caption" color="onMedia">
+        <AppText variant="caption" color="primary">
           {t('album.preview.message')}
         </AppText>
       </VStack>
-      <Button label={t('common.done')} variant="highlight" shape="pill" onPress={goBack} />
-    </Container>
+      <Button label={t('common.done')} shape="pill" onPress={goBack} />
+    </HStack>
   );
 }
-
-const Container = styled(HStack)`
-  padding: ${spacing.sm}px ${spacing.md}px;
-  border-radius: ${radii.sheet}px;
-  background-color: ${({ theme }) => theme.colors.brand};
-`;

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { MessageState } from '@/components/common/MessageState';
@@ -90,18 +91,18 @@ export function CodeForm({ email, displayName, onAccountMissing }: CodeFormProps
         />
       )}
       <ErrorNotice error={verificationError ?? requestCode.error} />
-      {!isLocked && (
+      {!isLocked && canResend && (
         <Button
-          label={
-            canResend
-              ? t('auth.resend')
-              : t('auth.resendIn', { seconds: resendDelay.remainingSeconds })
-          }
+          label={t('auth.resend')}
           variant="text"
-          isDisabled={!canResend}
           isBusy={requestCode.isPending}
           onPress={resendCode}
         />
+      )}
+      {!isLocked && !canResend && (
+        <AppText color="secondaryText" align="center">
+          {t('auth.resendIn', { seconds: resendDelay.remainingSeconds })}
+        </AppText>
       )}
     </ScreenBody>
   );

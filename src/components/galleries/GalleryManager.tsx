@@ -13,6 +13,7 @@ import { DashedCard } from '@/components/common/DashedCard';
 import { MessageState } from '@/components/common/MessageState';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { Row } from '@/components/common/Row';
+import { SpotIllustration } from '@/components/common/SpotIllustration';
 import { spacing } from '@/design/tokens';
 import { moveItem } from '@/domain/arrays';
 import { useReorderGalleries } from '@/hooks/galleries';
@@ -102,7 +103,7 @@ export function GalleryManager({ pet, savedGalleries }: GalleryManagerProps): Re
         ListHeaderComponentStyle={{ marginBottom: spacing.md }}
         ListEmptyComponent={
           <MessageState
-            icon="albums-outline"
+            illustration={<SpotIllustration name="box" />}
             title={t('galleries.emptyTitle')}
             message={t('galleries.emptyMessage', { name: pet.name })}
             action={canEdit ? createAction : undefined}

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/common/Button';
 import { MessageState } from '@/components/common/MessageState';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
+import { SpotIllustration } from '@/components/common/SpotIllustration';
 import { sizes, spacing } from '@/design/tokens';
 import type { NotificationDay } from '@/domain/notifications';
 import { useIsPushPromptDue } from '@/hooks/push';
@@ -39,7 +40,7 @@ export function NotificationList({ query }: NotificationListProps): ReactElement
       ListHeaderComponent={isPushPromptDue ? PushPrompt : null}
       ListEmptyComponent={
         <MessageState
-          icon="notifications-outline"
+          illustration={<SpotIllustration name="windowNap" />}
           title={t('inbox.emptyTitle')}
           message={t('inbox.emptyMessage')}
         />

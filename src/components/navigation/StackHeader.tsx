@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
@@ -10,6 +11,7 @@ import { goBack } from '@/services/navigation';
 
 import { HeaderBar } from './HeaderBar';
 
+const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 const EXIT_ICONS = { back: 'chevron-back', close: 'close' } as const;
 
 interface StackHeaderProps {
@@ -27,6 +29,7 @@ export function StackHeader({
   action,
 }: StackHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_TITLE;
   return (
     <HeaderBar>
       <IconButton
@@ -37,7 +40,7 @@ export function StackHeader({
       />
       <VStack $fill>
         <AppText
-          variant="heading"
+          variant={isNarrow ? 'subheading' : 'heading'}
           role="heading"
           align="center"
           numberOfLines={2}

@@ -41,11 +41,6 @@ export function PetList({ pets, account }: PetListProps): ReactElement {
           />
         </Card>
       )}
-      {offersFirstPet && sharedPets.length > 0 && (
-        <DashedCard onPress={openPetForm}>
-          <Row icon="add" title={t('pets.emptyTitle')} subtitle={t('pets.emptyMessage')} />
-        </DashedCard>
-      )}
       {ownPets.map((pet) => (
         <OwnPetCard key={pet.id} pet={pet} />
       ))}
@@ -55,6 +50,11 @@ export function PetList({ pets, account }: PetListProps): ReactElement {
           <SectionLabel>{t('pets.shared')}</SectionLabel>
           <SharedPetGrid pets={sharedPets} />
         </VStack>
+      )}
+      {offersFirstPet && sharedPets.length > 0 && (
+        <DashedCard onPress={openPetForm}>
+          <Row icon="add" title={t('pets.emptyTitle')} subtitle={t('pets.emptyMessage')} />
+        </DashedCard>
       )}
       <DemoSection pets={pets.filter(({ isDemo }) => isDemo)} />
     </>

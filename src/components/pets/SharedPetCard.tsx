@@ -15,14 +15,16 @@ import { PetCover } from './PetCover';
 
 interface SharedPetCardProps {
   pet: Pet;
+  /** The card is alone in its row. */
+  isWide: boolean;
 }
 
-export function SharedPetCard({ pet }: SharedPetCardProps): ReactElement {
+export function SharedPetCard({ pet, isWide }: SharedPetCardProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Card $fill>
       <Touchable onPress={() => router.push(`/pets/${pet.id}`)}>
-        <Cover>
+        <Cover $isWide={isWide}>
           <PetCover pet={pet} />
           <PetBadges pet={pet} />
         </Cover>
@@ -41,8 +43,8 @@ export function SharedPetCard({ pet }: SharedPetCardProps): ReactElement {
   );
 }
 
-const Cover = styled.View`
-  aspect-ratio: 1.25;
+const Cover = styled.View<{ $isWide: boolean }>`
+  aspect-ratio: ${({ $isWide }) => ($isWide ? 1.7 : 1.25)};
   justify-content: flex-end;
   padding: ${spacing.xs}px;
   background-color: ${({ theme }) => theme.colors.primaryTint};

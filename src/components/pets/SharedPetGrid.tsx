@@ -18,9 +18,8 @@ export function SharedPetGrid({ pets }: SharedPetGridProps): ReactElement {
       {splitIntoChunks(pets, COLUMN_COUNT).map((rowPets, rowIndex) => (
         <HStack key={rowIndex} $gap="sm" $align="stretch">
           {rowPets.map((pet) => (
-            <SharedPetCard key={pet.id} pet={pet} />
+            <SharedPetCard key={pet.id} pet={pet} isWide={rowPets.length === 1} />
           ))}
-          {rowPets.length < COLUMN_COUNT && <VStack $fill />}
         </HStack>
       ))}
     </VStack>

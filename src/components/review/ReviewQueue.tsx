@@ -9,6 +9,7 @@ import { MessageState } from '@/components/common/MessageState';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Spinner } from '@/components/common/Spinner';
+import { SpotIllustration } from '@/components/common/SpotIllustration';
 import { ReportSheet } from '@/components/reports/ReportSheet';
 import { spacing } from '@/design/tokens';
 import { usePhotoListQuery } from '@/hooks/album';
@@ -70,8 +71,7 @@ export function ReviewQueue({ pet }: ReviewQueueProps): ReactElement {
           <QueryBoundary query={query} skeleton={<QueueSkeleton />}>
             {() => (
               <MessageState
-                icon="checkmark-done"
-                tone="success"
+                illustration={<SpotIllustration name="campfire" />}
                 title={t('review.emptyTitle')}
                 message={t('review.emptyMessage')}
                 action={{

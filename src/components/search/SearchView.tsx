@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { MessageState } from '@/components/common/MessageState';
 import { Screen } from '@/components/common/Screen';
+import { SpotIllustration } from '@/components/common/SpotIllustration';
 import { PhotoGrid } from '@/components/grid/PhotoGrid';
 import { SelectionHeader } from '@/components/grid/SelectionHeader';
 import type { PhotoFilter } from '@/hooks/album';
@@ -56,7 +57,7 @@ export function SearchView({ pet, asSeatId }: SearchViewProps): ReactElement {
         isSelectable={!pet.isDemo && !asSeatId}
         emptyState={
           <MessageState
-            icon="search-outline"
+            illustration={<SpotIllustration name="fullMoon" />}
             title={t('album.search.emptyTitle')}
             message={t('album.search.emptyMessage')}
             action={{ label: t('album.search.clear'), onPress: clearSearch }}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ReadOnlyNotice } from '@/components/billing/ReadOnlyNotice';
 import { MessageState } from '@/components/common/MessageState';
+import { SpotIllustration } from '@/components/common/SpotIllustration';
 import { hasSeatEnded, SEAT_LEVELS } from '@/domain/seats';
 import type { Pet, SeatList } from '@/network/generated';
 
@@ -27,7 +28,7 @@ export function SeatOverview({ pet, seatList }: SeatOverviewProps): ReactElement
       <SeatUsageCard usage={usage} />
       {seats.length === 0 && (
         <MessageState
-          icon="people-outline"
+          illustration={<SpotIllustration name="lakeSunset" />}
           title={t('seats.emptyTitle', { petName: pet.name })}
           message={t('seats.emptyMessage')}
         />

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AlbumView } from '@/components/album/AlbumView';
 import { PetBoundary } from '@/components/album/PetBoundary';
+import { SeatPreviewBanner } from '@/components/album/SeatPreviewBanner';
+import { BannerFrame } from '@/components/common/BannerFrame';
 import { Skeleton } from '@/components/common/Skeleton';
 import { GridSkeleton } from '@/components/grid/GridSkeleton';
 import { useRecordVisit } from '@/hooks/album';
@@ -29,7 +31,14 @@ export default function AlbumScreen(): ReactElement {
   );
   return (
     <PetBoundary title={t('album.title')} skeleton={skeleton}>
-      {(pet) => <AlbumView pet={pet} asSeatId={asSeatId} />}
+      {(pet) => (
+        <BannerFrame
+          banner={asSeatId && <SeatPreviewBanner petId={id} seatId={asSeatId} />}
+          tone="primary"
+        >
+          <AlbumView pet={pet} asSeatId={asSeatId} />
+        </BannerFrame>
+      )}
     </PetBoundary>
   );
 }
