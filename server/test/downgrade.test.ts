@@ -232,3 +232,20 @@ describe('a downgrade', () => {
     expect(response.status).toBe(201);
   });
 });
+
+describe('the owner’s preview of a seat', () => {
+  it('does not reveal that the holder’s plan makes it read-only', async () => {
+    const { owner: holder } = await createOwnedAlbum({ plan: 'member' });
+    for (let seatCount = 0; seatCount < 5; seatCount += 1) {
+      const album = await createOwnedAlbum();
+      await createTestSeat(album.owner, album.pet, { holder });
+    }
+    const { owner, pet } = await createOwnedAlbum();
+    const { seat } = await createTestSeat(owner, pet, { holder });
+    await setPlan(holder, 'free');
+
+    const response = await owner.get(`/pets/${pet.id}`).query({ asSeatId: seat.id });
+
+    expect(response.body.readOnlyReason).toBe('paused');
+  });
+});

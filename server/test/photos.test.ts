@@ -88,6 +88,17 @@ describe('a contributor', () => {
     expect(response.body.items[0].type).toBe('caption_changed');
   });
 
+  it('cannot move the photo out of every gallery without viewAll', async () => {
+    const { owner, holder, pet } = await createSharedAlbum({ permissions: { viewAll: false } });
+    const gallery = await createTestGallery(owner, pet);
+    const contribution = await createTestPhoto(holder, pet, { galleryId: gallery.id });
+    await owner.post(`/photos/${contribution.id}/approve`).expect(200);
+
+    const response = await holder.patch(`/photos/${contribution.id}`).send({ galleryId: null });
+
+    expect(response.status).toBe(403);
+  });
+
   it('cannot move the photo into a gallery that the seat cannot see', async () => {
     const { owner, holder, pet, contribution } = await createApprovedContribution();
     const gallery = await createTestGallery(owner, pet, { audience: 'family' });

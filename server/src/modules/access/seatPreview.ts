@@ -26,5 +26,6 @@ export async function getAlbumAccess(
     throw createNotFoundError();
   }
   const holderAccess = await getPetAccess(context, seat.holderUserId, petId);
-  return { ...holderAccess, userId };
+  // The holder's own reason would reveal their plan to the owner.
+  return { ...holderAccess, userId, readOnlyReason: holderAccess.readOnlyReason && 'paused' };
 }

@@ -48,6 +48,10 @@ function authorizeUpdate(
   if (Object.keys(details).length > 0) {
     assertPhotoCapability(access, photo, 'edit');
   }
+  if (photo.status === 'approved' && details.galleryId === null) {
+    // Only the All tab shows a photo that is in no gallery.
+    assertPetCapability(access, 'viewAll');
+  }
   if (audience) {
     // Narrowing the audience is allowed in a read-only album.
     assertPetCapability(access, audience === 'family' ? 'manage' : 'edit');
