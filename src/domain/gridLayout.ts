@@ -59,7 +59,7 @@ export function getTileFrame(
 
 /**
  * After a jump to `startMonth`, pages load upwards, so the top month may lack its newest photos.
- * Rows are laid out from a month's newest photo, so that month stays hidden until it is whole.
+ * Rows are laid out from a month's newest photo, so that month stays hidden until fully loaded.
  */
 export function omitPartialMonth(photos: Photo[], startMonth: string): Photo[] {
   const topMonth = photos[0] && getMonth(photos[0]);

@@ -37,7 +37,7 @@ export function isSelectionChanged(groups: KeepGroup[], selection: KeepSelection
   });
 }
 
-/** Covers every group, and drops the ids of items that have gone since the user chose them. */
+/** Covers every group, and drops the ids of items that were deleted after the user chose them. */
 export function resolveSelection(groups: KeepGroup[], selection: KeepSelection): KeepSelection {
   return Object.fromEntries(groups.map((group) => [group.kind, getKeptIds(group, selection)]));
 }

@@ -43,7 +43,7 @@ export function useSignOut(): Mutation {
   return useMutation({
     mutationFn: () => deleteSession({ timeout: SIGN_OUT_TIMEOUT_MS }),
     onSettled: () => setTokens(null),
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }
 
@@ -51,7 +51,7 @@ export function useSignOutEverywhere(): Mutation {
   return useMutation({
     mutationFn: () => deleteAllSessions(),
     onSuccess: () => setTokens(null),
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }
 
@@ -62,6 +62,6 @@ export function useDeleteAccount(): Mutation {
       setTokens(null);
       showToast(i18n.t('accountData.deletion.done'));
     },
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }

@@ -98,6 +98,6 @@ export function useRecordVisit(petId: string): Mutation {
   return useMutation({
     mutationFn: () => recordVisit({ path: { id: petId } }),
     // After a failure the pet's card still counts those photos as new, which needs no message.
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }

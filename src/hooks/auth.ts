@@ -8,13 +8,13 @@ import type { Mutation } from './mutation';
 export function useRequestCode(): Mutation<string> {
   return useMutation({
     mutationFn: (email) => requestCode({ body: { email } }),
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }
 
 export function useVerifyCode(): Mutation<CodeVerification> {
   return useMutation({
     mutationFn: async (body) => setTokens((await verifyCode({ body })).data),
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }

@@ -54,7 +54,7 @@ export function useCheckout(): Checkout {
       request.action === 'purchase'
         ? purchaseMembership(billing, request.productId)
         : restoreMembership(billing),
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }
 

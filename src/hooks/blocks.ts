@@ -5,7 +5,6 @@ import {
   listBlocksOptions,
   listBlocksQueryKey,
 } from '@/network/generated/@tanstack/react-query.gen';
-import { MEDIA_URL_QUERY_KEY } from '@/query/invalidation';
 import { queryClient } from '@/query/queryClient';
 
 import type { Mutation } from './mutation';
@@ -21,11 +20,9 @@ export function useCreateBlock(onBlocked: () => void): Mutation<BlockTarget> {
     onSuccess() {
       onBlocked();
       // A block ends seats on any pet of either user.
-      void queryClient.invalidateQueries({
-        predicate: ({ queryKey }) => queryKey[0] !== MEDIA_URL_QUERY_KEY,
-      });
+      void queryClient.invalidateQueries();
     },
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }
 
@@ -33,6 +30,6 @@ export function useDeleteBlock(): Mutation<string> {
   return useMutation({
     mutationFn: (blockId) => deleteBlock({ path: { id: blockId } }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: listBlocksQueryKey() }),
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }

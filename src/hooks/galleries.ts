@@ -21,6 +21,10 @@ export function useGalleryListQuery(petId: string, asSeatId?: string): UseQueryR
   });
 }
 
+export function useGallery(petId: string, galleryId: string | null): Gallery | undefined {
+  return useGalleryListQuery(petId).data?.find(({ id }) => id === galleryId);
+}
+
 /** Creates a gallery, or with `galleryId` updates it. */
 export function useSaveGallery(petId: string, galleryId?: string): Mutation<GalleryInput> {
   return useMutation({

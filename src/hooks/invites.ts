@@ -32,7 +32,7 @@ export function useDeclineInvite(code: string): Mutation {
   return useMutation({
     mutationFn: () => declineInvite({ path: { code } }),
     onError: () => refetchInvite(code),
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }
 

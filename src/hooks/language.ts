@@ -21,7 +21,7 @@ export function useSetLanguagePreference(): Mutation<LanguagePreference> {
 export function useAccountLocaleSync(): void {
   const { i18n } = useTranslation();
   const { data: account, dataUpdatedAt } = useAccountQuery();
-  const { mutate: updateAccount } = useUpdateAccount({ hasInlineError: true });
+  const { mutate: updateAccount } = useUpdateAccount({ skipsErrorToast: true });
   const locale = LOCALES.find((value) => value === i18n.language);
   const isOutdated = account !== undefined && !account.isSuspended && account.locale !== locale;
 

@@ -22,7 +22,7 @@ import {
   getUnreadCountOptions,
   listNotificationsInfiniteOptions,
 } from '@/network/generated/@tanstack/react-query.gen';
-import { invalidateInbox } from '@/services/notifications';
+import { invalidateInbox } from '@/query/invalidation';
 
 import type { Mutation } from './mutation';
 
@@ -60,7 +60,7 @@ export function useMarkNotificationRead(): Mutation<string> {
     mutationFn: (id) => markNotificationRead({ path: { id } }),
     onSuccess: invalidateInbox,
     // After a failure the notification keeps its unread dot, which needs no message.
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }
 

@@ -41,7 +41,7 @@ export function useAddPasskey(): Mutation<void, CeremonyOutcome> {
       await invalidatePasskeys();
       return 'completed';
     },
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }
 
@@ -49,7 +49,7 @@ export function useDeletePasskey(): Mutation<string> {
   return useMutation({
     mutationFn: (id) => deletePasskey({ path: { id } }),
     onSuccess: invalidatePasskeys,
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }
 
@@ -66,6 +66,6 @@ export function usePasskeySignIn(): Mutation<void, CeremonyOutcome> {
       setTokens(tokens);
       return 'completed';
     },
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }

@@ -19,7 +19,7 @@ import {
   listPhotosInfiniteQueryKey,
 } from '@/network/generated/@tanstack/react-query.gen';
 import { usePlatformServices } from '@/platform/PlatformServices';
-import { invalidatePet } from '@/query/invalidation';
+import { invalidatePet, matchResourceType } from '@/query/invalidation';
 import { queryClient } from '@/query/queryClient';
 import { savePhotosToLibrary } from '@/services/photoSaving';
 
@@ -39,14 +39,21 @@ function updateCachedPages(petId: string, updateItems: (items: Photo[]) => Photo
 }
 
 export function usePhotoQuery(photoId: string): UseQueryResult<Photo> {
-  return useQuery({ ...getPhotoOptions({ path: { id: photoId } }), gcTime: 0 });
+  return useQuery({
+    ...getPhotoOptions({ path: { id: photoId } }),
+    gcTime: 0,
+    meta: { resourceType: 'photo' },
+  });
 }
 
 export function useUpdatePhoto({ id, petId }: Photo): Mutation<PhotoUpdate> {
   return useMutation({
     mutationFn: (body) => updatePhoto({ path: { id }, body }),
     onSuccess({ data: photo }) {
-      queryClient.setQueryData(getPhotoOptions({ path: { id } }).queryKey, photo);
+      queryClient.setQueryData(
+        getPhotoOptions({ path: { id } }).queryKey,
+        (cached) => cached && photo,
+      );
       updateCachedPages(petId, (items) => items.map((item) => (item.id === id ? photo : item)));
     },
   });
@@ -64,7 +71,7 @@ export function useDeletePhotos(petId: string): Mutation<string[]> {
     mutationFn: (photoIds) => deletePhotos({ path: { id: petId }, body: { photoIds } }),
     onSuccess(_response, photoIds) {
       updateCachedPages(petId, (items) => items.filter(({ id }) => !photoIds.includes(id)));
-      void queryClient.invalidateQueries({ queryKey: [{ _id: 'getPhoto' }] });
+      void queryClient.invalidateQueries(matchResourceType('photo'));
     },
   });
 }

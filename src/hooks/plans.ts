@@ -26,8 +26,8 @@ export function useKeepGroupsQuery(): UseQueryResult<KeepGroup[]> {
 export function useSaveKeepSelection(): Mutation<KeepSelection> {
   return useMutation({
     mutationFn: (body) => saveKeepSelection({ body }),
-    // The choice changes capabilities in every album. A failure can mean that an item is gone.
+    // The choice changes capabilities in every album. A failure can mean that an id is stale.
     onSettled: () => void queryClient.invalidateQueries(),
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }

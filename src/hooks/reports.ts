@@ -1,11 +1,10 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { createReport, type Photo, type Report, type ReportInput } from '@/network/generated';
+import { createReport, type Report, type ReportInput } from '@/network/generated';
 import {
   listReportsOptions,
   listReportsQueryKey,
 } from '@/network/generated/@tanstack/react-query.gen';
-import { invalidatePet, matchResource } from '@/query/invalidation';
 import { queryClient } from '@/query/queryClient';
 
 import type { Mutation } from './mutation';
@@ -24,12 +23,6 @@ export function useCreateReport(photoId: string): Mutation<ReportInput, Report> 
   return useMutation({
     mutationFn: async (body) => (await createReport({ path: { id: photoId }, body })).data,
     onSuccess: () => queryClient.invalidateQueries({ queryKey: listReportsQueryKey() }),
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
-}
-
-export function evictReportedPhoto(photo: Photo): void {
-  // A failed refetch would keep the photo's cached data, so its own queries are reset.
-  void queryClient.resetQueries(matchResource(photo.id));
-  void invalidatePet(photo.petId);
 }

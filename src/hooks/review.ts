@@ -8,13 +8,18 @@ import { MAX_SELECTION_SIZE } from '@/stores/selectionStore';
 
 import type { Mutation } from './mutation';
 
+function sendInChunks(
+  photoIds: string[],
+  sendChunk: (photoIds: string[]) => Promise<unknown>,
+): Promise<unknown> {
+  return Promise.all(splitIntoChunks(photoIds, MAX_SELECTION_SIZE).map(sendChunk));
+}
+
 export function useApprovePhotos(petId: string): Mutation<string[]> {
   return useMutation({
     mutationFn: (selectedIds) =>
-      Promise.all(
-        splitIntoChunks(selectedIds, MAX_SELECTION_SIZE).map((photoIds) =>
-          approvePhotos({ path: { id: petId }, body: { photoIds } }),
-        ),
+      sendInChunks(selectedIds, (photoIds) =>
+        approvePhotos({ path: { id: petId }, body: { photoIds } }),
       ),
     async onSuccess() {
       void notificationAsync(NotificationFeedbackType.Success);
@@ -26,12 +31,10 @@ export function useApprovePhotos(petId: string): Mutation<string[]> {
 export function useRejectPhotos(petId: string): Mutation<{ photoIds: string[]; note: string }> {
   return useMutation({
     mutationFn: ({ photoIds: selectedIds, note }) =>
-      Promise.all(
-        splitIntoChunks(selectedIds, MAX_SELECTION_SIZE).map((photoIds) =>
-          rejectPhotos({ path: { id: petId }, body: { photoIds, note } }),
-        ),
+      sendInChunks(selectedIds, (photoIds) =>
+        rejectPhotos({ path: { id: petId }, body: { photoIds, note } }),
       ),
     onSuccess: () => invalidatePet(petId),
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }

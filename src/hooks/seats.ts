@@ -59,7 +59,7 @@ export function useChangeSeatLevel({ id }: Seat): Mutation<SeatLevel, Seat> {
     mutationFn: async (level) => (await updateSeat({ path: { id }, body: { level } })).data,
     onSuccess: cacheSeat,
     scope: { id },
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }
 
@@ -98,13 +98,13 @@ export function useRevokeSeat(seat: Seat): Mutation {
     mutationFn: () => revokeSeat({ path: { id: seat.id } }),
     onSuccess: () => cacheSeat({ ...seat, status: 'revoked', isInviteExpired: false }),
     scope: { id: seat.id },
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }
 
 export function useLeaveAlbum(petId: string): Mutation {
   return useMutation({
     mutationFn: () => leaveAlbum({ path: { id: petId } }),
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 }

@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { ImportedMedia } from '@/domain/media/importedMedia';
 import type { Pet } from '@/network/generated';
-import { checkBatch, type CheckedMedia } from '@/services/uploadCheck';
+import { checkBatch, type CheckedMedia } from '@/services/upload/uploadCheck';
 import { filterByPet, useUploadStore, type Upload } from '@/stores/uploadStore';
 
 import { useRefetchOnFocus } from './useRefetchOnFocus';

@@ -22,7 +22,7 @@ export function useArchiveDownload(url: string): ArchiveDownload {
     mutationFn: ({ signal }: AbortController) =>
       fileTransfer.download({ url, fileName: ARCHIVE_FILE_NAME, signal, onProgress: setProgress }),
     onMutate: () => setProgress(0),
-    meta: { hasInlineError: true },
+    meta: { skipsErrorToast: true },
   });
 
   // `reset` clears the variables, so this cleanup also serves `cancelDownload`.

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { ImportedMedia } from '@/domain/media/importedMedia';
 import type { PickedAsset, PickRequest, PickSource } from '@/platform/MediaPicker';
 import { usePlatformServices } from '@/platform/PlatformServices';
-import { importAsset, listAssetUris } from '@/services/mediaImport';
 import { deleteTemporaryFiles } from '@/services/temporaryFiles';
 import { showToast } from '@/services/toasts';
-import { enqueueUploads } from '@/services/uploadQueue';
+import { importAsset, listAssetUris } from '@/services/upload/mediaImport';
+import { enqueueUploads } from '@/services/upload/uploadQueue';
 import type { UploadInput } from '@/stores/uploadStore';
 
 export interface MediaSelection {

@@ -60,3 +60,9 @@ export function formatExactAge(birthday: string | null, date: string): string | 
   }
   return `${i18n.t('common.yearCount', { count: age.count })}, ${i18n.t('common.monthCount', { count: age.extraMonthCount })}`;
 }
+
+/** `m:ss` */
+export function formatDuration(durationMs: number): string {
+  const seconds = Math.round(durationMs / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

@@ -30,7 +30,7 @@ async function retryWithNewToken(error: unknown): Promise<unknown> {
   return client.instance.request({ ...request, isRetry: true });
 }
 
-/** Gives the generated client the server's address, the access token and token refresh. */
+/** Configures the generated client with `API_URL`, the access token and token refresh. */
 export function configureApiClient(): void {
   client.setConfig({
     baseURL: API_URL,

@@ -1,8 +1,16 @@
-import type { QueryFilters } from '@tanstack/react-query';
+import type { QueryFilters, QueryKey, QueryMeta } from '@tanstack/react-query';
 
+import type { Photo } from '@/network/generated';
 import {
   getAccountQueryKey,
+  getUnreadCountQueryKey,
+  listBlocksQueryKey,
+  listExportsQueryKey,
+  listKeepGroupsQueryKey,
+  listNotificationsQueryKey,
+  listPasskeysQueryKey,
   listPetsQueryKey,
+  listReportsQueryKey,
 } from '@/network/generated/@tanstack/react-query.gen';
 
 import { queryClient } from './queryClient';
@@ -15,15 +23,43 @@ export function matchResource(id: string): QueryFilters {
   return { queryKey: [{ path: { id } }] };
 }
 
+/** Matches the queries of every pet or every photo, whatever its id. */
+export function matchResourceType(resourceType: QueryMeta['resourceType']): QueryFilters {
+  return { predicate: ({ meta }) => meta?.resourceType === resourceType };
+}
+
+async function invalidateKeys(...queryKeys: QueryKey[]): Promise<void> {
+  await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
+
 /** Refetches My Pets and the account's usage and limits. */
-export async function invalidateOverview(): Promise<void> {
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: listPetsQueryKey() }),
-    queryClient.invalidateQueries({ queryKey: getAccountQueryKey() }),
-  ]);
+export function invalidateOverview(): Promise<void> {
+  return invalidateKeys(listPetsQueryKey(), getAccountQueryKey());
 }
 
 /** Refetches everything that a change inside this album can affect. */
 export async function invalidatePet(petId: string): Promise<void> {
   await Promise.all([queryClient.invalidateQueries(matchResource(petId)), invalidateOverview()]);
+}
+
+/** Refetches the account and every list that a row of the Settings tab summarizes. */
+export function invalidateSettings(): Promise<void> {
+  return invalidateKeys(
+    getAccountQueryKey(),
+    listKeepGroupsQueryKey(),
+    listPasskeysQueryKey(),
+    listExportsQueryKey(),
+    listReportsQueryKey(),
+    listBlocksQueryKey(),
+  );
+}
+
+export function invalidateInbox(): Promise<void> {
+  return invalidateKeys(listNotificationsQueryKey(), getUnreadCountQueryKey());
+}
+
+export function evictReportedPhoto(photo: Photo): void {
+  // A failed refetch would keep the photo's cached data, so its own queries are reset.
+  void queryClient.resetQueries(matchResource(photo.id));
+  void invalidatePet(photo.petId);
 }

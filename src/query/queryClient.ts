@@ -8,8 +8,10 @@ import { onSessionEnd } from '@/stores/sessionStore';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** A failed mutation shows a toast, unless its screen displays the error itself. */
-    mutationMeta: { hasInlineError?: boolean };
+    /** Marks the query of a single resource, for `matchResourceType`. */
+    queryMeta: { resourceType?: 'pet' | 'photo' };
+    /** A failed mutation shows a toast, unless its error is shown inline or needs no message. */
+    mutationMeta: { skipsErrorToast?: boolean };
   }
 }
 
@@ -30,7 +32,7 @@ export const queryClient = new QueryClient({
     onError(error, _variables, _result, mutation) {
       // The loss of an album has its own explanation on My Pets.
       const isAlbumLost = useLostAlbumStore.getState().reason !== null;
-      if (!mutation.meta?.hasInlineError && !isAlbumLost) {
+      if (!mutation.meta?.skipsErrorToast && !isAlbumLost) {
         showErrorToast(error);
       }
     },

@@ -1,22 +1,11 @@
 import { router } from 'expo-router';
 
 import { getNotificationPath, type NotificationTarget } from '@/domain/notifications';
-import {
-  getUnreadCountQueryKey,
-  listNotificationsQueryKey,
-} from '@/network/generated/@tanstack/react-query.gen';
 import type { PushMessage } from '@/platform/Push';
-import { invalidatePet } from '@/query/invalidation';
+import { invalidateInbox, invalidatePet } from '@/query/invalidation';
 import { queryClient } from '@/query/queryClient';
 
 import { handleSeatRevoked } from './revocation';
-
-export async function invalidateInbox(): Promise<void> {
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: listNotificationsQueryKey() }),
-    queryClient.invalidateQueries({ queryKey: getUnreadCountQueryKey() }),
-  ]);
-}
 
 function refreshTarget({ type, petId }: NotificationTarget): void {
   if (!petId) {

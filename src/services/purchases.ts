@@ -46,12 +46,15 @@ export async function resendPurchase(billing: Billing): Promise<void> {
       return;
     }
     const { data } = await verifyPurchase({ body: { ...entitlement, allowsTransfer: false } });
-    const { plan: cachedPlan } = await queryClient.ensureQueryData(getAccountOptions());
+    const { plan: cachedPlan } = await queryClient.query({
+      ...getAccountOptions(),
+      staleTime: 'static',
+    });
     if (data.entitlement && cachedPlan === 'free') {
       await queryClient.invalidateQueries();
     }
   } catch (error) {
-    // The user asked for nothing, so nothing is shown. The next launch tries again.
+    // A background request shows no error. The next launch retries it.
     if (getErrorCode(error) !== 'subscription_in_use' && !isTransientError(error)) {
       console.warn('failed to resend the store purchase', error);
     }

@@ -8,18 +8,22 @@ import { getErrorBody } from '@/network/errors';
 import type { Photo } from '@/network/generated';
 import { listPetsOptions } from '@/network/generated/@tanstack/react-query.gen';
 import { client } from '@/network/generated/client.gen';
-import { invalidateOverview, matchResource, MEDIA_URL_QUERY_KEY } from '@/query/invalidation';
+import {
+  invalidateOverview,
+  matchResource,
+  matchResourceType,
+  MEDIA_URL_QUERY_KEY,
+} from '@/query/invalidation';
 import { queryClient } from '@/query/queryClient';
+import { discardPetUploads } from '@/services/upload/uploadQueue';
 import { setAlbumLossReason, type AlbumLossReason } from '@/stores/lostAlbumStore';
-
-import { discardPetUploads } from './uploadQueue';
 
 const PET_URL_PATTERN = /\/pets\/([^/?]+)$/;
 
 /** Matches the queries of the pet and of its individually fetched photos. */
 function listAlbumFilters(petId: string): QueryFilters[] {
   const photoIds = queryClient
-    .getQueriesData<Photo>({ queryKey: [{ _id: 'getPhoto' }] })
+    .getQueriesData<Photo>(matchResourceType('photo'))
     .flatMap(([, photo]) => (photo?.petId === petId ? photo.id : []));
   return [petId, ...photoIds].map(matchResource);
 }
@@ -71,7 +75,7 @@ function handleNotFound(url: string): void {
   if (petId) {
     handleAlbumLoss(petId, 'not_found');
   } else {
-    void queryClient.invalidateQueries({ queryKey: [{ _id: 'getPet' }] }, { cancelRefetch: false });
+    void queryClient.invalidateQueries(matchResourceType('pet'), { cancelRefetch: false });
   }
 }
 

@@ -8,7 +8,7 @@ export interface UploadInput {
   media: ImportedMedia;
   caption?: string;
   galleryId?: string;
-  /** Makes the photo the pet's cover once it has arrived. */
+  /** Makes the photo the pet's cover once it is uploaded. */
   isCover?: boolean;
 }
 
@@ -42,7 +42,7 @@ export function filterByStatus(uploads: Upload[], status: Upload['status']): Upl
   return uploads.filter((upload) => upload.status === status);
 }
 
-/** Sums the bytes on their way to the quota that `pet` uses. An owner's pets share one quota. */
+/** Sums the active uploads under the quota of `pet`. An owner's pets share one quota. */
 export function sumQueuedBytes(uploads: Upload[], pet: Pet): number {
   const sameQuotaUploads = uploads.filter(
     (upload) => upload.pet.id === pet.id || (upload.pet.role === 'owner' && pet.role === 'owner'),

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import * as photoDescriptions from '@/components/grid/describePhoto';
+import * as photoDescriptions from '@/i18n/describePhoto';
 
 import { mockAlbum } from '../support/albumApi';
 import { createSharedPet, createTestPhoto } from '../support/factories';

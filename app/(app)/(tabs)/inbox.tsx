@@ -15,7 +15,7 @@ import {
   useUnreadCountQuery,
 } from '@/hooks/notifications';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
-import { invalidateInbox } from '@/services/notifications';
+import { invalidateInbox } from '@/query/invalidation';
 
 export default function InboxScreen(): ReactElement {
   const { t } = useTranslation();

@@ -15,7 +15,7 @@ import { SettingsSkeleton } from '@/components/settings/SettingsSkeleton';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { useAccountQuery } from '@/hooks/account';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
-import { invalidateSettings } from '@/query/settingsInvalidation';
+import { invalidateSettings } from '@/query/invalidation';
 
 export default function SettingsTabScreen(): ReactElement {
   const { t } = useTranslation();

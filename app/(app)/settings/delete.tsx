@@ -12,7 +12,7 @@ import { RowGroup } from '@/components/common/RowGroup';
 import { Screen } from '@/components/common/Screen';
 import { ScreenBody } from '@/components/common/ScreenBody';
 import { StackHeader } from '@/components/navigation/StackHeader';
-import { openSubscriptionManagement } from '@/services/subscriptionManagement';
+import { openSubscriptionManagement } from '@/services/externalLinks';
 
 export default function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();

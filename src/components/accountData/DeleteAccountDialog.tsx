@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
-import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { TextField } from '@/components/common/TextField';
 import { useDeleteAccount } from '@/hooks/account';
 
@@ -25,6 +24,7 @@ export function DeleteAccountDialog({ onClose }: DeleteAccountDialogProps): Reac
       isDestructive
       isBusy={deleteAccount.isPending}
       isConfirmDisabled={confirmationText.trim() !== CONFIRMATION_WORD}
+      error={deleteAccount.error}
       onConfirm={deleteAccount.mutate}
       onCancel={onClose}
     >
@@ -37,7 +37,6 @@ export function DeleteAccountDialog({ onClose }: DeleteAccountDialogProps): Reac
         returnKeyType="done"
         onChangeText={setConfirmationText}
       />
-      <ErrorNotice error={deleteAccount.error} />
     </ConfirmDialog>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/common/Row';
 import { RowGroup } from '@/components/common/RowGroup';
+import { joinDetails } from '@/domain/text';
 import { usePetListQuery } from '@/hooks/pets';
 
 const ITEMS = [
@@ -16,7 +17,7 @@ export function DeletionSummary(): ReactElement {
   const { data: pets = [] } = usePetListQuery();
   const ownPetsText = pets
     .filter(({ role }) => role === 'owner')
-    .map(({ name, photoCount }) => `${name} · ${t('common.photoCount', { count: photoCount })}`)
+    .map(({ name, photoCount }) => joinDetails(name, t('common.photoCount', { count: photoCount })))
     .join('\n');
 
   return (

@@ -13,7 +13,7 @@ import type { ExportJob } from '@/network/generated';
 
 import { LabeledProgress } from './LabeledProgress';
 
-const PICTURES = {
+const STATE_GRAPHICS = {
   none: { illustration: <PrintStack /> },
   queued: { icon: 'hourglass-outline', tone: 'primary' },
   ready: { icon: 'checkmark', tone: 'success' },
@@ -38,7 +38,7 @@ export function ExportStatusCard({ exportJob, fetchedAtMs }: ExportStatusCardPro
   return (
     <Card>
       <MessageState
-        {...PICTURES[state]}
+        {...STATE_GRAPHICS[state]}
         title={t(`accountData.export.states.${state}.title`)}
         message={t(`accountData.export.states.${state}.message`)}
       />

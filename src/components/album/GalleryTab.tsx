@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
@@ -31,18 +30,14 @@ export function GalleryTab({
   const selectedColor = gallery ? 'onMedia' : 'onPrimary';
   const color = isSelected ? selectedColor : 'secondaryText';
 
-  function handlePress(): void {
-    void selectionAsync();
-    onPress();
-  }
-
   return (
     <ChipSurface
       $variant={isSelected ? 'primary' : 'outlined'}
       role="tab"
       aria-selected={isSelected}
       accessibilityHint={isFamilyOnly ? t('galleries.audiences.family') : undefined}
-      onPress={handlePress}
+      hasHaptic
+      onPress={onPress}
       onLayout={onLayout}
       style={isSelected && paletteStyle}
     >

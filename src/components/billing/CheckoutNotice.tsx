@@ -1,4 +1,3 @@
-import { isAxiosError } from 'axios';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,12 +19,9 @@ interface CheckoutNoticeProps {
 /** Says why the latest Purchase or Restore did not end in a membership. */
 export function CheckoutNotice({ checkout }: CheckoutNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  if (isAxiosError(checkout.error)) {
-    return <ErrorNotice error={checkout.error} />;
-  }
   if (checkout.isError) {
     const message = t(`billing.storeFailures.${checkout.variables.action}`);
-    return <Notice icon="alert-circle" tone="danger" message={message} />;
+    return <ErrorNotice error={checkout.error} platformErrorMessage={message} />;
   }
   const outcome = checkout.data;
   if (outcome === undefined || outcome === 'purchased' || outcome === 'restored') {

@@ -7,7 +7,7 @@ import { Notice } from '@/components/common/Notice';
 import { VStack } from '@/components/common/stacks';
 import { useEntitlementQuery } from '@/hooks/billing';
 import { formatDate } from '@/i18n/formatters';
-import { openSubscriptionManagement } from '@/services/subscriptionManagement';
+import { openSubscriptionManagement } from '@/services/externalLinks';
 
 const STATUS_STYLES = {
   renewing: { icon: 'checkmark-circle', tone: 'success' },

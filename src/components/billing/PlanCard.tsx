@@ -6,14 +6,13 @@ import styled from 'styled-components/native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
+import { PaletteFill } from '@/components/common/PaletteFill';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Row } from '@/components/common/Row';
 import { RowGroup } from '@/components/common/RowGroup';
 import { HStack, VStack } from '@/components/common/stacks';
-import { PaletteFill } from '@/components/galleries/PaletteFill';
 import { radii, spacing } from '@/design/tokens';
 import { useKeepGroupsQuery } from '@/hooks/plans';
-import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { formatBytes } from '@/i18n/formatters';
 import type { Account } from '@/network/generated';
 
@@ -24,8 +23,7 @@ interface PlanCardProps {
 /** The plan and its storage use, followed by whatever the plan currently blocks. */
 export function PlanCard({ account }: PlanCardProps): ReactElement {
   const { t } = useTranslation();
-  const { data: keepGroups = [], refetch: refetchKeepGroups } = useKeepGroupsQuery();
-  useRefetchOnFocus(refetchKeepGroups);
+  const { data: keepGroups = [] } = useKeepGroupsQuery();
 
   const { plan, storageUsedBytes, limits } = account;
   const excessBytes = storageUsedBytes - limits.storageBytes;

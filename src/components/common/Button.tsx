@@ -58,7 +58,7 @@ export function Button({
       $isDimmed={isDisabled}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[SHAPES[shape], hasShadow && shadows.button, style]}
     >
       {isBusy ? <Spinner color={color} /> : icon && <Icon name={icon} color={color} />}

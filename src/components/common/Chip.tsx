@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
@@ -18,17 +17,13 @@ interface ChipProps {
 
 /** One option of a single choice. */
 export function Chip({ label, isSelected, onPress, style }: ChipProps): ReactElement {
-  function handlePress(): void {
-    void selectionAsync();
-    onPress();
-  }
-
   return (
     <ChipSurface
       $variant={isSelected ? 'primary' : 'outlined'}
       role="radio"
       aria-checked={isSelected}
-      onPress={handlePress}
+      hasHaptic
+      onPress={onPress}
       style={style}
     >
       <AppText

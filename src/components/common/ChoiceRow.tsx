@@ -1,7 +1,6 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 
-import { Icon } from './Icon';
+import { ChoiceMark } from './ChoiceMark';
 import { Row, type RowProps } from './Row';
 import { Touchable } from './Touchable';
 
@@ -17,19 +16,9 @@ export function ChoiceRow({
   onPress,
   ...rowProps
 }: ChoiceRowProps): ReactElement {
-  function handlePress(): void {
-    void selectionAsync();
-    onPress();
-  }
-
-  const mark = isSelected ? (
-    <Icon name="checkmark-circle" size={24} />
-  ) : (
-    <Icon name="ellipse-outline" size={24} color="fieldBorder" />
-  );
   return (
-    <Touchable role={role} aria-checked={isSelected} onPress={handlePress}>
-      <Row {...rowProps} accessory={mark} />
+    <Touchable role={role} aria-checked={isSelected} hasHaptic onPress={onPress}>
+      <Row {...rowProps} accessory={<ChoiceMark isSelected={isSelected} size={24} />} />
     </Touchable>
   );
 }

@@ -9,6 +9,7 @@ import { radii, spacing } from '@/design/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { DialogOverlay } from './DialogOverlay';
+import { ErrorNotice } from './ErrorNotice';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { IsInSheetContext } from './sheetContext';
@@ -31,6 +32,7 @@ interface ConfirmDialogProps {
   isDestructive?: boolean;
   isBusy?: boolean;
   isConfirmDisabled?: boolean;
+  error?: Error | null;
   onConfirm: () => void;
   onCancel: () => void;
   children?: ReactNode;
@@ -46,6 +48,7 @@ export function ConfirmDialog({
   isDestructive,
   isBusy,
   isConfirmDisabled,
+  error = null,
   onConfirm,
   onCancel,
   children,
@@ -71,6 +74,7 @@ export function ConfirmDialog({
               </AppText>
             </VStack>
             <IsInSheetContext value={false}>{children}</IsInSheetContext>
+            <ErrorNotice error={error} />
             <VStack $gap="xs">
               <Button
                 label={confirmLabel}

@@ -1,3 +1,4 @@
+import { isAxiosError } from 'axios';
 import type { ReactElement } from 'react';
 
 import { describeError } from '@/i18n/describeError';
@@ -6,9 +7,19 @@ import { Notice } from './Notice';
 
 interface ErrorNoticeProps {
   error: Error | null;
+  /** Shown when a platform service failed rather than a request. */
+  platformErrorMessage?: string;
 }
 
-/** The error of a mutation that has `meta.hasInlineError`. */
-export function ErrorNotice({ error }: ErrorNoticeProps): ReactElement | null {
-  return error && <Notice icon="alert-circle" tone="danger" message={describeError(error)} />;
+/** The error of a mutation that has `meta.skipsErrorToast`. */
+export function ErrorNotice({
+  error,
+  platformErrorMessage,
+}: ErrorNoticeProps): ReactElement | null {
+  if (!error) {
+    return null;
+  }
+  const message =
+    platformErrorMessage && !isAxiosError(error) ? platformErrorMessage : describeError(error);
+  return <Notice icon="alert-circle" tone="danger" message={message} />;
 }

@@ -21,7 +21,7 @@ export function IconButton({
   variant = 'tinted',
 }: IconButtonProps): ReactElement {
   return (
-    <Container $variant={variant} aria-label={label} onPress={() => onPress()}>
+    <Container $variant={variant} aria-label={label} onPress={onPress}>
       <Icon name={icon} size={22} color={controlVariants[variant].content} />
     </Container>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import { sizes, spacing } from '@/design/tokens';
-import { openPublicPage } from '@/services/publicPages';
+import { openPublicPage } from '@/services/externalLinks';
 
 import { AppText } from './AppText';
 import { HStack, VStack } from './stacks';

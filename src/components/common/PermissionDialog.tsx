@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
-import { showErrorToast } from '@/services/toasts';
+import { openSystemSettings } from '@/services/externalLinks';
 
 import { ConfirmDialog } from './ConfirmDialog';
 import type { IconName } from './Icon';
@@ -18,9 +17,9 @@ interface PermissionDialogProps {
 export function PermissionDialog({ onClose, ...dialogProps }: PermissionDialogProps): ReactElement {
   const { t } = useTranslation();
 
-  function openSystemSettings(): void {
+  function handleConfirm(): void {
     onClose();
-    Linking.openSettings().catch(showErrorToast);
+    openSystemSettings();
   }
 
   return (
@@ -28,7 +27,7 @@ export function PermissionDialog({ onClose, ...dialogProps }: PermissionDialogPr
       {...dialogProps}
       confirmLabel={t('common.openSettings')}
       cancelLabel={t('common.notNow')}
-      onConfirm={openSystemSettings}
+      onConfirm={handleConfirm}
       onCancel={onClose}
     />
   );

@@ -46,7 +46,7 @@ export function Row({
       {accessory || (onPress && <Icon name="chevron-forward" size={18} color="secondaryText" />)}
     </Container>
   );
-  return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
 }
 
 const Container = styled(HStack)`

@@ -12,7 +12,7 @@ interface ToggleProps {
   isOn: boolean;
 }
 
-/** The picture of a switch. The control around it has the `switch` role and handles presses. */
+/** A presentational switch. Its parent has the `switch` role and handles presses. */
 export function Toggle({ isOn }: ToggleProps): ReactElement {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 160 }) }],

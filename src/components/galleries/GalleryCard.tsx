@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
+import { PaletteFill } from '@/components/common/PaletteFill';
 import { VStack } from '@/components/common/stacks';
 import { Touchable } from '@/components/common/Touchable';
 import { radii, spacing } from '@/design/tokens';
@@ -11,7 +12,6 @@ import { joinDetails } from '@/domain/text';
 import type { Gallery } from '@/network/generated';
 
 import { GalleryThumbnail } from './GalleryThumbnail';
-import { PaletteFill } from './PaletteFill';
 
 interface GalleryCardProps {
   gallery: Gallery;

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/common/SelectField';
-import { useGalleryListQuery } from '@/hooks/galleries';
+import { useGallery } from '@/hooks/galleries';
 import type { Pet } from '@/network/generated';
 
 import { GalleryPickerSheet } from './GalleryPickerSheet';
@@ -16,7 +16,7 @@ interface GalleryFieldProps {
 export function GalleryField({ pet, galleryId, onChange }: GalleryFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const gallery = useGalleryListQuery(pet.id).data?.find(({ id }) => id === galleryId);
+  const gallery = useGallery(pet.id, galleryId);
   return (
     <>
       <SelectField

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
 import { Icon } from '@/components/common/Icon';
+import { PaletteFill } from '@/components/common/PaletteFill';
 import { SignedImage } from '@/components/common/SignedImage';
 import { radii } from '@/design/tokens';
 import type { Gallery } from '@/network/generated';
-
-import { PaletteFill } from './PaletteFill';
 
 interface GalleryThumbnailProps {
   gallery: Gallery;

@@ -5,14 +5,13 @@ import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { Icon } from '@/components/common/Icon';
+import { PaletteFill } from '@/components/common/PaletteFill';
 import { HStack } from '@/components/common/stacks';
 import { Touchable } from '@/components/common/Touchable';
 import { paletteGradients } from '@/design/palettes';
 import { radii, sizes, spacing } from '@/design/tokens';
 import { useAccountQuery } from '@/hooks/account';
 import type { Palette } from '@/network/generated';
-
-import { PaletteFill } from './PaletteFill';
 
 const PALETTES = Object.keys(paletteGradients) as Palette[];
 const SINGLE_ROW_WIDTH = PALETTES.length * sizes.touchTarget + 2 * spacing.md;

@@ -4,17 +4,16 @@ import { useCallback, useMemo, useState, type ReactElement, type Ref } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { ErrorState } from '@/components/common/ErrorState';
+import { NextPageStatus } from '@/components/common/NextPageStatus';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
-import { Spinner } from '@/components/common/Spinner';
 import { VStack } from '@/components/common/stacks';
 import { sizes } from '@/design/tokens';
 import { buildGridItems, type GridItem } from '@/domain/gridLayout';
 import type { PhotoFilter } from '@/hooks/album';
-import { useGridPhotos } from '@/hooks/useGridPhotos';
 import type { Pet, Photo } from '@/network/generated';
 import { invalidatePet } from '@/query/invalidation';
+import { loadNextPage } from '@/query/pagination';
 import type { SelectionStore } from '@/stores/selectionStore';
 
 import { GridSkeleton } from './GridSkeleton';
@@ -22,6 +21,7 @@ import { MonthHeader } from './MonthHeader';
 import { MonthSheet } from './MonthSheet';
 import { SelectionToolbar } from './SelectionToolbar';
 import { TileRow } from './TileRow';
+import { useGridPhotos } from './useGridPhotos';
 
 interface PhotoGridProps {
   ref?: Ref<FlashListRef<GridItem>>;
@@ -48,7 +48,7 @@ export function PhotoGrid({
   onScroll,
 }: PhotoGridProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { query, photos, loadOlderPhotos, loadNewerPhotos } = useGridPhotos(pet.id, filter);
+  const { query, photos, loadNewerPhotos } = useGridPhotos(pet.id, filter);
   const items = useMemo(() => buildGridItems(photos), [photos]);
   const isSelecting = useStore(selection, (state) => state.isSelecting);
   const [isMonthSheetOpen, setIsMonthSheetOpen] = useState(false);
@@ -94,10 +94,7 @@ export function PhotoGrid({
         }
         ListFooterComponent={
           <VStack $padding="md">
-            {query.isFetchingNextPage && <Spinner />}
-            {query.isFetchNextPageError && (
-              <ErrorState error={query.error} onRetry={loadOlderPhotos} />
-            )}
+            <NextPageStatus query={query} />
           </VStack>
         }
         contentContainerStyle={{ paddingBottom: insets.bottom + sizes.tabBar }}
@@ -107,7 +104,7 @@ export function PhotoGrid({
         maintainVisibleContentPosition={{ disabled: filter.month === undefined }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        onEndReached={loadOlderPhotos}
+        onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={2}
         onStartReached={loadNewerPhotos}
         onScroll={({ nativeEvent }) => onScroll?.(nativeEvent.contentOffset.y)}

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 
+import { PhotoThumbnail } from '@/components/common/PhotoThumbnail';
 import { Touchable } from '@/components/common/Touchable';
 import type { TileFrame } from '@/domain/gridLayout';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { describePhoto } from '@/i18n/describePhoto';
 import type { Photo } from '@/network/generated';
 import { showToast } from '@/services/toasts';
 import { MAX_SELECTION_SIZE, type SelectionStore } from '@/stores/selectionStore';
 
-import { describePhoto } from './describePhoto';
-import { PhotoThumbnail } from './PhotoThumbnail';
 import { TileMarks } from './TileMarks';
 
 // The 400 px thumbnail is sharp up to this width in points.

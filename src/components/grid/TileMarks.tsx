@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 
 import { Badge } from '@/components/common/Badge';
 import { HStack, VStack } from '@/components/common/stacks';
-import { formatDuration } from '@/domain/duration';
+import { formatDuration } from '@/i18n/formatters';
 import type { Photo } from '@/network/generated';
 
 interface TileMarksProps {

@@ -11,7 +11,8 @@ import { SpotIllustration } from '@/components/common/SpotIllustration';
 import { sizes, spacing } from '@/design/tokens';
 import type { NotificationDay } from '@/domain/notifications';
 import { useIsPushPromptDue } from '@/hooks/push';
-import { invalidateInbox } from '@/services/notifications';
+import { invalidateInbox } from '@/query/invalidation';
+import { loadNextPage } from '@/query/pagination';
 
 import { NotificationDayGroup } from './NotificationDayGroup';
 import { PushPrompt } from './PushPrompt';
@@ -24,12 +25,6 @@ export function NotificationList({ query }: NotificationListProps): ReactElement
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isPushPromptDue = useIsPushPromptDue();
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
-    }
-  }
 
   return (
     <FlatList
@@ -52,11 +47,11 @@ export function NotificationList({ query }: NotificationListProps): ReactElement
             variant="text"
             shape="compact"
             isBusy={query.isFetchingNextPage}
-            onPress={loadNextPage}
+            onPress={() => loadNextPage(query)}
           />
         ) : null
       }
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       refreshControl={<PullToRefresh onRefresh={invalidateInbox} />}
       contentContainerStyle={{
         flexGrow: 1,

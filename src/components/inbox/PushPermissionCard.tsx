@@ -1,16 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { ButtonRow } from '@/components/common/ButtonRow';
 import { Card } from '@/components/common/Card';
+import { ControlRow } from '@/components/common/ControlRow';
 import { IconTile } from '@/components/common/IconTile';
 import { HStack, VStack } from '@/components/common/stacks';
 import { useRequestPushPermission } from '@/hooks/push';
 import type { PushPermission } from '@/platform/Push';
-import { showErrorToast } from '@/services/toasts';
+import { openSystemSettings } from '@/services/externalLinks';
 
 const PERMISSION_TILES = {
   granted: { icon: 'notifications-outline', tone: 'success' },
@@ -43,7 +42,7 @@ export function PushPermissionCard({
         </VStack>
       </HStack>
       {permission === 'undetermined' && (
-        <ButtonRow>
+        <ControlRow>
           {secondaryAction}
           <Button
             label={t('inbox.turnOn')}
@@ -51,14 +50,10 @@ export function PushPermissionCard({
             isBusy={permissionRequest.isPending}
             onPress={permissionRequest.mutate}
           />
-        </ButtonRow>
+        </ControlRow>
       )}
       {permission === 'denied' && (
-        <Button
-          label={t('common.openSettings')}
-          shape="compact"
-          onPress={() => void Linking.openSettings().catch(showErrorToast)}
-        />
+        <Button label={t('common.openSettings')} shape="compact" onPress={openSystemSettings} />
       )}
     </Card>
   );

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
-import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { useDeclineInvite } from '@/hooks/invites';
 import { showToast } from '@/services/toasts';
 
@@ -35,10 +34,9 @@ export function DeclineInviteDialog({
       confirmLabel={t('invites.offer.decline')}
       isDestructive
       isBusy={declineInvite.isPending}
+      error={declineInvite.error}
       onConfirm={() => declineInvite.mutate(undefined, { onSuccess: handleSuccess })}
       onCancel={onClose}
-    >
-      <ErrorNotice error={declineInvite.error} />
-    </ConfirmDialog>
+    />
   );
 }

@@ -6,8 +6,7 @@ import { ErrorState } from '@/components/common/ErrorState';
 import { MessageState } from '@/components/common/MessageState';
 import { describeError } from '@/i18n/describeError';
 import { getErrorBody } from '@/network/errors';
-
-import { openFromMyPets } from './openFromMyPets';
+import { openFromMyPets } from '@/services/navigation';
 
 const REFUSALS = [
   { code: 'invite_not_found', icon: 'search-outline', tone: 'warning', action: 'enterCode' },

@@ -28,7 +28,7 @@ interface InviteFormProps {
 export function InviteForm({ pet, usage, defaultValues }: InviteFormProps): ReactElement {
   const { t } = useTranslation();
   const createSeat = useCreateSeat(pet.id);
-  // Friends comes last and sees less, so it is the default while it has room.
+  // Friends comes last and has fewer permissions, so it is the default unless it is full.
   const availableLevel = SEAT_LEVELS.filter((value) => !isLevelFull(usage[value])).at(-1);
   const [level, setLevel] = useState<SeatLevel>(availableLevel ?? 'friends');
   const { control, formState, handleSubmit } = useForm({

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { ButtonRow } from '@/components/common/ButtonRow';
+import { ControlRow } from '@/components/common/ControlRow';
 import { Notice } from '@/components/common/Notice';
 import { ScreenBody } from '@/components/common/ScreenBody';
 import { GrantedPermissionList } from '@/components/seats/GrantedPermissionList';
-import { useUpgradeAction } from '@/components/seats/useUpgradeAction';
 import { useAcceptInvite } from '@/hooks/invites';
+import { useUpgradeAction } from '@/hooks/useUpgradeAction';
 import type { Invite } from '@/network/generated';
+import { openFromMyPets } from '@/services/navigation';
 
 import { DeclineInviteDialog } from './DeclineInviteDialog';
 import { InviteCard } from './InviteCard';
-import { openFromMyPets } from './openFromMyPets';
 
 interface InviteOfferProps {
   code: string;
@@ -35,7 +35,7 @@ export function InviteOffer({ code, invite }: InviteOfferProps): ReactElement {
     <>
       <ScreenBody
         footer={
-          <ButtonRow>
+          <ControlRow>
             <Button
               label={t('invites.offer.decline')}
               variant="outlined"
@@ -48,7 +48,7 @@ export function InviteOffer({ code, invite }: InviteOfferProps): ReactElement {
               isBusy={acceptInvite.isPending}
               onPress={handleAccept}
             />
-          </ButtonRow>
+          </ControlRow>
         }
       >
         {!invite.canAccept && (

@@ -7,7 +7,7 @@ import styled from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { ButtonRow } from '@/components/common/ButtonRow';
+import { ControlRow } from '@/components/common/ControlRow';
 import { ScreenBody } from '@/components/common/ScreenBody';
 import { PushPrompt } from '@/components/inbox/PushPrompt';
 import { lightTheme } from '@/design/themes';
@@ -50,7 +50,7 @@ export function InviteResult({ pet, seat }: InviteResultProps): ReactElement {
       footer={
         <>
           <Button label={t('invites.result.share')} icon="share-outline" onPress={shareLink} />
-          <ButtonRow>
+          <ControlRow>
             <Button
               label={t('invites.result.copy')}
               icon="copy-outline"
@@ -65,7 +65,7 @@ export function InviteResult({ pet, seat }: InviteResultProps): ReactElement {
               shape="compact"
               onPress={() => qrCodeRef.current?.toDataURL(shareQrImage.mutate)}
             />
-          </ButtonRow>
+          </ControlRow>
         </>
       }
     >

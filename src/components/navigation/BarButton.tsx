@@ -35,7 +35,7 @@ export function BarButton({
       role={isSelected === undefined ? 'button' : 'tab'}
       aria-selected={isSelected}
       disabled={isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
     >
       {isBusy ? <Spinner color={color} /> : <Icon name={icon} size={23} color={color} />}
       <AppText

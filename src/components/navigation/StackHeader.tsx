@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
@@ -18,15 +18,12 @@ interface StackHeaderProps {
   title: string;
   exit?: keyof typeof EXIT_ICONS;
   onExit?: () => void;
-  /** An `IconButton` at the right. */
-  action?: ReactNode;
 }
 
 export function StackHeader({
   title,
   exit = 'back',
   onExit = goBack,
-  action,
 }: StackHeaderProps): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_TITLE;
@@ -49,11 +46,12 @@ export function StackHeader({
           {title}
         </AppText>
       </VStack>
-      <ActionSlot>{action}</ActionSlot>
+      <Spacer />
     </HeaderBar>
   );
 }
 
-const ActionSlot = styled.View`
+// As wide as the exit button, so that the title is centred.
+const Spacer = styled.View`
   min-width: ${sizes.touchTarget}px;
 `;

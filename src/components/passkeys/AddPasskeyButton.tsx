@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
+import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { Notice } from '@/components/common/Notice';
 import { useAddPasskey } from '@/hooks/passkeys';
 import { usePlatformServices } from '@/platform/PlatformServices';
 import { showToast } from '@/services/toasts';
-
-import { PasskeyErrorNotice } from './PasskeyErrorNotice';
 
 export function AddPasskeyButton(): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +28,7 @@ export function AddPasskeyButton(): ReactElement {
   }
   return (
     <>
-      <PasskeyErrorNotice error={addPasskey.error} promptFailureMessage={t('passkeys.addFailed')} />
+      <ErrorNotice error={addPasskey.error} platformErrorMessage={t('passkeys.addFailed')} />
       <Button
         label={t('passkeys.add')}
         icon="add"

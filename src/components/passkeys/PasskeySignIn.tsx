@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Divider } from '@/components/common/Divider';
+import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { Notice } from '@/components/common/Notice';
 import { HStack, VStack } from '@/components/common/stacks';
 import { usePasskeySignIn } from '@/hooks/passkeys';
 import { usePlatformServices } from '@/platform/PlatformServices';
-
-import { PasskeyErrorNotice } from './PasskeyErrorNotice';
 
 /** The alternative under the email form. Renders nothing on a phone without passkeys. */
 export function PasskeySignIn(): ReactElement | null {
@@ -36,7 +35,7 @@ export function PasskeySignIn(): ReactElement | null {
       {signIn.data === 'cancelled' && (
         <Notice icon="mail-outline" message={t('passkeys.signInCancelled')} />
       )}
-      <PasskeyErrorNotice error={signIn.error} promptFailureMessage={t('passkeys.signInFailed')} />
+      <ErrorNotice error={signIn.error} platformErrorMessage={t('passkeys.signInFailed')} />
       <Button
         label={t('passkeys.signIn')}
         icon="key-outline"

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
-import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { useDeletePasskey } from '@/hooks/passkeys';
 
 interface RemovePasskeyDialogProps {
@@ -24,10 +23,9 @@ export function RemovePasskeyDialog({
       confirmLabel={t('passkeys.remove.confirm')}
       isDestructive
       isBusy={deletePasskey.isPending}
+      error={deletePasskey.error}
       onConfirm={() => deletePasskey.mutate(passkeyId, { onSuccess: onClose })}
       onCancel={onClose}
-    >
-      <ErrorNotice error={deletePasskey.error} />
-    </ConfirmDialog>
+    />
   );
 }

@@ -9,10 +9,11 @@ import { SignedImage } from '@/components/common/SignedImage';
 import { Skeleton } from '@/components/common/Skeleton';
 import { HStack } from '@/components/common/stacks';
 import { Touchable } from '@/components/common/Touchable';
-import { describePhoto } from '@/components/grid/describePhoto';
 import { radii } from '@/design/tokens';
 import { usePhotoListQuery } from '@/hooks/album';
+import { describePhoto } from '@/i18n/describePhoto';
 import type { Photo } from '@/network/generated';
+import { loadNextPage } from '@/query/pagination';
 
 interface CoverPhotoGridProps {
   petId: string;
@@ -44,7 +45,7 @@ export function CoverPhotoGrid({ petId, onSelect }: CoverPhotoGridProps): ReactE
               label={t('petForm.showOlder')}
               variant="outlined"
               isBusy={photosQuery.isFetchingNextPage}
-              onPress={() => void photosQuery.fetchNextPage()}
+              onPress={() => loadNextPage(photosQuery)}
             />
           )}
         </>

@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
@@ -6,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
+import { ChoiceMark } from '@/components/common/ChoiceMark';
 import { Field } from '@/components/common/Field';
-import { Icon } from '@/components/common/Icon';
 import { HStack } from '@/components/common/stacks';
 import { Touchable } from '@/components/common/Touchable';
-import { speciesIllustrations } from '@/components/pets/speciesIllustrations';
+import { SPECIES_ILLUSTRATIONS } from '@/components/pets/speciesIllustrations';
 import { radii, spacing } from '@/design/tokens';
 import type { Species } from '@/network/generated';
 import { SPECIES, type PetFormValues } from '@/validation/petSchemas';
@@ -23,11 +22,6 @@ export function SpeciesField({ control }: SpeciesFieldProps): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'species' });
 
-  function selectSpecies(species: Species): void {
-    void selectionAsync();
-    field.onChange(species);
-  }
-
   function renderOption(species: Species): ReactElement {
     const isSelected = species === field.value;
     return (
@@ -36,18 +30,15 @@ export function SpeciesField({ control }: SpeciesFieldProps): ReactElement {
         role="radio"
         aria-checked={isSelected}
         $isSelected={isSelected}
-        onPress={() => selectSpecies(species)}
+        hasHaptic
+        onPress={() => field.onChange(species)}
       >
-        <Illustration source={speciesIllustrations[species].wide} accessibilityLabel="" />
+        <Illustration source={SPECIES_ILLUSTRATIONS[species]} accessibilityLabel="" />
         <OptionLabel>
           <AppText variant="bodyStrong" color={isSelected ? 'primary' : 'text'}>
             {t(`petForm.speciesNames.${species}`)}
           </AppText>
-          {isSelected ? (
-            <Icon name="checkmark-circle" size={22} />
-          ) : (
-            <Icon name="ellipse-outline" size={22} color="fieldBorder" />
-          )}
+          <ChoiceMark isSelected={isSelected} size={22} />
         </OptionLabel>
       </Option>
     );

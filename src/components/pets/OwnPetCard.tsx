@@ -5,8 +5,8 @@ import styled from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { ButtonRow } from '@/components/common/ButtonRow';
 import { Card } from '@/components/common/Card';
+import { ControlRow } from '@/components/common/ControlRow';
 import { VStack } from '@/components/common/stacks';
 import { StatRow } from '@/components/common/StatRow';
 import { Touchable } from '@/components/common/Touchable';
@@ -60,7 +60,7 @@ export function OwnPetCard({ pet }: OwnPetCardProps): ReactElement {
         </Summary>
       </Touchable>
       <Actions>
-        <ButtonRow>
+        <ControlRow>
           {pet.capabilities.upload && (
             <Button
               label={t('pets.addPhoto')}
@@ -77,7 +77,7 @@ export function OwnPetCard({ pet }: OwnPetCardProps): ReactElement {
             shape="compact"
             onPress={() => router.push(`/pets/${pet.id}/review`)}
           />
-        </ButtonRow>
+        </ControlRow>
       </Actions>
     </Card>
   );

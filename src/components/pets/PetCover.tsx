@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SignedImage } from '@/components/common/SignedImage';
 import type { Pet } from '@/network/generated';
 
-import { speciesIllustrations } from './speciesIllustrations';
+import { SPECIES_ILLUSTRATIONS } from './speciesIllustrations';
 
 interface PetCoverProps {
   pet: Pick<Pet, 'cover' | 'species'>;
@@ -18,7 +18,7 @@ export function PetCover({ pet }: PetCoverProps): ReactElement {
   }
   return (
     <Image
-      source={speciesIllustrations[pet.species].wide}
+      source={SPECIES_ILLUSTRATIONS[pet.species]}
       accessibilityLabel=""
       style={StyleSheet.absoluteFill}
     />

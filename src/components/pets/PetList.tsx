@@ -26,12 +26,12 @@ export function PetList({ pets, account }: PetListProps): ReactElement {
   const ownPets = pets.filter(({ role }) => role === 'owner');
   const sharedPets = pets.filter(({ role }) => role === 'family' || role === 'friends');
   const canAddPet = account?.canAddPet ?? true;
-  const offersFirstPet = canAddPet && ownPets.length === 0;
+  const canAddFirstPet = canAddPet && ownPets.length === 0;
   const openPetForm = (): void => router.push('/pets/new');
 
   return (
     <>
-      {offersFirstPet && sharedPets.length === 0 && (
+      {canAddFirstPet && sharedPets.length === 0 && (
         <Card>
           <MessageState
             illustration={<PrintStack />}
@@ -51,7 +51,7 @@ export function PetList({ pets, account }: PetListProps): ReactElement {
           <SharedPetGrid pets={sharedPets} />
         </VStack>
       )}
-      {offersFirstPet && sharedPets.length > 0 && (
+      {canAddFirstPet && sharedPets.length > 0 && (
         <DashedCard onPress={openPetForm}>
           <Row icon="add" title={t('pets.emptyTitle')} subtitle={t('pets.emptyMessage')} />
         </DashedCard>

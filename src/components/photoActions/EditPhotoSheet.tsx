@@ -4,7 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { ButtonRow } from '@/components/common/ButtonRow';
+import { ControlRow } from '@/components/common/ControlRow';
 import { DateField, MIN_DATE_FIELD_WIDTH } from '@/components/common/DateField';
 import { FormTextField } from '@/components/common/FormTextField';
 import { Sheet } from '@/components/common/Sheet';
@@ -44,14 +44,14 @@ export function EditPhotoSheet({ pet, photo, onClose }: EditPhotoSheetProps): Re
         characterLimit={MAX_CAPTION_LENGTH}
         multiline
       />
-      <ButtonRow minItemWidth={MIN_DATE_FIELD_WIDTH}>
+      <ControlRow minItemWidth={MIN_DATE_FIELD_WIDTH}>
         <DateField
           label={t('album.selection.date')}
           value={takenDate.value}
           onChange={takenDate.onChange}
         />
         <GalleryField pet={pet} galleryId={galleryId.value} onChange={galleryId.onChange} />
-      </ButtonRow>
+      </ControlRow>
       <Button label={t('common.save')} isBusy={updatePhoto.isPending} onPress={submitForm} />
     </Sheet>
   );

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
-import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { useCreateBlock } from '@/hooks/blocks';
 import type { BlockTarget } from '@/network/generated';
 import { showToast } from '@/services/toasts';
@@ -29,10 +28,9 @@ export function BlockDialog({ name, target, onClose, onBlocked }: BlockDialogPro
       confirmLabel={t('reports.block.confirm')}
       isDestructive
       isBusy={createBlock.isPending}
+      error={createBlock.error}
       onConfirm={() => createBlock.mutate(target)}
       onCancel={onClose}
-    >
-      <ErrorNotice error={createBlock.error} />
-    </ConfirmDialog>
+    />
   );
 }

@@ -6,6 +6,7 @@ import { Badge } from '@/components/common/Badge';
 import { Row } from '@/components/common/Row';
 import { RowGroup } from '@/components/common/RowGroup';
 import { VStack } from '@/components/common/stacks';
+import { joinDetails } from '@/domain/text';
 import { formatDate } from '@/i18n/formatters';
 import type { Report } from '@/network/generated';
 
@@ -27,7 +28,7 @@ export function ReportCard({ report }: ReportCardProps): ReactElement {
       <Row
         icon={REASON_ICONS[reason]}
         title={t(`reports.reasons.${reason}`)}
-        subtitle={`${albumName} · ${formatDate(report.createdAt, 'medium')}`}
+        subtitle={joinDetails(albumName, formatDate(report.createdAt, 'medium'))}
         accessory={<Badge label={t(`reports.statuses.${status}`)} tone={STATUS_TONES[status]} />}
       />
       <VStack $gap="sm" $padding="md">

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { MessageState } from '@/components/common/MessageState';
 import type { Report } from '@/network/generated';
-import { openPublicPage } from '@/services/publicPages';
+import { openPublicPage } from '@/services/externalLinks';
 
 import { ReportCard } from './ReportCard';
 

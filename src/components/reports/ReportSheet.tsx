@@ -10,8 +10,9 @@ import { FormTextField } from '@/components/common/FormTextField';
 import { MessageState } from '@/components/common/MessageState';
 import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/common/Sheet';
-import { evictReportedPhoto, useCreateReport } from '@/hooks/reports';
+import { useCreateReport } from '@/hooks/reports';
 import type { Photo } from '@/network/generated';
+import { evictReportedPhoto } from '@/query/invalidation';
 import { MAX_REPORT_NOTE_LENGTH, reportFormSchema } from '@/validation/reportSchemas';
 
 import { DeadlineNotice } from './DeadlineNotice';

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
-import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { useDeleteBlock } from '@/hooks/blocks';
 import type { Block } from '@/network/generated';
 import { showToast } from '@/services/toasts';
@@ -29,10 +28,9 @@ export function UnblockDialog({ block, onClose }: UnblockDialogProps): ReactElem
       message={t('reports.unblock.message')}
       confirmLabel={t('reports.unblock.confirm')}
       isBusy={deleteBlock.isPending}
+      error={deleteBlock.error}
       onConfirm={() => deleteBlock.mutate(block.id, { onSuccess: handleSuccess })}
       onCancel={onClose}
-    >
-      <ErrorNotice error={deleteBlock.error} />
-    </ConfirmDialog>
+    />
   );
 }

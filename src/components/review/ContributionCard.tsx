@@ -8,16 +8,16 @@ import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
+import { PhotoThumbnail } from '@/components/common/PhotoThumbnail';
 import { Row } from '@/components/common/Row';
 import { HStack, VStack } from '@/components/common/stacks';
 import { Touchable } from '@/components/common/Touchable';
-import { describePhoto } from '@/components/grid/describePhoto';
-import { PhotoThumbnail } from '@/components/grid/PhotoThumbnail';
 import { TileMarks } from '@/components/grid/TileMarks';
 import { joinDetails } from '@/domain/text';
-import { useGalleryListQuery } from '@/hooks/galleries';
+import { useGallery } from '@/hooks/galleries';
 import { useApprovePhotos } from '@/hooks/review';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { describePhoto } from '@/i18n/describePhoto';
 import { formatTimeAgo } from '@/i18n/formatters';
 import type { Photo } from '@/network/generated';
 
@@ -48,8 +48,7 @@ export function ContributionCard({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const approvePhotos = useApprovePhotos(photo.petId);
-  const { data: galleries } = useGalleryListQuery(photo.petId);
-  const gallery = galleries?.find(({ id }) => id === photo.galleryId);
+  const gallery = useGallery(photo.petId, photo.galleryId);
 
   function openViewer(): void {
     router.push({
@@ -81,7 +80,7 @@ export function ContributionCard({
         style={{ aspectRatio: getCardAspectRatio(photo) }}
       >
         <PhotoThumbnail image={photo} variant="preview" />
-        {/* Every photo here is waiting, so it is marked as it will be in the album. */}
+        {/* Every photo here is pending, so it is marked as it will be in the album. */}
         <TileMarks
           photo={{ ...photo, status: 'approved' }}
           isSelected={false}
@@ -112,7 +111,7 @@ export function ContributionCard({
   );
 }
 
-// Narrower than a ButtonRow cell, so that both fit side by side on a 320 pt screen.
+// Narrower than a ControlRow cell, so that both fit side by side on a 320 pt screen.
 const DecisionButton = styled(Button)`
   flex-grow: 1;
   min-width: 45%;

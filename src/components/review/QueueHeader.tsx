@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ReadOnlyNotice } from '@/components/billing/ReadOnlyNotice';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { ButtonRow } from '@/components/common/ButtonRow';
+import { ControlRow } from '@/components/common/ControlRow';
 import { Notice } from '@/components/common/Notice';
 import { VStack } from '@/components/common/stacks';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -31,7 +31,7 @@ export function QueueHeader({
       {!isOnline && <Notice icon="cloud-offline" tone="warning" message={t('review.offline')} />}
       <AppText color="secondaryText">{t('review.intro')}</AppText>
       {photoCount > 1 && (
-        <ButtonRow>
+        <ControlRow>
           <Button
             label={t('review.rejectAll')}
             variant="outlined"
@@ -47,7 +47,7 @@ export function QueueHeader({
             isDisabled={!isOnline || !pet.capabilities.edit}
             onPress={onApproveAll}
           />
-        </ButtonRow>
+        </ControlRow>
       )}
     </VStack>
   );

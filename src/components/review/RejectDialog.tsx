@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
-import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { FormTextField } from '@/components/common/FormTextField';
 import { useRejectPhotos } from '@/hooks/review';
 import { MAX_REJECTION_NOTE_LENGTH, rejectionFormSchema } from '@/validation/seatSchemas';
@@ -34,6 +33,7 @@ export function RejectDialog({ petId, photoIds, onClose }: RejectDialogProps): R
       confirmLabel={t('review.reject')}
       isDestructive
       isBusy={rejectPhotos.isPending}
+      error={rejectPhotos.error}
       onConfirm={submitForm}
       onCancel={onClose}
     >
@@ -45,7 +45,6 @@ export function RejectDialog({ petId, photoIds, onClose }: RejectDialogProps): R
         characterLimit={MAX_REJECTION_NOTE_LENGTH}
         multiline
       />
-      <ErrorNotice error={rejectPhotos.error} />
     </ConfirmDialog>
   );
 }

@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ErrorState } from '@/components/common/ErrorState';
 import { MessageState } from '@/components/common/MessageState';
+import { NextPageStatus } from '@/components/common/NextPageStatus';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
-import { Spinner } from '@/components/common/Spinner';
 import { SpotIllustration } from '@/components/common/SpotIllustration';
 import { ReportSheet } from '@/components/reports/ReportSheet';
 import { spacing } from '@/design/tokens';
 import { usePhotoListQuery } from '@/hooks/album';
 import type { Pet, Photo } from '@/network/generated';
 import { invalidatePet } from '@/query/invalidation';
+import { loadNextPage } from '@/query/pagination';
 
 import { ApproveAllDialog } from './ApproveAllDialog';
 import { ContributionCard } from './ContributionCard';
@@ -38,12 +38,6 @@ export function ReviewQueue({ pet }: ReviewQueueProps): ReactElement {
   const photos = query.data ?? [];
   const photoIds = photos.map(({ id }) => id);
   const closeOverlay = (): void => setOverlay(null);
-
-  function loadNextPage(): void {
-    if (query.hasNextPage) {
-      void query.fetchNextPage({ cancelRefetch: false });
-    }
-  }
 
   return (
     <>
@@ -82,16 +76,9 @@ export function ReviewQueue({ pet }: ReviewQueueProps): ReactElement {
             )}
           </QueryBoundary>
         }
-        ListFooterComponent={
-          <>
-            {query.isFetchingNextPage && <Spinner />}
-            {query.isFetchNextPageError && (
-              <ErrorState error={query.error} onRetry={loadNextPage} />
-            )}
-          </>
-        }
+        ListFooterComponent={<NextPageStatus query={query} />}
         initialNumToRender={3}
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(query)}
         refreshControl={<PullToRefresh onRefresh={() => invalidatePet(pet.id)} />}
         contentContainerStyle={{
           flexGrow: 1,

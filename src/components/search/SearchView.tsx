@@ -15,7 +15,7 @@ import { createSelectionStore } from '@/stores/selectionStore';
 import { FilterSheet } from './FilterSheet';
 import { SearchHeader } from './SearchHeader';
 
-const TYPING_DELAY_MS = 250;
+const DEBOUNCE_DELAY_MS = 250;
 
 interface SearchViewProps {
   pet: Pet;
@@ -29,7 +29,7 @@ export function SearchView({ pet, asSeatId }: SearchViewProps): ReactElement {
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const [text, setText] = useState('');
   const [choices, setChoices] = useState<PhotoFilter>({});
-  const search = useDebouncedValue(text.trim(), TYPING_DELAY_MS) || undefined;
+  const search = useDebouncedValue(text.trim(), DEBOUNCE_DELAY_MS) || undefined;
   const filter = useMemo(() => ({ ...choices, search, asSeatId }), [choices, search, asSeatId]);
 
   function clearSearch(): void {

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
-import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { useChangeSeatLevel } from '@/hooks/seats';
 import type { Seat, SeatLevel } from '@/network/generated';
 
@@ -23,10 +22,9 @@ export function ChangeLevelDialog({ seat, level, onClose }: ChangeLevelDialogPro
       message={t(`seats.changeLevel.${level}`)}
       confirmLabel={t('seats.changeLevel.confirm', { level: levelLabel })}
       isBusy={changeLevel.isPending}
+      error={changeLevel.error}
       onConfirm={() => changeLevel.mutate(level, { onSuccess: onClose })}
       onCancel={onClose}
-    >
-      <ErrorNotice error={changeLevel.error} />
-    </ConfirmDialog>
+    />
   );
 }

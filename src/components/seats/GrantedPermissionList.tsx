@@ -12,7 +12,7 @@ interface GrantedPermissionListProps {
   ownerName: string;
 }
 
-/** Tells a holder what their seat allows, without hinting at what the owner keeps back. */
+/** Lists the granted permissions only, so that a holder cannot infer what is hidden from them. */
 export function GrantedPermissionList({
   permissions,
   ownerName,

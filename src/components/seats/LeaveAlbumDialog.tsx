@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
-import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { useLeaveAlbum } from '@/hooks/seats';
 import type { Pet } from '@/network/generated';
 import { exitAlbum } from '@/services/revocation';
@@ -31,10 +30,9 @@ export function LeaveAlbumDialog({ pet, onClose }: LeaveAlbumDialogProps): React
       confirmLabel={t('seats.holder.leaveConfirm')}
       isDestructive
       isBusy={leaveAlbum.isPending}
+      error={leaveAlbum.error}
       onConfirm={() => leaveAlbum.mutate(undefined, { onSuccess: handleSuccess })}
       onCancel={onClose}
-    >
-      <ErrorNotice error={leaveAlbum.error} />
-    </ConfirmDialog>
+    />
   );
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
-import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { useRevokeSeat } from '@/hooks/seats';
 import type { Seat } from '@/network/generated';
 import { showToast } from '@/services/toasts';
@@ -34,10 +33,9 @@ export function RevokeSeatDialog({
       confirmLabel={t('seats.revoke.confirm')}
       isDestructive
       isBusy={revokeSeat.isPending}
+      error={revokeSeat.error}
       onConfirm={() => revokeSeat.mutate(undefined, { onSuccess: handleSuccess })}
       onCancel={onClose}
-    >
-      <ErrorNotice error={revokeSeat.error} />
-    </ConfirmDialog>
+    />
   );
 }

@@ -2,23 +2,23 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { ButtonRow } from '@/components/common/ButtonRow';
+import { ControlRow } from '@/components/common/ControlRow';
 import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/common/Sheet';
 import { VStack } from '@/components/common/stacks';
 import { BlockDialog } from '@/components/reports/BlockDialog';
 import { hasSeatEnded } from '@/domain/seats';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useUpgradeAction } from '@/hooks/useUpgradeAction';
 import type { Pet, Seat, SeatList } from '@/network/generated';
 
+import { describeSeatDate, describeSeatHolder } from './describeSeat';
 import { PermissionSwitches } from './PermissionSwitches';
 import { PersonHeader } from './PersonHeader';
 import { RevokeSeatDialog } from './RevokeSeatDialog';
-import { describeSeatDate, describeSeatHolder } from './seatDescriptions';
 import { SeatLevelControl } from './SeatLevelControl';
 import { SeatMainAction } from './SeatMainAction';
 import { SeatStateBadge } from './SeatStateBadge';
-import { useUpgradeAction } from './useUpgradeAction';
 
 interface SeatDetailSheetProps {
   pet: Pet;
@@ -65,7 +65,7 @@ export function SeatDetailSheet({ pet, seat, usage, onClose }: SeatDetailSheetPr
         )}
         <VStack $gap="xxs">
           <SeatMainAction seat={seat} isWritable={isWritable} onClose={onClose} />
-          <ButtonRow>
+          <ControlRow>
             {!hasEnded && (
               <Button
                 label={t('seats.revoke.action')}
@@ -84,7 +84,7 @@ export function SeatDetailSheet({ pet, seat, usage, onClose }: SeatDetailSheetPr
                 onPress={() => setOpenDialog('block')}
               />
             )}
-          </ButtonRow>
+          </ControlRow>
         </VStack>
       </Sheet>
       {openDialog === 'revoke' && (

@@ -5,7 +5,7 @@ import { Row } from '@/components/common/Row';
 import { RowGroup } from '@/components/common/RowGroup';
 import type { Seat } from '@/network/generated';
 
-import { describeSeatDate, describeSeatVisibility } from './seatDescriptions';
+import { describeSeatDate, describeSeatVisibility } from './describeSeat';
 import { SeatStateBadge } from './SeatStateBadge';
 
 interface SeatGroupProps {

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/common/Notice';
+import { useUpgradeAction } from '@/hooks/useUpgradeAction';
 import type { SeatLevel } from '@/network/generated';
-
-import { useUpgradeAction } from './useUpgradeAction';
 
 interface SeatLimitNoticeProps {
   level: SeatLevel;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
 import { RowGroup } from '@/components/common/RowGroup';
-import { openPublicPage } from '@/services/publicPages';
+import { openPublicPage } from '@/services/externalLinks';
 
 const PAGES = [
   { page: 'support', icon: 'help-buoy-outline' },

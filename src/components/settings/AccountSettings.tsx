@@ -5,7 +5,7 @@ import { PlanCard } from '@/components/billing/PlanCard';
 import { Notice } from '@/components/common/Notice';
 import { RowGroup } from '@/components/common/RowGroup';
 import type { Account } from '@/network/generated';
-import { openPublicPage } from '@/services/publicPages';
+import { openPublicPage } from '@/services/externalLinks';
 
 import { AccountGroup } from './AccountGroup';
 import { DataGroup } from './DataGroup';

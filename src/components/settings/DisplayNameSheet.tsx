@@ -18,7 +18,7 @@ interface DisplayNameSheetProps {
 
 export function DisplayNameSheet({ displayName, onClose }: DisplayNameSheetProps): ReactElement {
   const { t } = useTranslation();
-  const updateAccount = useUpdateAccount({ hasInlineError: true });
+  const updateAccount = useUpdateAccount({ skipsErrorToast: true });
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(displayNameFormSchema),
     defaultValues: { displayName },

@@ -6,9 +6,9 @@ import { Badge } from '@/components/common/Badge';
 import { IconButton } from '@/components/common/IconButton';
 import { HStack } from '@/components/common/stacks';
 import { radii, spacing } from '@/design/tokens';
-import type { UploadDraft } from '@/hooks/useUploadDrafts';
 
 import { MediaPreview } from './MediaPreview';
+import type { UploadDraft } from './useUploadDrafts';
 
 interface DraftPreviewProps {
   draft: UploadDraft;

@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
@@ -11,11 +10,11 @@ import { HStack } from '@/components/common/stacks';
 import { Touchable } from '@/components/common/Touchable';
 import { radii } from '@/design/tokens';
 import { joinDetails } from '@/domain/text';
-import type { UploadDraft } from '@/hooks/useUploadDrafts';
 import type { PickSource } from '@/platform/MediaPicker';
 
 import { MediaPreview } from './MediaPreview';
 import { PICK_SOURCE_ICONS, PICK_SOURCES } from './pickSources';
+import type { UploadDraft } from './useUploadDrafts';
 
 const TILE_SIZE = 62;
 /** The selection ring and its gap, which also space the tiles. */
@@ -47,27 +46,26 @@ export function DraftStrip({
     listRef.current?.scrollToOffset({ offset: Math.max(selectedIndex - 1, 0) * CELL_WIDTH });
   }, [selectedIndex]);
 
-  function selectDraft(mediaId: string): void {
-    void selectionAsync();
-    onSelect(mediaId);
-  }
-
   function renderDraft({ item, index }: ListRenderItemInfo<UploadDraft>): ReactElement {
     const { media, refusal, captionError } = item;
-    const problem = refusal ? t('upload.refused') : captionError;
+    const errorText = refusal ? t('upload.refused') : captionError;
     const position = t('upload.position', { number: index + 1, total: drafts.length });
     return (
       <Ring
         role="radio"
         aria-checked={media.id === selectedId}
-        aria-label={joinDetails(`${t(`album.mediaTypes.${media.mediaType}`)} ${position}`, problem)}
+        aria-label={joinDetails(
+          `${t(`album.mediaTypes.${media.mediaType}`)} ${position}`,
+          errorText,
+        )}
         $isSelected={media.id === selectedId}
-        onPress={() => selectDraft(media.id)}
+        hasHaptic
+        onPress={() => onSelect(media.id)}
       >
         <Tile>
           <MediaPreview media={media} isThumbnail />
-          {problem !== undefined && <Badge tone="danger" icon="alert-circle" />}
-          {!problem && media.mediaType === 'video' && <Badge tone="scrim" icon="play" />}
+          {errorText !== undefined && <Badge tone="danger" icon="alert-circle" />}
+          {!errorText && media.mediaType === 'video' && <Badge tone="scrim" icon="play" />}
         </Tile>
       </Ring>
     );

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/common/Notice';
 import { useAccountQuery } from '@/hooks/account';
-import type { UploadDraft } from '@/hooks/useUploadDrafts';
 import type { Pet } from '@/network/generated';
 
 import { describeRefusal } from './describeRefusal';
+import type { UploadDraft } from './useUploadDrafts';
 
 interface RefusalNoticesProps {
   pet: Pet;

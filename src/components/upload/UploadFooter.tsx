@@ -6,11 +6,12 @@ import { Button } from '@/components/common/Button';
 import { sumMediaBytes } from '@/domain/media/importedMedia';
 import { joinDetails } from '@/domain/text';
 import { useAccountQuery } from '@/hooks/account';
-import type { UploadDraft } from '@/hooks/useUploadDrafts';
 import { formatBytes } from '@/i18n/formatters';
 import type { Pet } from '@/network/generated';
-import { listAcceptedMedia } from '@/services/uploadCheck';
+import { listAcceptedMedia } from '@/services/upload/uploadCheck';
 import { sumQueuedBytes, useUploadStore } from '@/stores/uploadStore';
+
+import type { UploadDraft } from './useUploadDrafts';
 
 interface UploadFooterProps {
   pet: Pet;

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ButtonRow } from '@/components/common/ButtonRow';
+import { ControlRow } from '@/components/common/ControlRow';
 import { DateField, MIN_DATE_FIELD_WIDTH } from '@/components/common/DateField';
 import { Notice } from '@/components/common/Notice';
 import { ScreenBody } from '@/components/common/ScreenBody';
@@ -11,7 +11,6 @@ import { useDiscardGuard } from '@/components/common/useDiscardGuard';
 import { GalleryField } from '@/components/galleries/GalleryField';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMediaSelection } from '@/hooks/useMediaSelection';
-import { useUploadDrafts } from '@/hooks/useUploadDrafts';
 import type { Pet } from '@/network/generated';
 import type { PickSource } from '@/platform/MediaPicker';
 import { MAX_CAPTION_LENGTH } from '@/validation/textSchemas';
@@ -24,6 +23,7 @@ import { MAX_PICK_COUNT } from './pickSources';
 import { RefusalNotices } from './RefusalNotices';
 import { UploadFooter } from './UploadFooter';
 import { UploadPrompt } from './UploadPrompt';
+import { useUploadDrafts } from './useUploadDrafts';
 
 interface UploadFormProps {
   pet: Pet;
@@ -105,14 +105,14 @@ export function UploadForm({ pet, initialGalleryId }: UploadFormProps): ReactEle
         returnKeyType="done"
         onChangeText={(caption) => editDraft(draft.media.id, { caption })}
       />
-      <ButtonRow minItemWidth={MIN_DATE_FIELD_WIDTH}>
+      <ControlRow minItemWidth={MIN_DATE_FIELD_WIDTH}>
         <DateField
           label={t('upload.date')}
           value={draft.media.takenDate}
           onChange={(takenDate) => editDraft(draft.media.id, { takenDate })}
         />
         <GalleryField pet={pet} galleryId={galleryId} onChange={setGalleryId} />
-      </ButtonRow>
+      </ControlRow>
       <AudienceNotice pet={pet} galleryId={galleryId} />
       {!isOnline && <Notice icon="cloud-offline" tone="warning" message={t('upload.offline')} />}
       {discardDialog}

@@ -13,7 +13,7 @@ import { joinDetails } from '@/domain/text';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatBytes, formatDate } from '@/i18n/formatters';
 import type { Account } from '@/network/generated';
-import { removeUploads, retryUploads } from '@/services/uploadQueue';
+import { removeUploads, retryUploads } from '@/services/upload/uploadQueue';
 import { isUploadActive, type Upload } from '@/stores/uploadStore';
 
 import { describeRefusal } from './describeRefusal';

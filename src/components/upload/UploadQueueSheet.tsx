@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { ButtonRow } from '@/components/common/ButtonRow';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { ControlRow } from '@/components/common/ControlRow';
 import { RowGroup } from '@/components/common/RowGroup';
 import { Sheet } from '@/components/common/Sheet';
 import { HStack, VStack } from '@/components/common/stacks';
 import { useAccountQuery } from '@/hooks/account';
-import { removeUploads, retryUploads } from '@/services/uploadQueue';
+import { removeUploads, retryUploads } from '@/services/upload/uploadQueue';
 import { filterByStatus, isUploadActive, type Upload } from '@/stores/uploadStore';
 
 import { describeRefusal } from './describeRefusal';
@@ -61,7 +61,7 @@ export function UploadQueueSheet({ uploads, onClose }: UploadQueueSheetProps): R
           ))}
         </RowGroup>
         {failedUploads.length > 0 && (
-          <ButtonRow>
+          <ControlRow>
             <Button
               label={t('upload.queue.retryAll')}
               variant={canUpgrade ? 'outlined' : 'primary'}
@@ -70,7 +70,7 @@ export function UploadQueueSheet({ uploads, onClose }: UploadQueueSheetProps): R
             {canUpgrade && (
               <Button label={t('common.upgrade')} onPress={() => router.push('/paywall')} />
             )}
-          </ButtonRow>
+          </ControlRow>
         )}
       </Sheet>
       {isConfirmingCancel && (

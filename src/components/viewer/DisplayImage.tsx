@@ -5,17 +5,17 @@ import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
 import { VStack } from '@/components/common/stacks';
-import { describePhoto } from '@/components/grid/describePhoto';
 import { useMediaUrl } from '@/hooks/useMediaUrl';
+import { describePhoto } from '@/i18n/describePhoto';
 import type { Photo } from '@/network/generated';
 
-const SHARPEN_DURATION_MS = 120;
+const FADE_DURATION_MS = 120;
 
 interface DisplayImageProps {
   photo: Photo;
 }
 
-/** The sharp image, which fades in over the thumbnail. */
+/** The `display` variant, which fades in over the thumbnail. */
 export function DisplayImage({ photo }: DisplayImageProps): ReactElement | null {
   const { t } = useTranslation();
   const { url, hasFailed, handleLoad, handleError } = useMediaUrl(photo.id, 'display');
@@ -34,7 +34,7 @@ export function DisplayImage({ photo }: DisplayImageProps): ReactElement | null 
       source={{ uri: url }}
       cachePolicy="memory"
       allowDownscaling={false}
-      transition={SHARPEN_DURATION_MS}
+      transition={FADE_DURATION_MS}
       accessible
       accessibilityLabel={describePhoto(photo)}
       onLoad={handleLoad}

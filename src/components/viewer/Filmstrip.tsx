@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import styled from 'styled-components/native';
 
+import { PhotoThumbnail } from '@/components/common/PhotoThumbnail';
 import { HStack } from '@/components/common/stacks';
 import { Touchable } from '@/components/common/Touchable';
-import { describePhoto } from '@/components/grid/describePhoto';
-import { PhotoThumbnail } from '@/components/grid/PhotoThumbnail';
 import { radii, sizes } from '@/design/tokens';
+import { describePhoto } from '@/i18n/describePhoto';
 import type { Photo } from '@/network/generated';
 
 const WIDE_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];

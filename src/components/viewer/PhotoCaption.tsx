@@ -7,9 +7,10 @@ import { IconButton } from '@/components/common/IconButton';
 import { HStack, VStack } from '@/components/common/stacks';
 import { COMPACT_FONT_SCALE } from '@/design/tokens';
 import { joinDetails } from '@/domain/text';
-import { useGalleryListQuery } from '@/hooks/galleries';
-import type { ClipPlayer } from '@/hooks/useClipPlayer';
+import { useGallery } from '@/hooks/galleries';
 import type { Photo } from '@/network/generated';
+
+import type { ClipPlayer } from './useClipPlayer';
 
 interface PhotoCaptionProps {
   photo: Photo;
@@ -18,7 +19,7 @@ interface PhotoCaptionProps {
 
 export function PhotoCaption({ photo, clip }: PhotoCaptionProps): ReactElement {
   const { t } = useTranslation();
-  const gallery = useGalleryListQuery(photo.petId).data?.find(({ id }) => id === photo.galleryId);
+  const gallery = useGallery(photo.petId, photo.galleryId);
   return (
     <HStack $gap="sm">
       <VStack $fill $gap="xxs" $align="flex-start">

@@ -4,10 +4,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Gallery, type VerticalPullOptions } from 'react-native-zoom-toolkit';
 
 import { spacing } from '@/design/tokens';
-import type { ClipPlayer } from '@/hooks/useClipPlayer';
 import type { Photo } from '@/network/generated';
 import { goBack } from '@/services/navigation';
 
+import type { ClipPlayer } from './useClipPlayer';
 import type { PagerPosition } from './usePagerPosition';
 import { ViewerPage } from './ViewerPage';
 

@@ -6,7 +6,7 @@ import { goBack } from '@/services/navigation';
 
 import { usePagerPosition } from './usePagerPosition';
 import { ViewerBoundary } from './ViewerBoundary';
-import { ViewerStage } from './ViewerStage';
+import { ViewerLayout } from './ViewerLayout';
 
 interface PhotoViewerProps {
   petId: string;
@@ -41,7 +41,7 @@ export function PhotoViewer({
     <ViewerBoundary query={petQuery}>
       {(pet) =>
         photo && (
-          <ViewerStage
+          <ViewerLayout
             pet={pet}
             photos={photos}
             photo={photo}

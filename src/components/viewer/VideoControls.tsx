@@ -9,8 +9,9 @@ import { IconButton } from '@/components/common/IconButton';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { HStack } from '@/components/common/stacks';
 import { sizes } from '@/design/tokens';
-import { formatDuration } from '@/domain/duration';
-import type { ClipPlayer } from '@/hooks/useClipPlayer';
+import { formatDuration } from '@/i18n/formatters';
+
+import type { ClipPlayer } from './useClipPlayer';
 
 const SEEK_STEP_SECONDS = 5;
 

@@ -4,11 +4,11 @@ import { useWindowDimensions, View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 
 import { SignedImage } from '@/components/common/SignedImage';
-import type { ClipPlayer } from '@/hooks/useClipPlayer';
 import { hasMediaUrl } from '@/hooks/useMediaUrl';
 import type { Photo } from '@/network/generated';
 
 import { DisplayImage } from './DisplayImage';
+import type { ClipPlayer } from './useClipPlayer';
 
 interface ViewerPageProps {
   photo: Photo;

@@ -3,11 +3,11 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AlbumView } from '@/components/album/AlbumView';
-import { PetBoundary } from '@/components/album/PetBoundary';
 import { SeatPreviewBanner } from '@/components/album/SeatPreviewBanner';
 import { BannerFrame } from '@/components/common/BannerFrame';
 import { Skeleton } from '@/components/common/Skeleton';
 import { GridSkeleton } from '@/components/grid/GridSkeleton';
+import { PetBoundary } from '@/components/pets/PetBoundary';
 import { useRecordVisit } from '@/hooks/album';
 import { usePetQuery } from '@/hooks/pets';
 

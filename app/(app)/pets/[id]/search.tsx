@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PetBoundary } from '@/components/album/PetBoundary';
 import { GridSkeleton } from '@/components/grid/GridSkeleton';
+import { PetBoundary } from '@/components/pets/PetBoundary';
 import { SearchView } from '@/components/search/SearchView';
 
 export default function SearchScreen(): ReactElement {

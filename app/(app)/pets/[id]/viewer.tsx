@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { PhotoViewer } from '@/components/viewer/PhotoViewer';
 import { ViewerBoundary } from '@/components/viewer/ViewerBoundary';
 import { usePhotoListQuery, type PhotoFilter } from '@/hooks/album';
+import { loadNextPage } from '@/query/pagination';
 
-const PAGING_MARGIN = 10;
+const PREFETCH_PHOTO_COUNT = 10;
 
 export default function ViewerScreen(): ReactElement {
   const { id, photoId, ...filter } = useLocalSearchParams<
@@ -14,9 +15,9 @@ export default function ViewerScreen(): ReactElement {
   const photosQuery = usePhotoListQuery(id, filter);
 
   function loadNearbyPage(index: number, photoCount: number): void {
-    if (photosQuery.hasNextPage && index >= photoCount - PAGING_MARGIN) {
-      void photosQuery.fetchNextPage({ cancelRefetch: false });
-    } else if (photosQuery.hasPreviousPage && index < PAGING_MARGIN) {
+    if (photosQuery.hasNextPage && index >= photoCount - PREFETCH_PHOTO_COUNT) {
+      loadNextPage(photosQuery);
+    } else if (photosQuery.hasPreviousPage && index < PREFETCH_PHOTO_COUNT) {
       void photosQuery.fetchPreviousPage({ cancelRefetch: false });
     }
   }

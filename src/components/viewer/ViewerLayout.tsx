@@ -8,13 +8,13 @@ import styled from 'styled-components/native';
 import { VStack } from '@/components/common/stacks';
 import { fixedColors } from '@/design/themes';
 import { spacing } from '@/design/tokens';
-import { useClipPlayer } from '@/hooks/useClipPlayer';
 import type { Pet, Photo } from '@/network/generated';
 import { goBack } from '@/services/navigation';
 
 import { Filmstrip } from './Filmstrip';
 import { PhotoCaption } from './PhotoCaption';
 import { PhotoPager } from './PhotoPager';
+import { useClipPlayer } from './useClipPlayer';
 import type { PagerPosition } from './usePagerPosition';
 import { VideoControls } from './VideoControls';
 import { ViewerHeader } from './ViewerHeader';
@@ -35,7 +35,7 @@ const layers = StyleSheet.create({
   },
 });
 
-interface ViewerStageProps {
+interface ViewerLayoutProps {
   pet: Pet;
   photos: Photo[];
   photo: Photo;
@@ -44,13 +44,13 @@ interface ViewerStageProps {
 }
 
 /** The current photo on black, under its controls. */
-export function ViewerStage({
+export function ViewerLayout({
   pet,
   photos,
   photo,
   position,
   isReadOnly,
-}: ViewerStageProps): ReactElement {
+}: ViewerLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const clip = useClipPlayer(photo);
   const [areControlsVisible, setAreControlsVisible] = useState(true);

@@ -2,18 +2,16 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { omitPartialMonth } from '@/domain/gridLayout';
+import { usePhotoListQuery, type PhotoFilter } from '@/hooks/album';
 import type { Photo } from '@/network/generated';
-
-import { usePhotoListQuery, type PhotoFilter } from './album';
 
 interface GridPhotos {
   query: UseInfiniteQueryResult<Photo[]>;
   photos: Photo[];
-  loadOlderPhotos: () => void;
   loadNewerPhotos: () => Promise<void>;
 }
 
-function getDrawablePhotos(
+function getRenderablePhotos(
   photos: Photo[] = [],
   hasPreviousPage: boolean,
   startMonth?: string,
@@ -26,27 +24,25 @@ export function useGridPhotos(petId: string, filter: PhotoFilter): GridPhotos {
   const query = usePhotoListQuery(petId, filter);
   const { data, hasPreviousPage } = query;
   const photos = useMemo(
-    () => getDrawablePhotos(data, hasPreviousPage, filter.month),
+    () => getRenderablePhotos(data, hasPreviousPage, filter.month),
     [data, hasPreviousPage, filter.month],
   );
 
-  function loadOlderPhotos(): void {
-    if (query.hasNextPage) {
-      void query.fetchNextPage({ cancelRefetch: false });
-    }
-  }
-
-  /** Loads pages until one more month is whole. */
+  /** Loads pages until one more month is fully loaded. */
   async function loadNewerPhotos(): Promise<void> {
     let result = query;
     while (result.hasPreviousPage) {
       result = await result.fetchPreviousPage({ cancelRefetch: false });
-      const drawablePhotos = getDrawablePhotos(result.data, result.hasPreviousPage, filter.month);
-      if (result.isError || drawablePhotos.length > photos.length) {
+      const renderablePhotos = getRenderablePhotos(
+        result.data,
+        result.hasPreviousPage,
+        filter.month,
+      );
+      if (result.isError || renderablePhotos.length > photos.length) {
         return;
       }
     }
   }
 
-  return { query, photos, loadOlderPhotos, loadNewerPhotos };
+  return { query, photos, loadNewerPhotos };
 }

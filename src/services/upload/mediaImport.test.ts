@@ -1,13 +1,13 @@
 import { importAsset } from './mediaImport';
-import { createByteSource } from '../../test/support/fakeFiles';
-import { createPickerServices } from '../../test/support/fakeMedia';
+import { createByteSource } from '../../../test/support/fakeFiles';
+import { createPickerServices } from '../../../test/support/fakeMedia';
 import {
   createHeicFixture,
   createJpegFixture,
   createMovieFixture,
   createPngFixture,
   createWebpFixture,
-} from '../../test/support/mediaFixtures';
+} from '../../../test/support/mediaFixtures';
 
 const dateTimeOriginal = '2019:03:21 11:04:22';
 

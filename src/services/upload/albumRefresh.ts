@@ -14,7 +14,7 @@ export function refreshAlbum(petId: string): void {
   void invalidatePet(petId);
 }
 
-/** Photos that arrive within `REFRESH_DELAY_MS` of the first share one refetch. */
+/** Uploads that finish within `REFRESH_DELAY_MS` of the first share one refetch. */
 export function scheduleAlbumRefresh(petId: string): void {
   if (!timersByPetId.has(petId)) {
     const timer = setTimeout(() => refreshAlbum(petId), REFRESH_DELAY_MS);

@@ -3,16 +3,16 @@ import { setTokens } from '@/stores/sessionStore';
 import type { UploadInput } from '@/stores/uploadStore';
 
 import { createUploadSender } from './uploadSender';
-import { createTestPet } from '../../test/support/factories';
+import { createTestPet } from '../../../test/support/factories';
 import {
   createTestClip,
   createTestMedia,
   createUploadError,
   createUploadResponse,
   mockUploadChecks,
-} from '../../test/support/fakeMedia';
-import { createFakeServices } from '../../test/support/fakeServices';
-import { getRequests, mockResponse } from '../../test/support/mockApi';
+} from '../../../test/support/fakeMedia';
+import { createFakeServices } from '../../../test/support/fakeServices';
+import { getRequests, mockResponse } from '../../../test/support/mockApi';
 
 function createTestSender(input: Partial<UploadInput> = {}) {
   const { fileTransfer } = createFakeServices();

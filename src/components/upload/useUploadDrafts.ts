@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
 import type { ImportedMedia } from '@/domain/media/importedMedia';
+import { useBatchCheckQuery } from '@/hooks/uploads';
+import type { MediaSelection } from '@/hooks/useMediaSelection';
 import type { Pet } from '@/network/generated';
-import type { CheckedMedia } from '@/services/uploadCheck';
+import type { CheckedMedia } from '@/services/upload/uploadCheck';
 import { createTextSchema, MAX_CAPTION_LENGTH } from '@/validation/textSchemas';
-
-import { useBatchCheckQuery } from './uploads';
-import type { MediaSelection } from './useMediaSelection';
 
 const captionSchema = createTextSchema(MAX_CAPTION_LENGTH);
 
@@ -15,7 +14,7 @@ interface DraftEdit {
   takenDate?: string;
 }
 
-/** A picked file with the user's edits and the server's verdict. */
+/** A picked file with the user's edits and the result of its upload check. */
 export interface UploadDraft extends CheckedMedia {
   caption: string;
   captionError?: string;
@@ -28,7 +27,7 @@ interface UploadDrafts {
   editDraft: (mediaId: string, edit: DraftEdit) => void;
 }
 
-/** Without a verdict, as when offline, a file counts as accepted and the queue checks it later. */
+/** Without a result, as when offline, a file counts as accepted and the queue checks it later. */
 function createDraft(
   pickedMedia: ImportedMedia,
   { media, refusal }: CheckedMedia = { media: pickedMedia },

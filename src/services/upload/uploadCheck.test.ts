@@ -4,9 +4,9 @@ import type { Pet } from '@/network/generated';
 import { useUploadStore } from '@/stores/uploadStore';
 
 import { checkBatch, type CheckedMedia } from './uploadCheck';
-import { createSharedPet, createTestPet } from '../../test/support/factories';
-import { createTestClip, createTestMedia, mockUploadChecks } from '../../test/support/fakeMedia';
-import { getRequests, onRoute } from '../../test/support/mockApi';
+import { createSharedPet, createTestPet } from '../../../test/support/factories';
+import { createTestClip, createTestMedia, mockUploadChecks } from '../../../test/support/fakeMedia';
+import { getRequests, onRoute } from '../../../test/support/mockApi';
 
 const pet = createTestPet();
 

@@ -7,14 +7,14 @@ import { setTokens } from '@/stores/sessionStore';
 import { useUploadStore } from '@/stores/uploadStore';
 
 import { discardPetUploads, enqueueUploads, removeUploads } from './uploadQueue';
-import { createSharedPet, createTestPet } from '../../test/support/factories';
+import { createSharedPet, createTestPet } from '../../../test/support/factories';
 import {
   createTestMedia,
   createUploadError,
   createUploadResponse,
   mockUploadChecks,
-} from '../../test/support/fakeMedia';
-import { createFakeServices } from '../../test/support/fakeServices';
+} from '../../../test/support/fakeMedia';
+import { createFakeServices } from '../../../test/support/fakeServices';
 
 jest.mock('@/query/invalidation');
 

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Icon } from '@/components/common/Icon';
-import { SignedImage } from '@/components/common/SignedImage';
-import { VStack } from '@/components/common/stacks';
-import { PaletteFill } from '@/components/galleries/PaletteFill';
 import type { PhotoImage } from '@/network/generated';
+
+import { Icon } from './Icon';
+import { PaletteFill } from './PaletteFill';
+import { SignedImage } from './SignedImage';
+import { VStack } from './stacks';
 
 interface PhotoThumbnailProps {
   image: PhotoImage;

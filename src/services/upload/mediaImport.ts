@@ -6,8 +6,7 @@ import type { ImportedMedia, MediaFile } from '@/domain/media/importedMedia';
 import { readMovieMetadata } from '@/domain/media/movieMetadata';
 import type { PickedAsset } from '@/platform/MediaPicker';
 import type { PlatformServices } from '@/platform/PlatformServices';
-
-import { deleteTemporaryFiles } from './temporaryFiles';
+import { deleteTemporaryFiles } from '@/services/temporaryFiles';
 
 type ImportServices = Pick<PlatformServices, 'fileTransfer' | 'mediaConverter'>;
 type MediaContent = Omit<ImportedMedia, 'id' | 'temporaryUris'>;

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountQuery } from '@/hooks/account';
+import { useAccountQuery } from './account';
 
 /** The button that opens the paywall, or undefined if there is no larger plan. */
 export function useUpgradeAction(): { label: string; onPress: () => void } | undefined {

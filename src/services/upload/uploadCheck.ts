@@ -5,11 +5,11 @@ import { sumQueuedBytes, useUploadStore } from '@/stores/uploadStore';
 
 export interface CheckedMedia {
   media: ImportedMedia;
-  /** The server's error, if the album does not take this file. */
+  /** The server's error, if the file failed its upload check. */
   refusal?: unknown;
 }
 
-/** Resolves to the server's refusal, if any. Rejects if the server gave no verdict. */
+/** Resolves to the server's refusal, if any. Rejects on a network error or a 5xx status. */
 async function getRefusal(petId: string, body: UploadCheck): Promise<unknown> {
   try {
     await checkUpload({ path: { id: petId }, body });
@@ -22,7 +22,7 @@ async function getRefusal(petId: string, body: UploadCheck): Promise<unknown> {
   }
 }
 
-/** Checks `media` as if `otherMedia` and everything in the upload queue had already arrived. */
+/** Checks `media` as if `otherMedia` and everything in the upload queue were already stored. */
 function getMediaRefusal(
   pet: Pet,
   media: ImportedMedia,
@@ -36,7 +36,7 @@ function getMediaRefusal(
   });
 }
 
-/** Reduces live photos to stills if the album takes no video. */
+/** Reduces live photos to stills if the album's plan excludes video. */
 export async function adaptLivePhotos(
   petId: string,
   batch: ImportedMedia[],
@@ -48,7 +48,7 @@ export async function adaptLivePhotos(
   return getErrorCode(refusal) === 'media_type_not_in_plan' ? batch.map(removeLiveClip) : batch;
 }
 
-/** The largest file of each type stands for the others, so this takes three requests at most. */
+/** Checks only the largest file of each `mediaType`, so it sends three requests at most. */
 async function isBatchAccepted(pet: Pet, batch: ImportedMedia[]): Promise<boolean> {
   const ascendingBatch = [...batch].sort((a, b) => sumMediaBytes([a]) - sumMediaBytes([b]));
   const largestByType = new Map(ascendingBatch.map((media) => [media.mediaType, media]));
@@ -75,7 +75,7 @@ export function listAcceptedMedia(results: CheckedMedia[]): ImportedMedia[] {
   return results.filter(({ refusal }) => !refusal).map(({ media }) => media);
 }
 
-/** Asks the server which files the album takes. A refused file leaves its space to later ones. */
+/** Checks each file against the plan and the quota. A refused file reserves no bytes. */
 export async function checkBatch(pet: Pet, pickedBatch: ImportedMedia[]): Promise<CheckedMedia[]> {
   const batch = await adaptLivePhotos(pet.id, pickedBatch);
   if (await isBatchAccepted(pet, batch)) {

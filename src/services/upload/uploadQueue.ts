@@ -5,6 +5,8 @@ import { i18n } from '@/i18n/i18n';
 import { getErrorCode, isTransientError } from '@/network/errors';
 import type { Pet } from '@/network/generated';
 import type { FileTransfer } from '@/platform/FileTransfer';
+import { deleteTemporaryFiles } from '@/services/temporaryFiles';
+import { showToast } from '@/services/toasts';
 import { onSessionEnd } from '@/stores/sessionStore';
 import {
   filterByPet,
@@ -17,8 +19,6 @@ import {
 } from '@/stores/uploadStore';
 
 import { cancelAlbumRefresh, refreshAlbum, scheduleAlbumRefresh } from './albumRefresh';
-import { deleteTemporaryFiles } from './temporaryFiles';
-import { showToast } from './toasts';
 import { createUploadSender, type UploadSender } from './uploadSender';
 
 const MAX_CONCURRENT_UPLOADS = 3;
@@ -59,7 +59,7 @@ function discardUploads(uploads: Upload[]): void {
   useUploadStore.setState({ uploads: getUploads().filter(({ id }) => tasksById.has(id)) });
 }
 
-function announceOutcome(pet: Pet, uploads: Upload[]): void {
+function showBatchToast(pet: Pet, uploads: Upload[]): void {
   const doneCount = filterByStatus(uploads, 'done').length;
   const failedCount = filterByStatus(uploads, 'failed').length;
   if (failedCount > 0) {
@@ -74,7 +74,7 @@ function announceOutcome(pet: Pet, uploads: Upload[]): void {
 function finishBatchIfIdle(pet: Pet): void {
   const uploads = filterByPet(getUploads(), pet.id);
   if (!uploads.some(isUploadActive)) {
-    announceOutcome(pet, uploads);
+    showBatchToast(pet, uploads);
     discardUploads(filterByStatus(uploads, 'done'));
     refreshAlbum(pet.id);
   }

@@ -24,7 +24,7 @@ const FORM_SKELETON = (
   </VStack>
 );
 
-interface PetFormFrameProps {
+interface CapabilityBoundaryProps {
   title: string;
   capability: keyof PetCapabilities;
   deniedTitle: string;
@@ -32,12 +32,12 @@ interface PetFormFrameProps {
 }
 
 /** The screen around a form about the route's pet. It requires the user to have `capability`. */
-export function PetFormFrame({
+export function CapabilityBoundary({
   title,
   capability,
   deniedTitle,
   children,
-}: PetFormFrameProps): ReactElement {
+}: CapabilityBoundaryProps): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const petQuery = usePetQuery(id);

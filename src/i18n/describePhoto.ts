@@ -1,6 +1,7 @@
-import { formatDate } from '@/i18n/formatters';
-import { i18n } from '@/i18n/i18n';
 import type { Photo } from '@/network/generated';
+
+import { formatDate } from './formatters';
+import { i18n } from './i18n';
 
 /** What a screen reader says for a photo. */
 export function describePhoto(photo: Photo, ...states: (string | false)[]): string {

@@ -5,16 +5,16 @@ import { HStack, VStack } from './stacks';
 
 const MIN_BUTTON_WIDTH = 130;
 
-interface ButtonRowProps {
+interface ControlRowProps {
   minItemWidth?: number;
   children: ReactNode;
 }
 
 /** Controls of equal width side by side. They stack on a narrow screen or with large text. */
-export function ButtonRow({
+export function ControlRow({
   minItemWidth = MIN_BUTTON_WIDTH,
   children,
-}: ButtonRowProps): ReactElement {
+}: ControlRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const cellStyle = { flexBasis: minItemWidth * fontScale, flexShrink: 1 };
   return (
