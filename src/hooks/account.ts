@@ -34,6 +34,8 @@ export function useUpdateAccount(meta?: MutationMeta): Mutation<AccountUpdate, A
       queryClient.setQueryData(getAccountOptions().queryKey, account);
       await queryClient.invalidateQueries({ queryKey: listPetsQueryKey() });
     },
+    // Quick changes reach the server in order, so the last response is the current state.
+    scope: { id: 'account' },
     meta,
   });
 }

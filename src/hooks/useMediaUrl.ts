@@ -25,6 +25,7 @@ export function useMediaUrl(photoId: string, variant: Variant, listedUrl?: strin
   const {
     data: url,
     isError,
+    isFetchedAfterMount,
     refetch,
   } = useQuery({
     queryKey: [MEDIA_URL_QUERY_KEY, photoId, variant],
@@ -41,7 +42,8 @@ export function useMediaUrl(photoId: string, variant: Variant, listedUrl?: strin
 
   return {
     url,
-    hasFailed: isError || failureCount > 1,
+    // A static query keeps its error, so a failure from an earlier mount must not count.
+    hasFailed: (isError && isFetchedAfterMount) || failureCount > 1,
     handleLoad: () => setFailure(null),
     handleError() {
       setFailure({ imageKey, count: failureCount + 1 });

@@ -2,7 +2,7 @@ import { isAxiosError } from 'axios';
 
 import { API_URL } from '@/config/apiUrl';
 import { i18n } from '@/i18n/i18n';
-import { useSessionStore } from '@/stores/sessionStore';
+import { onSessionEnd, useSessionStore } from '@/stores/sessionStore';
 
 import { getErrorCode } from './errors';
 import { client } from './generated/client.gen';
@@ -15,6 +15,17 @@ declare module 'axios' {
 }
 
 const REQUEST_TIMEOUT_MS = 20_000;
+
+/**
+ * Aborts the requests of a session when it ends. Otherwise a late response would be cached for the
+ * next account, and a late 401 would be retried with that account's token.
+ */
+let sessionAbortController = new AbortController();
+
+onSessionEnd(() => {
+  sessionAbortController.abort();
+  sessionAbortController = new AbortController();
+});
 
 async function retryWithNewToken(error: unknown): Promise<unknown> {
   const request = isAxiosError(error) ? error.config : undefined;
@@ -39,6 +50,8 @@ export function configureApiClient(): void {
   });
   client.instance.interceptors.request.use((request) => {
     request.headers.set('Accept-Language', i18n.language);
+    // A query or an upload has its own signal, which the end of the session also aborts.
+    request.signal ??= sessionAbortController.signal;
     return request;
   });
   client.instance.interceptors.response.use(undefined, retryWithNewToken);

@@ -5,6 +5,7 @@ import { isTransientError } from '@/network/errors';
 import { showErrorToast } from '@/services/toasts';
 import { useLostAlbumStore } from '@/stores/lostAlbumStore';
 import { onSessionEnd } from '@/stores/sessionStore';
+import { isCancel } from 'axios';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -32,7 +33,7 @@ export const queryClient = new QueryClient({
     onError(error, _variables, _result, mutation) {
       // The loss of an album has its own explanation on My Pets.
       const isAlbumLost = useLostAlbumStore.getState().reason !== null;
-      if (!mutation.meta?.skipsErrorToast && !isAlbumLost) {
+      if (!mutation.meta?.skipsErrorToast && !isAlbumLost && !isCancel(error)) {
         showErrorToast(error);
       }
     },

@@ -32,6 +32,19 @@ describe('Search', () => {
     expect(getPhotoQueries().at(-1)).toEqual({ mediaType: 'video', uploaderId: 'rose' });
   });
 
+  it('drops the month of an earlier jump when the text changes', async () => {
+    mockAlbum();
+    mockResponse('GET /pets/biscuit/months', { items: [{ month: '2018-04', photoCount: 1 }] });
+    await renderApp('/pets/biscuit/search');
+    await pressControl(/^December 2026/);
+    await pressControl('April 2018, 1 photo');
+
+    await enterText('Search captions', 'swim');
+    await advanceTime(300);
+
+    expect(getPhotoQueries().at(-1)).toEqual({ search: 'swim' });
+  });
+
   it('offers to clear a search without results', async () => {
     mockAlbum({ photos: [] });
     await renderApp('/pets/biscuit/search');

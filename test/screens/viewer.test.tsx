@@ -7,6 +7,8 @@ import { createPhotoPage, createTestPhoto } from '../support/factories';
 import { fakeVideoPlayer } from '../support/fakeVideoPlayer';
 import { getRequests, mockError, mockResponse, onRoute } from '../support/mockApi';
 import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp';
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
 
 const olderPhoto = createTestPhoto({ id: 'photo-2', caption: 'Muddy paws' });
 
@@ -16,6 +18,10 @@ async function openViewer(photos: Photo[] = [createTestPhoto()]) {
   await screen.findByText('First swim');
   await advanceTime(0);
   return app;
+}
+
+function getDisplayImages() {
+  return screen.UNSAFE_getAllByType(Image).filter(({ props }) => props.accessible);
 }
 
 async function emitPlayerEvent(name: string, payload?: object) {
@@ -149,6 +155,19 @@ describe('Photo Viewer', () => {
     await pressControl(/^Family only/, 'switch');
 
     expect(getRequests('PATCH /photos/photo-1')[0]?.body).toEqual({ audience: 'everyone' });
+  });
+
+  it('loads an image again on reopening after its URL renewal failed', async () => {
+    await openViewer();
+    onRoute('GET /photos/[^/]+/url').networkError();
+    fireEvent(getDisplayImages()[0]!, 'error');
+    await screen.findByText('This didn’t load in full.');
+    await pressControl('Close');
+
+    act(() => router.push('/pets/biscuit/viewer?photoId=photo-1'));
+    await screen.findByText('First swim');
+
+    expect(getDisplayImages()).toHaveLength(1);
   });
 
   it('says so when a linked photo no longer exists', async () => {

@@ -32,6 +32,18 @@ export function SearchView({ pet, asSeatId }: SearchViewProps): ReactElement {
   const search = useDebouncedValue(text.trim(), DEBOUNCE_DELAY_MS) || undefined;
   const filter = useMemo(() => ({ ...choices, search, asSeatId }), [choices, search, asSeatId]);
 
+  /** A changed search starts at its newest match, not at the month of an earlier jump. */
+  function updateChoices(change: PhotoFilter): void {
+    setChoices({ ...choices, month: undefined, ...change });
+  }
+
+  function updateText(newText: string): void {
+    setText(newText);
+    if (choices.month) {
+      updateChoices({ month: undefined });
+    }
+  }
+
   function clearSearch(): void {
     setText('');
     setChoices({});
@@ -45,7 +57,7 @@ export function SearchView({ pet, asSeatId }: SearchViewProps): ReactElement {
         <SearchHeader
           text={text}
           hasFilters={Boolean(choices.mediaType ?? choices.uploaderId)}
-          onChangeText={setText}
+          onChangeText={updateText}
           onOpenFilters={() => setIsFilterSheetOpen(true)}
         />
       )}
@@ -63,13 +75,13 @@ export function SearchView({ pet, asSeatId }: SearchViewProps): ReactElement {
             action={{ label: t('album.search.clear'), onPress: clearSearch }}
           />
         }
-        onJumpToMonth={(month) => setChoices({ ...choices, month })}
+        onJumpToMonth={(month) => updateChoices({ month })}
       />
       {isFilterSheetOpen && (
         <FilterSheet
           petId={pet.id}
           filter={filter}
-          onChange={(change) => setChoices({ ...choices, ...change, month: undefined })}
+          onChange={updateChoices}
           onClose={() => setIsFilterSheetOpen(false)}
         />
       )}

@@ -1,9 +1,9 @@
-import { configureApiClient } from '@/network/apiClient';
-import { getAccount } from '@/network/generated';
+import { configureApiClient } from './apiClient';
+import { deleteAccount, getAccount, updateAccount } from './generated';
 import { queryClient } from '@/query/queryClient';
 import { setTokens, useSessionStore } from '@/stores/sessionStore';
 
-import { getRequests, mockError, mockResponse, onRoute } from './support/mockApi';
+import { getRequests, mockError, mockResponse, onRoute } from '../../test/support/mockApi';
 
 const expiredTokens = { accessToken: 'expired', refreshToken: 'refresh-1' };
 
@@ -50,6 +50,27 @@ describe('a request with an expired access token', () => {
 });
 
 describe('the end of a session', () => {
+  it('discards a response that arrives afterwards', async () => {
+    onRoute('PATCH /me').reply(() => {
+      setTokens(null);
+      return [200, { id: 'maya' }];
+    });
+
+    await expect(updateAccount({ body: { displayName: 'Maya' } })).rejects.toThrow('canceled');
+  });
+
+  it('does not retry a request with the next account’s token', async () => {
+    onRoute('DELETE /me').reply(() => {
+      setTokens(null);
+      setTokens({ accessToken: 'other-account', refreshToken: 'refresh-3' });
+      return [401, { code: 'unauthenticated' }];
+    });
+
+    await expect(deleteAccount()).rejects.toThrow();
+
+    expect(getRequests('DELETE /me')).toHaveLength(1);
+  });
+
   it('clears the query cache', () => {
     queryClient.setQueryData(['pets'], []);
 
