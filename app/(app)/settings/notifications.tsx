@@ -28,7 +28,7 @@ export default function NotificationSettingsScreen(): ReactElement {
 
   return (
     <Screen>
-      <StackHeader title={t('inbox.settingsTitle')} />
+      <StackHeader title={t('settings.notifications.title')} />
       <ScreenBody>
         {permission && <PushPermissionCard permission={permission} />}
         <QueryBoundary

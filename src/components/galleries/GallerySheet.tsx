@@ -73,7 +73,7 @@ export function GallerySheet({
         <FormTextField
           control={control}
           name="name"
-          label={t('galleries.name')}
+          label={t('common.fields.name')}
           placeholder={t('galleries.namePlaceholder')}
           characterLimit={MAX_NAME_LENGTH}
           readOnly={!pet.capabilities.edit}

@@ -66,7 +66,7 @@ export function SelectionToolbar({
             />
             <BarButton
               icon="calendar-outline"
-              label={t('album.selection.date')}
+              label={t('common.fields.date')}
               color="text"
               isBusy={updatePhotos.isPending}
               onPress={() => setPrompt('date')}

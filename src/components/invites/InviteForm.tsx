@@ -62,7 +62,7 @@ export function InviteForm({ pet, usage, defaultValues }: InviteFormProps): Reac
       <FormTextField
         control={control}
         name="displayName"
-        label={t('invites.form.name')}
+        label={t('common.fields.name')}
         placeholder={t('invites.form.namePlaceholder')}
         characterLimit={MAX_NAME_LENGTH}
         autoCapitalize="words"

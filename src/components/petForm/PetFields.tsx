@@ -21,7 +21,7 @@ export function PetFields({ control }: PetFieldsProps): ReactElement {
       <FormTextField
         control={control}
         name="name"
-        label={t('petForm.name')}
+        label={t('common.fields.name')}
         placeholder={t('petForm.namePlaceholder')}
         characterLimit={MAX_NAME_LENGTH}
         autoCapitalize="words"

@@ -40,13 +40,13 @@ export function EditPhotoSheet({ pet, photo, onClose }: EditPhotoSheetProps): Re
       <FormTextField
         control={control}
         name="caption"
-        label={t('viewer.caption')}
+        label={t('common.fields.caption')}
         characterLimit={MAX_CAPTION_LENGTH}
         multiline
       />
       <ControlRow minItemWidth={MIN_DATE_FIELD_WIDTH}>
         <DateField
-          label={t('album.selection.date')}
+          label={t('common.fields.date')}
           value={takenDate.value}
           onChange={takenDate.onChange}
         />

@@ -67,7 +67,7 @@ export function ContributionCard({
           photo.capabilities.report && (
             <IconButton
               icon="flag-outline"
-              label={t('review.report')}
+              label={t('viewer.report')}
               variant="text"
               onPress={onReport}
             />

@@ -97,7 +97,7 @@ export function UploadForm({ pet, initialGalleryId }: UploadFormProps): ReactEle
       <PickFeedback selection={selection} />
       <RefusalNotices pet={pet} drafts={drafts} />
       <TextField
-        label={t('upload.caption')}
+        label={t('common.fields.caption')}
         placeholder={t('upload.captionPlaceholder')}
         value={draft.caption}
         error={draft.captionError}
@@ -107,7 +107,7 @@ export function UploadForm({ pet, initialGalleryId }: UploadFormProps): ReactEle
       />
       <ControlRow minItemWidth={MIN_DATE_FIELD_WIDTH}>
         <DateField
-          label={t('upload.date')}
+          label={t('common.fields.date')}
           value={draft.media.takenDate}
           onChange={(takenDate) => editDraft(draft.media.id, { takenDate })}
         />

@@ -33,7 +33,7 @@ export const UploadQueueRow = memo(function UploadQueueRow({
   const isOnline = useIsOnline();
   const { media, status, caption, isCover } = upload;
   const isActive = isUploadActive(upload);
-  const name = isCover ? t('upload.queue.cover') : caption || formatDate(media.takenDate, 'medium');
+  const name = isCover ? t('petForm.cover') : caption || formatDate(media.takenDate, 'medium');
 
   function describeStatus(): string {
     if (status === 'failed' || status === 'duplicate') {

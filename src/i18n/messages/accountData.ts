@@ -131,7 +131,7 @@ export const accountData = defineMessages({
         },
         expired: {
           title: 'Tu exportación ha caducado',
-          message: 'Borramos cada exportación a las 24 horas. Puedes crear otra cuando quieras.',
+          message: 'Eliminamos cada exportación a las 24 horas. Puedes crear otra cuando quieras.',
           summary: 'El último enlace ha caducado',
           action: 'Exportar de nuevo',
         },
@@ -173,7 +173,7 @@ export const accountData = defineMessages({
       title: 'Eliminar cuenta',
       warning: 'La cuenta se elimina al instante y nadie puede recuperarla, ni siquiera nosotros.',
       contents: {
-        title: 'Qué se borra',
+        title: 'Qué se elimina',
         pets: 'Tus mascotas y sus álbumes',
         petsDetail: 'Con todas sus fotos, sean de quien sean',
         contributions: 'Tus fotos en otros álbumes',
@@ -186,7 +186,7 @@ export const accountData = defineMessages({
       before: {
         title: 'Antes de irte',
         export: 'Exporta tus fotos primero',
-        exportDetail: 'Descarga la exportación antes de eliminar',
+        exportDetail: 'Descárgalas antes de eliminar la cuenta',
         subscription: 'Cancela tu suscripción',
         subscriptionDetail:
           'Si pagas por Lapful, la tienda seguirá cobrándote hasta que la canceles allí',
@@ -195,7 +195,7 @@ export const accountData = defineMessages({
       dialog: {
         title: '¿Eliminar tu cuenta?',
         message:
-          'Tus mascotas, fotos, plazas y exportaciones se borran para siempre, así que descarga antes tu exportación. La suscripción se cancela en la tienda.',
+          'Tus mascotas, fotos, plazas y exportaciones se eliminan para siempre, así que descarga antes tu exportación. La suscripción se cancela en la tienda.',
         field: 'Escribe {{word}} para confirmar',
         confirm: 'Eliminar para siempre',
       },

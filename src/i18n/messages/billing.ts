@@ -101,13 +101,13 @@ export const billing = defineMessages({
   },
   es: {
     card: {
-      title: { free: 'Plan Gratis', member: 'Plan Miembro' },
+      title: { free: 'Plan gratuito', member: 'Plan Miembro' },
       usage: '{{used}} de {{limit}} en uso',
       usageLabel: 'Espacio en uso',
       manage: 'Gestionar plan',
       overQuota:
-        'Superas tus {{limit}} en {{excess}}, así que las subidas están en pausa. No se ha borrado nada. Libera espacio o mejora tu plan para añadir más.',
-      readOnly: 'Hay mascotas o plazas en solo lectura',
+        'Superas tus {{limit}} en {{excess}}, así que las subidas están en pausa. No se ha eliminado nada. Libera espacio o mejora tu plan para añadir más.',
+      readOnly: 'Hay mascotas o plazas de solo lectura',
     },
     readOnly: {
       own_plan:
@@ -117,9 +117,9 @@ export const billing = defineMessages({
     },
     keep: {
       title: 'Elige qué mantener',
-      heading: 'No se borra nada',
+      heading: 'No se elimina nada',
       explanation:
-        'Elige qué sigue activo en el plan gratuito. El resto queda en solo lectura: las fotos se conservan, pero nadie puede añadir más. Puedes cambiarlo cuando quieras.',
+        'Elige qué sigue activo en el plan gratuito. El resto pasa a ser de solo lectura: las fotos se conservan, pero nadie puede añadir más. Puedes cambiarlo cuando quieras.',
       upgradeTitle: 'Mejora tu plan y mantenlo todo',
       upgradeSubtitle: 'Todo se desbloquea al instante',
       groups: {
@@ -133,7 +133,7 @@ export const billing = defineMessages({
       excess: '{{count}} de más',
       incomplete: '{{group}}: elige exactamente {{count}} para guardar.',
       album: 'Álbum de {{name}}',
-      readOnlyAlbum: 'Álbum de {{name}}, en solo lectura',
+      readOnlyAlbum: 'Álbum de {{name}}, de solo lectura',
       sharedBy: 'Compartido por {{name}}',
       saved: 'Tu elección se ha guardado',
       emptyTitle: 'Cabe todo',
@@ -195,9 +195,9 @@ export const billing = defineMessages({
     },
     statuses: {
       renewing: 'Tu plan se renueva el {{date}}.',
-      cancelled: 'Tu plan termina el {{date}}. No se borrará nada.',
+      cancelled: 'Tu plan termina el {{date}}. No se eliminará nada.',
       grace:
-        'Tu último pago ha fallado. Actualízalo en la tienda antes del {{date}} para seguir siendo Miembro.',
+        'Tu último pago ha fallado. Actualiza tu método de pago en la tienda antes del {{date}} para seguir siendo Miembro.',
     },
   },
 });

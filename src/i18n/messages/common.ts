@@ -34,6 +34,7 @@ export const common = defineMessages({
       confirm: 'Discard',
       cancel: 'Keep editing',
     },
+    fields: { name: 'Name', caption: 'Caption', date: 'Date' },
     date: { placeholder: 'Add date', clear: 'Clear {{label}}' },
     validation: { nameRequired: 'Enter a name.', tooLong: 'Use {{max}} characters or fewer.' },
     datePatterns: {
@@ -87,13 +88,14 @@ export const common = defineMessages({
     crashMessage: 'Tus fotos están a salvo. Probemos otra vez.',
     notFoundTitle: 'Aquí no hay nada',
     notFoundMessage: 'Ese enlace no lleva a ningún sitio de Lapful.',
-    goToPets: 'Ir a Mis mascotas',
+    goToPets: 'Ir a Mascotas',
     discard: {
       title: '¿Descartar los cambios?',
       message: 'Lo que has escrito aquí no se ha guardado.',
       confirm: 'Descartar',
       cancel: 'Seguir editando',
     },
+    fields: { name: 'Nombre', caption: 'Pie de foto', date: 'Fecha' },
     date: { placeholder: 'Añadir fecha', clear: 'Borrar {{label}}' },
     validation: { nameRequired: 'Escribe un nombre.', tooLong: 'Usa {{max}} caracteres o menos.' },
     datePatterns: {

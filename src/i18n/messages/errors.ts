@@ -91,13 +91,13 @@ export const errors = defineMessages({
     read_only: 'Por ahora es de solo lectura.',
     album_closed: 'Este álbum no está disponible ahora.',
 
-    palette_not_in_plan: 'Ese color necesita el plan de pago.',
+    palette_not_in_plan: 'Ese color requiere el plan de pago.',
     gallery_limit_reached: 'Un álbum admite hasta 50 galerías.',
 
     seat_limit_reached: 'Todas tus plazas de ese nivel están ocupadas.',
     held_seat_limit_reached: 'Ya estás en todos los álbumes que permite tu plan.',
     seat_revoked: 'Este álbum ya no se comparte contigo.',
-    seat_ended: 'Esa plaza ya ha terminado.',
+    seat_ended: 'Esa plaza ya no está activa.',
     invite_not_found: 'No encontramos esa invitación. Revisa el código y vuelve a intentarlo.',
     invite_used: 'Esa invitación ya se usó o se retiró.',
     own_invite: 'Esta invitación es de tu propia mascota. Envíasela a quien quieras invitar.',
@@ -106,7 +106,7 @@ export const errors = defineMessages({
     photo_not_pending: 'Esa foto ya no está pendiente de revisión.',
     already_reported: 'Ya denunciaste esta foto. Consulta Mis denuncias en Ajustes.',
 
-    media_type_not_in_plan: 'Los vídeos y las Live Photos necesitan el plan de pago',
+    media_type_not_in_plan: 'Los vídeos y las Live Photos requieren el plan de pago',
     url_expired: 'Ese enlace ha caducado. Vuelve a intentarlo.',
     duplicate_photo: 'Ya está en este álbum',
     quota_exceeded: 'Tu álbum está lleno. Libera espacio o mejora tu plan.',

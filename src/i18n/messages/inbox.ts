@@ -45,7 +45,6 @@ export const inbox = defineMessages({
         message: 'Allow them in your phone’s settings. Until then, your news waits in the Inbox.',
       },
     },
-    settingsTitle: 'Notifications',
     kindsLabel: 'Tell me about',
     kinds: {
       newPhotos: { title: 'New photos', subtitle: 'In albums shared with you' },
@@ -105,18 +104,17 @@ export const inbox = defineMessages({
           'Permítelas en los ajustes del teléfono. Mientras tanto, todo te espera en Avisos.',
       },
     },
-    settingsTitle: 'Notificaciones',
     kindsLabel: 'Avisarme de',
     kinds: {
       newPhotos: { title: 'Fotos nuevas', subtitle: 'En álbumes compartidos contigo' },
-      contributions: { title: 'Aportaciones', subtitle: 'Fotos y textos para tus mascotas' },
+      contributions: { title: 'Aportaciones', subtitle: 'Fotos y pies de foto de tus mascotas' },
       reviewResults: { title: 'Fotos que enviaste', subtitle: 'Cuando se aprueban o se rechazan' },
       seats: { title: 'Invitaciones y plazas', subtitle: 'Aceptadas, rechazadas o retiradas' },
       reports: { title: 'Denuncias', subtitle: 'Respuestas y fotos ocultas' },
       exports: { title: 'Exportaciones', subtitle: 'Cuando la tuya esté lista' },
     },
     settingsFootnote:
-      'Todo sigue llegando a Avisos. Las fotos y sus textos nunca aparecen en la pantalla de bloqueo.',
+      'Todo sigue llegando a Avisos. Las fotos y los pies de foto nunca aparecen en la pantalla de bloqueo.',
     androidChannel: 'Actividad de los álbumes',
   },
 });

@@ -9,7 +9,6 @@ export const invites = defineMessages({
     form: {
       title: 'Invite someone',
       intro: 'A seat opens {{petName}}’s album to one person. You can change it at any time.',
-      name: 'Name',
       namePlaceholder: 'Grandma, Sam, the sitter…',
       contact: 'Email or phone (optional)',
       contactHint: 'Just a reminder for you. You send the invite yourself in the next step.',
@@ -73,7 +72,6 @@ export const invites = defineMessages({
     form: {
       title: 'Invitar a alguien',
       intro: 'Una plaza abre el álbum de {{petName}} a una persona. Cámbiala cuando quieras.',
-      name: 'Nombre',
       namePlaceholder: 'La abuela, Sam, la vecina…',
       contact: 'Correo o teléfono (opcional)',
       contactHint: 'Es solo una nota para ti. La invitación la envías tú en el siguiente paso.',

@@ -75,7 +75,7 @@ export const reports = defineMessages({
       inappropriate: 'Cruel, violenta o explícita',
       harassment: 'Busca hacer daño a alguien',
       not_mine: 'Otra mascota, o usada sin permiso',
-      other: 'Cuéntanos más abajo',
+      other: 'Explícalo abajo',
     },
     noteLabel: 'Detalles (opcional)',
     notePlaceholder: 'Lo que nos ayude a decidir',
@@ -83,7 +83,7 @@ export const reports = defineMessages({
     submit: 'Enviar denuncia',
     sentTitle: 'Gracias por avisarnos',
     sentMessage:
-      'La foto ya está oculta para todos. Tendrás nuestra respuesta en Avisos antes de 24 horas.',
+      'La foto ya está oculta para todos. Tendrás nuestra respuesta en Avisos en menos de 24 horas.',
     deadline: 'Responderemos antes del {{date}} a las {{time}}.',
     overdue:
       'Lo sentimos, debíamos responder el {{date}} a las {{time}}. La foto sigue oculta mientras tanto.',
@@ -105,7 +105,7 @@ export const reports = defineMessages({
     block: {
       title: '¿Bloquear a {{name}}?',
       message:
-        'Se acaban tus plazas en sus álbumes y las suyas en los tuyos, y se eliminan las fotos pendientes de aprobación. Las invitaciones entre ambos dejan de funcionar. No le diremos por qué.',
+        'Se retiran tus plazas en sus álbumes y las suyas en los tuyos, y se eliminan las fotos pendientes de aprobación. Las invitaciones entre ambos dejan de funcionar. No le diremos por qué.',
       confirm: 'Bloquear',
       done: 'Has bloqueado a {{name}}',
     },

@@ -188,7 +188,7 @@ export const seats = defineMessages({
       },
       album_closed: {
         title: 'Ese álbum está cerrado por ahora',
-        message: 'Conservas tu plaza. Volverá a tus mascotas si se abre de nuevo.',
+        message: 'Conservas tu plaza. Volverá a aparecer en Mascotas si se abre de nuevo.',
       },
       not_found: {
         title: 'Ese álbum ya no está',

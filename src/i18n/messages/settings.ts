@@ -51,7 +51,7 @@ export const settings = defineMessages({
       message: 'También se usa en los correos y las notificaciones de Lapful.',
       options: { device: 'El de este teléfono', en: 'English', es: 'Español' },
     },
-    demos: { title: 'Álbumes de demostración', subtitle: 'Mostrarlos en Mis mascotas' },
+    demos: { title: 'Álbumes de demostración', subtitle: 'Mostrarlos en Mascotas' },
     reports: {
       openCount_zero: 'Ninguna abierta',
       openCount_one: '{{count}} abierta',

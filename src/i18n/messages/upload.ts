@@ -28,9 +28,7 @@ export const upload = defineMessages({
     refused: 'Won’t be added',
     refusedCount_one: '{{count}} won’t be added',
     refusedCount_other: '{{count}} won’t be added',
-    caption: 'Caption',
     captionPlaceholder: 'Say something about it',
-    date: 'Date',
     storageLeft: '{{size}} left',
     add_zero: 'Add photos',
     add_one: 'Add {{count}} photo',
@@ -70,7 +68,6 @@ export const upload = defineMessages({
       added_other: '{{count}} photos added',
       sent_one: '{{count}} photo sent to {{name}} for approval',
       sent_other: '{{count}} photos sent to {{name}} for approval',
-      cover: 'Cover photo',
       retry: 'Retry {{name}}',
       cancel: 'Cancel {{name}}',
       dismiss: 'Dismiss {{name}}',
@@ -89,7 +86,7 @@ export const upload = defineMessages({
   es: {
     title: 'Añadir fotos',
     emptyTitle: '¿Qué ha estado haciendo {{name}}?',
-    emptyMessage: 'Elige hasta {{max}} a la vez. Cada una se ordena por el día en que se hizo.',
+    emptyMessage: 'Elige hasta {{max}} a la vez. Las ordenaremos por el día en que se hicieron.',
     sources: { library: 'Elegir de la fototeca', camera: 'Hacer una foto' },
     denied: {
       library: {
@@ -114,9 +111,7 @@ export const upload = defineMessages({
     refused: 'No se añadirá',
     refusedCount_one: '{{count}} no se añadirá',
     refusedCount_other: '{{count}} no se añadirán',
-    caption: 'Pie de foto',
     captionPlaceholder: 'Cuenta algo de este momento',
-    date: 'Fecha',
     storageLeft: 'Quedan {{size}}',
     add_zero: 'Añadir fotos',
     add_one: 'Añadir {{count}} foto',
@@ -143,7 +138,7 @@ export const upload = defineMessages({
       progress: 'Progreso de la subida',
       sending: 'Subiendo {{number}} de {{total}}',
       offline: 'Esperando conexión',
-      hint: 'Puedes seguir mirando. Deja Lapful abierta hasta que terminen.',
+      hint: 'Puedes seguir usando Lapful. No la cierres hasta que terminen.',
       statuses: {
         queued: 'Esperando su turno',
         sending: 'Subiendo',
@@ -156,7 +151,6 @@ export const upload = defineMessages({
       added_other: '{{count}} fotos añadidas',
       sent_one: '{{count}} foto enviada a {{name}} para que la apruebe',
       sent_other: '{{count}} fotos enviadas a {{name}} para que las apruebe',
-      cover: 'Foto de portada',
       retry: 'Reintentar {{name}}',
       cancel: 'Cancelar {{name}}',
       dismiss: 'Descartar {{name}}',

@@ -22,7 +22,6 @@ export const viewer = defineMessages({
     saveDeniedMessage:
       'Lapful needs your permission to add to your photo library. You can allow it in Settings.',
     editTitle: 'Edit photo',
-    caption: 'Caption',
     deleteTitle_one: 'Delete this photo?',
     deleteTitle_other: 'Delete {{count}} photos?',
     deleteMessage_one: 'It leaves the album for everyone. This can’t be undone.',
@@ -56,7 +55,6 @@ export const viewer = defineMessages({
     saveDeniedMessage:
       'Lapful necesita tu permiso para añadir fotos a tu fototeca. Puedes darlo en Ajustes.',
     editTitle: 'Editar foto',
-    caption: 'Pie de foto',
     deleteTitle_one: '¿Eliminar esta foto?',
     deleteTitle_other: '¿Eliminar {{count}} fotos?',
     deleteMessage_one: 'Desaparecerá del álbum para todos. No se puede deshacer.',
