@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/addresses';
+import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/urls';
 
 export default defineConfig({
   testDir: 'e2e',

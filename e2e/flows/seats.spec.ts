@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test, type Page } from '@playwright/test';
 
 import { updateSeat, type Pet } from '@/network/generated';
@@ -14,7 +12,7 @@ import {
   type TestUser,
 } from '../support/api';
 import { getButton, openApp } from '../support/app';
-import { enterCode, readEmailedCode } from '../support/signIn';
+import { signUp } from '../support/signIn';
 import { createJpegFile, pickFiles } from '../support/upload';
 
 async function openFirstPhoto(page: Page, viewer: TestUser, pet: Pet) {
@@ -118,16 +116,10 @@ test('acceptance check 7: other holders see a contribution only after approval',
 test('an invite link opened while signed out resumes after sign-up', async ({ page }) => {
   const { owner, pet } = await createOwnedAlbum();
   const { inviteCode } = await createTestInvite(owner, pet);
-  const email = `${randomUUID()}@example.com`;
   await page.goto(`/invite/${inviteCode}`);
   await expect(page.getByText('Your invite is waiting')).toBeVisible();
 
-  await getButton(page, /^Create.* account/).click();
-  await page.getByRole('textbox', { name: 'Your name' }).fill('Priya');
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await getButton(page, 'Email me a code').click();
-  await expect(page.getByText('Check your email')).toBeVisible();
-  await enterCode(page, await readEmailedCode(email));
+  await signUp(page);
   await getButton(page, 'Accept').click();
 
   await expect(page).toHaveURL(`/pets/${pet.id}`);

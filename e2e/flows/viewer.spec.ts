@@ -1,9 +1,7 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, test, type Page } from '@playwright/test';
 
 import { expectImageLoaded, getTiles } from '../support/album';
-import { createOwnedAlbum, createTestPhoto } from '../support/api';
+import { createOwnedAlbum, createTestPhoto, createTestVideo } from '../support/api';
 import { getButton, openApp } from '../support/app';
 
 /** Opens the first of two photos, captioned "Newer" and "Older". */
@@ -75,8 +73,7 @@ test('a double tap zooms in', async ({ page }) => {
 
 test('a video plays after its first URL is refused', async ({ page }) => {
   const { owner, pet } = await createOwnedAlbum({ isMember: true });
-  const file = new Blob([await readFile('server/dev/seed/clip.mp4')]);
-  await createTestPhoto(owner, pet, { file, mediaType: 'video' });
+  await createTestVideo(owner, pet);
   await openApp(page, owner, `/pets/${pet.id}`);
   await page.route('**/media/*/video?*', (route) => route.fulfill({ status: 403 }), { times: 1 });
 

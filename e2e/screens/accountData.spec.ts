@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { createExport } from '@/network/generated';
 
-import { API_URL } from '../support/addresses';
+import { API_URL } from '../support/urls';
 import { createSharedAlbum, createTestUser, getSeededAlbum } from '../support/api';
-import { failRequests, getButton, openApp, setOffline, stallRequests } from '../support/app';
-import { defineScreen, defineState } from '../support/scenes';
+import { getButton, openApp, setOffline } from '../support/app';
+import { defineRequestStates, defineScreen, defineState } from '../support/scenes';
 
 async function openExportWithStatus(page: Page, status: 'queued' | 'failed' | 'expired') {
   const items = [{ id: 'export-1', status, progress: 0.42, createdAt: new Date().toISOString() }];
@@ -62,17 +62,7 @@ defineState('export-expired', async (page) => {
   await page.getByText('Your export has expired').waitFor();
 });
 
-defineState('export-loading', async (page) => {
-  await stallRequests(page, '/exports');
-  await openApp(page, await createTestUser(), '/settings/export');
-  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-});
-
-defineState('export-error', async (page) => {
-  await failRequests(page, '/exports');
-  await openApp(page, await createTestUser(), '/settings/export');
-  await page.getByText('That didn’t load').waitFor();
-});
+defineRequestStates('export', '/settings/export', '/exports');
 
 defineScreen('delete-account', openDeleteAccount);
 

@@ -1,7 +1,7 @@
 import { listSeats } from '@/network/generated';
 
 import { expectImageLoaded, getTiles, openSeededAlbum, scrollAlbum } from '../support/album';
-import { createTestPet, createTestUser, getSeededAlbum } from '../support/api';
+import { createTestPet, createTestUser, getSeededAlbum, LONG_PET_NAME } from '../support/api';
 import { failRequests, getButton, openApp, setOffline, stallRequests } from '../support/app';
 import { defineScreen, defineState } from '../support/scenes';
 
@@ -72,7 +72,7 @@ defineState('album-seat-preview', async (page) => {
 defineState('album-empty-long-name', async (page) => {
   const owner = await createTestUser();
   const pet = await createTestPet(owner, {
-    name: 'Sir Bartholomew Whiskerington the Second',
+    name: LONG_PET_NAME,
     species: 'cat',
   });
   await openApp(page, owner, `/pets/${pet.id}`);

@@ -1,14 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, type Page } from '@playwright/test';
 
 import { getButton, setOffline } from '../support/app';
 import { defineScreen, defineState } from '../support/scenes';
 import { enterCode, readEmailedCode, requestSignInCode } from '../support/signIn';
-
-function createEmail() {
-  return `ana.${randomUUID().slice(0, 4)}@example.com`;
-}
+import { createRandomEmail } from '../support/api';
 
 async function enterWrongCode(page: Page, email: string) {
   await enterCode(page, (await readEmailedCode(email)) === '000000' ? '111111' : '000000');
@@ -22,7 +17,7 @@ defineScreen('sign-in', async (page) => {
 
 defineState('sign-in-offline', async (page) => {
   await page.goto('/');
-  await page.getByRole('textbox', { name: 'Email' }).fill(createEmail());
+  await page.getByRole('textbox', { name: 'Email' }).fill(createRandomEmail());
   await setOffline(page, true);
   await getButton(page, 'Email me a code').click();
   await page.getByText('This needs a connection').waitFor();
@@ -40,16 +35,16 @@ defineState('sign-up-invalid', async (page) => {
   await page.getByText('Enter a name.').waitFor();
 });
 
-defineScreen('code', (page) => requestSignInCode(page, createEmail()));
+defineScreen('code', (page) => requestSignInCode(page, createRandomEmail()));
 
 defineState('code-wrong', async (page) => {
-  const email = createEmail();
+  const email = createRandomEmail();
   await requestSignInCode(page, email);
   await enterWrongCode(page, email);
 });
 
 defineState('code-locked', async (page) => {
-  const email = createEmail();
+  const email = createRandomEmail();
   await requestSignInCode(page, email);
   for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) {
     await enterWrongCode(page, email);
@@ -58,7 +53,7 @@ defineState('code-locked', async (page) => {
 });
 
 defineState('code-no-account', async (page) => {
-  const email = createEmail();
+  const email = createRandomEmail();
   await requestSignInCode(page, email);
   await enterCode(page, await readEmailedCode(email));
   await page.getByText('No account yet').waitFor();

@@ -9,6 +9,7 @@ import {
   createTestPet,
   createTestPhoto,
   createTestUser,
+  LONG_PET_NAME,
 } from '../support/api';
 import { failRequests, getButton, openApp, setOffline, stallRequests } from '../support/app';
 import {
@@ -18,9 +19,7 @@ import {
   PURCHASE_LABEL,
   type FakeStoreSettings,
 } from '../support/billing';
-import { defineScreen, defineState } from '../support/scenes';
-
-const LONG_NAME = 'Sir Reginald Fluffington of Biscuitshire';
+import { defineRequestStates, defineScreen, defineState } from '../support/scenes';
 
 async function openPaywall(page: Page, storeSettings: FakeStoreSettings = {}) {
   const { owner } = await createOwnedAlbum();
@@ -41,9 +40,9 @@ defineState('paywall-no-pet', async (page) => {
 
 defineState('paywall-long-name', async (page) => {
   const owner = await createTestUser();
-  await createTestPet(owner, { name: LONG_NAME });
+  await createTestPet(owner, { name: LONG_PET_NAME });
   await openApp(page, owner, '/paywall');
-  await page.getByText(`More room for ${LONG_NAME}`).waitFor();
+  await page.getByText(`More room for ${LONG_PET_NAME}`).waitFor();
 });
 
 defineState('paywall-member', async (page) => {
@@ -140,7 +139,7 @@ defineState('keep-too-many', async (page) => {
 defineState('keep-held-seats', async (page) => {
   const owner = await createTestUser({ isMember: true });
   const holder = await createTestUser({ isMember: true });
-  for (const name of ['Biscuit', LONG_NAME, 'Miso', 'Pepper', 'Olive', 'Waffles']) {
+  for (const name of ['Biscuit', LONG_PET_NAME, 'Miso', 'Pepper', 'Olive', 'Waffles']) {
     const { inviteCode } = await createTestInvite(owner, await createTestPet(owner, { name }));
     await acceptInvite({ client: holder.client, path: { code: inviteCode } });
   }
@@ -154,14 +153,4 @@ defineState('keep-empty', async (page) => {
   await page.getByText('Everything fits').waitFor();
 });
 
-defineState('keep-loading', async (page) => {
-  await stallRequests(page, '/me/keep-groups');
-  await openApp(page, await createTestUser(), '/keep');
-  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-});
-
-defineState('keep-error', async (page) => {
-  await failRequests(page, '/me/keep-groups');
-  await openApp(page, await createTestUser(), '/keep');
-  await page.getByText('That didn’t load').waitFor();
-});
+defineRequestStates('keep', '/keep', '/me/keep-groups');

@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { deletePet } from '@/network/generated';
 
-import { API_URL } from '../support/addresses';
-import { createTestUser } from '../support/api';
+import { API_URL } from '../support/urls';
+import { createTestUser, LONG_PERSON_NAME } from '../support/api';
 import { getButton } from '../support/app';
 import {
   createReportedAlbum,
@@ -21,7 +21,7 @@ async function openSeededReport(page: Page) {
 
 async function openSuspendDialog(page: Page) {
   const { email } = await createTestUser({
-    displayName: 'Bartholomew Featherstonehaugh-Cholmondle',
+    displayName: LONG_PERSON_NAME,
   });
   await openConsole(page, '/accounts');
   await findAccount(page, email);

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { createOwnedAlbum, getSeededAlbum } from '../support/api';
-import { failRequests, getButton, openApp, stallRequests } from '../support/app';
-import { defineScreen, defineState } from '../support/scenes';
+import { createOwnedAlbum } from '../support/api';
+import { getButton, openApp } from '../support/app';
+import { defineRequestStates, defineScreen, defineState } from '../support/scenes';
+import { openSeededPetScreen } from '../support/album';
 
 async function openSeededGalleries(page: Page) {
-  const { user, pet } = await getSeededAlbum();
-  await openApp(page, user, `/pets/${pet.id}/galleries`);
+  await openSeededPetScreen(page, 'galleries');
   await page.getByText('Beach days').waitFor();
 }
 
@@ -39,16 +39,4 @@ defineState('gallery-new-free-plan', async (page) => {
   await page.getByText('Enter a name.').waitFor();
 });
 
-defineState('galleries-loading', async (page) => {
-  const { owner, pet } = await createOwnedAlbum();
-  await stallRequests(page, `/pets/${pet.id}/galleries`);
-  await openApp(page, owner, `/pets/${pet.id}/galleries`);
-  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-});
-
-defineState('galleries-error', async (page) => {
-  const { owner, pet } = await createOwnedAlbum();
-  await failRequests(page, `/pets/${pet.id}/galleries`);
-  await openApp(page, owner, `/pets/${pet.id}/galleries`);
-  await page.getByText('That didn’t load').waitFor();
-});
+defineRequestStates('galleries', '/pets/:petId/galleries', '/pets/:petId/galleries');

@@ -3,12 +3,10 @@ import { subMinutes } from 'date-fns/subMinutes';
 
 import { listPhotos, type Notification, type Photo } from '@/network/generated';
 
-import { API_URL } from '../support/addresses';
-import { createTestUser, getSeededAlbum } from '../support/api';
-import { failRequests, openApp, setOffline, stallRequests } from '../support/app';
-import { defineScreen, defineState } from '../support/scenes';
-
-const LONG_NAME = 'Sir Bartholomew Wigglesworth the Third!!';
+import { API_URL } from '../support/urls';
+import { createTestUser, getSeededAlbum, LONG_PERSON_NAME, LONG_PET_NAME } from '../support/api';
+import { openApp, setOffline } from '../support/app';
+import { defineRequestStates, defineScreen, defineState } from '../support/scenes';
 
 async function setPushPermission(page: Page, permission: 'granted' | 'denied') {
   await page.addInitScript((value) => localStorage.setItem('pushPermission', value), permission);
@@ -60,12 +58,12 @@ defineState('inbox-long-names', (page) =>
   openMockedInbox(page, (photos) => [
     {
       type: 'caption_changed',
-      actorName: LONG_NAME,
-      petName: LONG_NAME,
+      actorName: LONG_PERSON_NAME,
+      petName: LONG_PET_NAME,
       photos: photos.slice(0, 1),
     },
-    { type: 'photo_under_review', petName: LONG_NAME },
-    { type: 'invite_declined', actorName: LONG_NAME },
+    { type: 'photo_under_review', petName: LONG_PET_NAME },
+    { type: 'invite_declined', actorName: LONG_PERSON_NAME },
     { type: 'report_dismissed' },
   ]),
 );
@@ -76,17 +74,7 @@ defineState('inbox-empty', async (page) => {
   await page.getByText('All quiet for now').waitFor();
 });
 
-defineState('inbox-loading', async (page) => {
-  await stallRequests(page, '/notifications');
-  await openApp(page, await createTestUser(), '/inbox');
-  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-});
-
-defineState('inbox-error', async (page) => {
-  await failRequests(page, '/notifications');
-  await openApp(page, await createTestUser(), '/inbox');
-  await page.getByText('That didn’t load').waitFor();
-});
+defineRequestStates('inbox', '/inbox', '/notifications');
 
 defineState('inbox-offline', async (page) => {
   await openApp(page, await createTestUser());
@@ -113,14 +101,4 @@ defineState('notification-settings-denied', async (page) => {
   await page.getByText('Tell me about').waitFor();
 });
 
-defineState('notification-settings-loading', async (page) => {
-  await stallRequests(page, '/me/push-preferences');
-  await openApp(page, await createTestUser(), '/settings/notifications');
-  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-});
-
-defineState('notification-settings-error', async (page) => {
-  await failRequests(page, '/me/push-preferences');
-  await openApp(page, await createTestUser(), '/settings/notifications');
-  await page.getByText('That didn’t load').waitFor();
-});
+defineRequestStates('notification-settings', '/settings/notifications', '/me/push-preferences');

@@ -2,17 +2,18 @@ import type { Page } from '@playwright/test';
 
 import { acceptInvite, getInvite } from '@/network/generated';
 
-import { API_URL } from '../support/addresses';
+import { API_URL } from '../support/urls';
 import {
   createOwnedAlbum,
   createSharedAlbum,
   createTestInvite,
   createTestUser,
+  LONG_PERSON_NAME,
   type TestUser,
 } from '../support/api';
 import { getButton, openApp, setOffline, stallRequests } from '../support/app';
 import { defineScreen, defineState } from '../support/scenes';
-import { LONG_PERSON_NAME, openSeededPetScreen } from '../support/seats';
+import { openSeededPetScreen } from '../support/album';
 
 const UNKNOWN_CODE = '00000000';
 

@@ -1,6 +1,6 @@
 import { createSharedAlbum, createTestUser, getSeededAlbum } from '../support/api';
-import { failRequests, openApp, stallRequests } from '../support/app';
-import { defineScreen, defineState } from '../support/scenes';
+import { openApp } from '../support/app';
+import { defineRequestStates, defineScreen, defineState } from '../support/scenes';
 
 defineScreen('my-pets', async (page) => {
   const { user } = await getSeededAlbum();
@@ -25,14 +25,4 @@ defineState('my-pets-limit-reached', async (page) => {
   await page.getByText('Upgrade to add another pet').waitFor();
 });
 
-defineState('my-pets-loading', async (page) => {
-  await stallRequests(page, '/pets');
-  await openApp(page, await createTestUser());
-  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-});
-
-defineState('my-pets-error', async (page) => {
-  await failRequests(page, '/pets');
-  await openApp(page, await createTestUser());
-  await page.getByText('That didn’t load').waitFor();
-});
+defineRequestStates('my-pets', '/', '/pets');

@@ -1,7 +1,7 @@
 import { createTestUser } from '../support/api';
-import { failRequests, getButton, openApp, stallRequests } from '../support/app';
+import { getButton, openApp } from '../support/app';
 import { addPasskey, addVirtualAuthenticator } from '../support/passkeys';
-import { defineScreen, defineState } from '../support/scenes';
+import { defineRequestStates, defineScreen, defineState } from '../support/scenes';
 
 defineScreen('passkeys', async (page) => addPasskey(page, await createTestUser()));
 
@@ -22,17 +22,7 @@ defineState('passkeys-duplicate', async (page) => {
   await page.getByText('couldn’t save a passkey').waitFor();
 });
 
-defineState('passkeys-loading', async (page) => {
-  await stallRequests(page, '/passkeys');
-  await openApp(page, await createTestUser(), '/settings/passkeys');
-  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-});
-
-defineState('passkeys-error', async (page) => {
-  await failRequests(page, '/passkeys');
-  await openApp(page, await createTestUser(), '/settings/passkeys');
-  await page.getByText('That didn’t load').waitFor();
-});
+defineRequestStates('passkeys', '/settings/passkeys', '/passkeys');
 
 defineState('passkeys-sign-in-cancelled', async (page) => {
   await addVirtualAuthenticator(page);

@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { createOwnedAlbum, createTestPet, createTestUser, getSeededAlbum } from '../support/api';
+import { createOwnedAlbum, createTestPet, createTestUser, LONG_PET_NAME } from '../support/api';
 import { getButton, openApp, stallRequests } from '../support/app';
 import { downgradeUser } from '../support/billing';
 import { defineScreen, defineState } from '../support/scenes';
+import { openSeededPetScreen } from '../support/album';
 
 async function openSeededPetForm(page: Page) {
-  const { user, pet } = await getSeededAlbum();
-  await openApp(page, user, `/pets/${pet.id}/edit`);
+  await openSeededPetScreen(page, 'edit');
   await getButton(page, 'Change cover').waitFor();
 }
 
@@ -52,7 +52,7 @@ defineState('pet-form-delete', async (page) => {
 
 defineState('pet-form-read-only', async (page) => {
   const { owner } = await createOwnedAlbum({ isMember: true });
-  const pet = await createTestPet(owner, { name: 'Lady Marmalade Whiskerton of Pawsborough' });
+  const pet = await createTestPet(owner, { name: LONG_PET_NAME });
   await downgradeUser(owner);
   await openApp(page, owner, `/pets/${pet.id}/edit`);
   await page.getByText('Editing is paused').waitFor();

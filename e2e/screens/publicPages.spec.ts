@@ -1,4 +1,4 @@
-import { API_URL } from '../support/addresses';
+import { API_URL } from '../support/urls';
 import { defineScreen, defineState } from '../support/scenes';
 
 for (const name of ['terms', 'privacy', 'support']) {

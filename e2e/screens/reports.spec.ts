@@ -9,12 +9,11 @@ import {
   createTestSeat,
   createTestUser,
   getSeededAlbum,
+  LONG_PERSON_NAME,
 } from '../support/api';
-import { failRequests, getButton, openApp, setOffline, stallRequests } from '../support/app';
+import { getButton, openApp, setOffline } from '../support/app';
 import { createReportedAlbum, openReportSheet, submitReport } from '../support/moderation';
-import { defineScreen, defineState } from '../support/scenes';
-
-const LONG_NAME = 'Bartholomew Featherstonehaugh-Cholmondle';
+import { defineRequestStates, defineScreen, defineState } from '../support/scenes';
 
 async function openSheetAsHolder(page: Page) {
   const { holder, photo } = await createSharedAlbum();
@@ -23,12 +22,12 @@ async function openSheetAsHolder(page: Page) {
 
 async function openBlockList(page: Page) {
   const { owner, pet } = await createOwnedAlbum();
-  for (const displayName of [LONG_NAME, 'Tom']) {
+  for (const displayName of [LONG_PERSON_NAME, 'Tom']) {
     const { seat } = await createTestSeat(owner, pet, { displayName });
     await createBlock({ client: owner.client, body: { seatId: seat.id } });
   }
   await openApp(page, owner, '/settings/blocked');
-  await page.getByText(LONG_NAME).waitFor();
+  await page.getByText(LONG_PERSON_NAME).waitFor();
 }
 
 defineScreen('report-sheet', async (page) => {
@@ -88,7 +87,7 @@ defineScreen('blocked-people', openBlockList);
 
 defineState('blocked-people-unblock', async (page) => {
   await openBlockList(page);
-  await page.getByText(LONG_NAME).click();
+  await page.getByText(LONG_PERSON_NAME).click();
   await page.getByText('Earlier seats don’t come back').waitFor();
 });
 
@@ -108,15 +107,5 @@ for (const { name, path, apiPath, emptyTitle } of LIST_SCREENS) {
     await page.getByText(emptyTitle).waitFor();
   });
 
-  defineState(`${name}-loading`, async (page) => {
-    await stallRequests(page, apiPath);
-    await openApp(page, await createTestUser(), path);
-    await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-  });
-
-  defineState(`${name}-error`, async (page) => {
-    await failRequests(page, apiPath);
-    await openApp(page, await createTestUser(), path);
-    await page.getByText('That didn’t load').waitFor();
-  });
+  defineRequestStates(name, path, apiPath);
 }

@@ -1,13 +1,17 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import { getTiles, openSeededAlbum } from '../support/album';
-import { createOwnedAlbum, createTestPet, createTestPhoto, createTestSeat } from '../support/api';
-import { failRequests, getButton, openApp, setOffline, stallRequests } from '../support/app';
+import {
+  createOwnedAlbum,
+  createTestPet,
+  createTestPhoto,
+  createTestSeat,
+  createTestVideo,
+  LONG_PERSON_NAME,
+} from '../support/api';
+import { getButton, openApp, setOffline } from '../support/app';
 import { downgradeUser } from '../support/billing';
-import { defineScreen, defineState } from '../support/scenes';
-import { LONG_PERSON_NAME } from '../support/seats';
+import { defineRequestStates, defineScreen, defineState } from '../support/scenes';
 
 function openSeededQueue(page: Page) {
   return openSeededAlbum(page, { subpath: '/review' });
@@ -37,8 +41,7 @@ defineState('review-queue-offline', async (page) => {
 defineState('review-queue-video-long-name', async (page) => {
   const { owner, pet } = await createOwnedAlbum({ isMember: true });
   const { holder } = await createTestSeat(owner, pet, { displayName: LONG_PERSON_NAME });
-  const file = new Blob([await readFile('server/dev/seed/clip.mp4')]);
-  await createTestPhoto(holder, pet, { file, mediaType: 'video' });
+  await createTestVideo(holder, pet);
   await openApp(page, owner, `/pets/${pet.id}/review`);
   await getTiles(page).waitFor();
 });
@@ -59,16 +62,4 @@ defineState('review-queue-empty', async (page) => {
   await page.getByText('All caught up').waitFor();
 });
 
-defineState('review-queue-loading', async (page) => {
-  const { owner, pet } = await createOwnedAlbum();
-  await stallRequests(page, `/pets/${pet.id}/photos`);
-  await openApp(page, owner, `/pets/${pet.id}/review`);
-  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-});
-
-defineState('review-queue-error', async (page) => {
-  const { owner, pet } = await createOwnedAlbum();
-  await failRequests(page, `/pets/${pet.id}/photos`);
-  await openApp(page, owner, `/pets/${pet.id}/review`);
-  await page.getByText('That didn’t load').waitFor();
-});
+defineRequestStates('review-queue', '/pets/:petId/review', '/pets/:petId/photos');

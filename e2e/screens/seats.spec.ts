@@ -2,18 +2,23 @@ import type { Page } from '@playwright/test';
 
 import { leaveAlbum, revokeSeat, type SeatList } from '@/network/generated';
 
-import { API_URL } from '../support/addresses';
-import { expectImageLoaded, getTiles, openSeededAlbum } from '../support/album';
+import { API_URL } from '../support/urls';
+import {
+  expectImageLoaded,
+  getTiles,
+  openSeededAlbum,
+  openSeededPetScreen,
+} from '../support/album';
 import {
   createOwnedAlbum,
   createSharedAlbum,
   createTestInvite,
   createTestSeat,
+  LONG_PERSON_NAME,
 } from '../support/api';
-import { failRequests, getButton, openApp, setOffline, stallRequests } from '../support/app';
+import { getButton, openApp, setOffline } from '../support/app';
 import { downgradeUser } from '../support/billing';
-import { defineScreen, defineState } from '../support/scenes';
-import { LONG_PERSON_NAME, openSeededPetScreen } from '../support/seats';
+import { defineRequestStates, defineScreen, defineState } from '../support/scenes';
 
 async function selectSeat(page: Page, name: string) {
   await getButton(page, new RegExp(`^${name}`)).click();
@@ -42,19 +47,7 @@ defineState('seats-empty', async (page) => {
   await page.getByText('Only you can see Biscuit').waitFor();
 });
 
-defineState('seats-loading', async (page) => {
-  const { owner, pet } = await createOwnedAlbum();
-  await stallRequests(page, `/pets/${pet.id}/seats`);
-  await openApp(page, owner, `/pets/${pet.id}/seats`);
-  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-});
-
-defineState('seats-error', async (page) => {
-  const { owner, pet } = await createOwnedAlbum();
-  await failRequests(page, `/pets/${pet.id}/seats`);
-  await openApp(page, owner, `/pets/${pet.id}/seats`);
-  await page.getByText('That didn’t load').waitFor();
-});
+defineRequestStates('seats', '/pets/:petId/seats', '/pets/:petId/seats');
 
 defineScreen('seat-detail', openSeededSeat);
 

@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { createExport, getAccount } from '@/network/generated';
 
-import { API_URL } from '../support/addresses';
+import { API_URL } from '../support/urls';
 import { createSharedAlbum, createTestUser, getSeededAlbum } from '../support/api';
-import { failRequests, getButton, openApp, setOffline, stallRequests } from '../support/app';
-import { defineScreen, defineState } from '../support/scenes';
+import { getButton, openApp, setOffline } from '../support/app';
+import { defineRequestStates, defineScreen, defineState } from '../support/scenes';
 
 async function openSettings(page: Page) {
   const { user } = await getSeededAlbum();
@@ -64,14 +64,4 @@ defineState('settings-sign-out-offline', async (page) => {
   await getButton(page, 'Sign out on this phone').waitFor();
 });
 
-defineState('settings-loading', async (page) => {
-  await stallRequests(page, '/me');
-  await openApp(page, await createTestUser(), '/settings');
-  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-});
-
-defineState('settings-error', async (page) => {
-  await failRequests(page, '/me');
-  await openApp(page, await createTestUser(), '/settings');
-  await page.getByText('That didn’t load').waitFor();
-});
+defineRequestStates('settings', '/settings', '/me');

@@ -9,6 +9,7 @@ import {
   createTestPet,
   createTestUser,
   getSeededAlbum,
+  LONG_PET_NAME,
 } from '../support/api';
 import { failRequests, getButton, openApp, setOffline, stallRequests } from '../support/app';
 import { defineScreen, defineState } from '../support/scenes';
@@ -42,7 +43,7 @@ defineScreen('upload', async (page) => {
 
 defineState('upload-empty', async (page) => {
   const owner = await createTestUser();
-  const pet = await createTestPet(owner, { name: 'Sir Biscuit Wigglesworth of Pawsborough' });
+  const pet = await createTestPet(owner, { name: LONG_PET_NAME });
   await openApp(page, owner, `/pets/${pet.id}/upload`);
   await page.getByText('Only you will see these.').waitFor();
 });

@@ -26,3 +26,9 @@ export async function openSeededAlbum(
   await openApp(page, user, `/pets/${pet.id}${subpath}`);
   await getTiles(page).first().waitFor();
 }
+
+/** Opens a screen under `/pets/:id` as the owner of the seeded album. */
+export async function openSeededPetScreen(page: Page, subpath: string) {
+  const { user, pet } = await getSeededAlbum();
+  await openApp(page, user, `/pets/${pet.id}/${subpath}`);
+}

@@ -20,15 +20,24 @@ import {
 } from '@/network/generated';
 import { createClient } from '@/network/generated/client';
 
-import { API_URL } from './addresses';
+import { API_URL } from './urls';
+import { readFile } from 'node:fs/promises';
+
+/** Both have the maximum length of 40 characters. */
+export const LONG_PERSON_NAME = 'Great-aunt Wilhelmina Featherstonehaughs';
+export const LONG_PET_NAME = 'Sir Bartholomew Whiskerington the Second';
 
 export const devApi = axios.create({ baseURL: `${API_URL}/dev` });
 
 export type TestUser = Awaited<ReturnType<typeof createTestUser>>;
 
+export function createRandomEmail() {
+  return `${randomUUID().slice(0, 8)}@example.com`;
+}
+
 /** Starts a session for `email`, and creates the account if it is new. */
 export async function createTestUser({
-  email = `${randomUUID().slice(0, 8)}@example.com`,
+  email = createRandomEmail(),
   displayName = 'Maya',
   isMember = false,
 } = {}) {
@@ -73,6 +82,11 @@ export async function createTestPhoto(
     ...fields,
   };
   return (await createPhoto({ client, body })).data;
+}
+
+export async function createTestVideo(uploader: TestUser, pet: Pet) {
+  const file = new Blob([await readFile('server/dev/seed/clip.mp4')]);
+  return createTestPhoto(uploader, pet, { file, mediaType: 'video' });
 }
 
 export async function createTestInvite(

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { API_URL } from './addresses';
+import { API_URL } from './urls';
 import type { TestUser } from './api';
 
 /** Opens the app at `path`, signed in as `user`. */

@@ -1,17 +1,15 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import { createReport, type ReportInput } from '@/network/generated';
 
-import { API_URL } from './addresses';
-import { createSharedAlbum, devApi, type TestUser } from './api';
+import { API_URL } from './urls';
+import { createRandomEmail, createSharedAlbum, devApi, type TestUser } from './api';
 import { getButton, openApp } from './app';
 import { readEmailedCode } from './signIn';
 
 /** A new moderator each time, because one email gets only 5 codes in 15 minutes. */
 export async function createTestModerator() {
-  const email = `${randomUUID().slice(0, 8)}@example.com`;
+  const email = createRandomEmail();
   await devApi.post('/sessions', { email, displayName: 'Noor', isModerator: true });
   return { email };
 }

@@ -1,7 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
-import { API_URL } from './addresses';
+import { API_URL } from './urls';
+import { createOwnedAlbum } from './api';
+import { failRequests, openApp, stallRequests } from './app';
 
 const VIEWPORTS = [
   { width: 412, height: 892 },
@@ -14,7 +16,7 @@ const COLOR_SCHEMES = ['light', 'dark'] as const;
 type ArrangeScene = (page: Page) => Promise<unknown>;
 
 /** Waits until images have loaded, finite animations have ended and nothing moves between frames. */
-async function waitUntilSettled(page: Page) {
+async function waitForStableLayout(page: Page) {
   await page.waitForFunction(() =>
     [...document.images].every((image) => {
       // A lazy image below the fold would never complete.
@@ -53,7 +55,7 @@ async function saveScreenshots(page: Page, name: string) {
     await page.setViewportSize(viewport);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
-      await waitUntilSettled(page);
+      await waitForStableLayout(page);
       await page.screenshot({
         path: `screenshots/${colorScheme}-${viewport.width}/${name}.png`,
         fullPage: isServerPage,
@@ -63,7 +65,7 @@ async function saveScreenshots(page: Page, name: string) {
 }
 
 async function listAccessibilityViolations(page: Page) {
-  await waitUntilSettled(page);
+  await waitForStableLayout(page);
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
     .setLegacyMode()
@@ -91,4 +93,23 @@ export function defineScreen(name: string, arrangeScene: ArrangeScene) {
 /** Another state of a screen. `npm run screenshots` checks and captures it. */
 export function defineState(name: string, arrangeScene: ArrangeScene) {
   defineScene(name, '@state', arrangeScene);
+}
+
+/** The states of the screen at `path` while its request to `apiPath` is pending and after it fails. */
+export function defineRequestStates(name: string, path: string, apiPath: string) {
+  async function openScreen(page: Page, interceptRequests: typeof failRequests) {
+    const { owner, pet } = await createOwnedAlbum();
+    await interceptRequests(page, apiPath.replace(':petId', pet.id));
+    await openApp(page, owner, path.replace(':petId', pet.id));
+  }
+
+  defineState(`${name}-loading`, async (page) => {
+    await openScreen(page, stallRequests);
+    await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  });
+
+  defineState(`${name}-error`, async (page) => {
+    await openScreen(page, failRequests);
+    await page.getByText('That didn’t load').waitFor();
+  });
 }

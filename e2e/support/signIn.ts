@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { devApi } from './api';
+import { createRandomEmail, devApi } from './api';
 import { getButton } from './app';
 
 export async function readEmailedCode(email: string): Promise<string> {
@@ -21,4 +21,15 @@ export async function enterCode(page: Page, code: string) {
   const response = page.waitForResponse('**/auth/code/verify');
   await page.getByRole('textbox', { name: '6-digit code' }).fill(code);
   await response;
+}
+
+/** Creates an account with a random email, starting on the sign-in screen. */
+export async function signUp(page: Page) {
+  const email = createRandomEmail();
+  await getButton(page, 'Create an account').click();
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Ana');
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await getButton(page, 'Email me a code').click();
+  await page.getByText('Check your email').waitFor();
+  await enterCode(page, await readEmailedCode(email));
 }

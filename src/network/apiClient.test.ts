@@ -20,7 +20,7 @@ beforeEach(() => {
 });
 
 describe('a request with an expired access token', () => {
-  it('is repeated with a new token', async () => {
+  it('is retried with a new token', async () => {
     const { data } = await getAccount();
 
     expect(data.id).toBe('maya');

@@ -90,7 +90,7 @@ describe('Pet Album', () => {
     expect(await screen.findByText('That didn’t load')).toBeOnTheScreen();
   });
 
-  it('asks the owner of an empty album for a first photo', async () => {
+  it('shows the owner the empty state of an album without photos', async () => {
     mockAlbum({ pet: createTestPet({ photoCount: 0 }), photos: [] });
 
     await renderApp('/pets/biscuit');
@@ -160,7 +160,7 @@ describe('jump to a month', () => {
     expect(getLastPhotoQuery()).toEqual({ month: '2018-04' });
   });
 
-  it('then loads the newer months above it', async () => {
+  it('loads the newer months above the chosen month', async () => {
     mockAlbum();
     mockResponse('GET /pets/biscuit/months', { items: [{ month: '2018-04', photoCount: 1 }] });
     await openAlbum();

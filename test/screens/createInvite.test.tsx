@@ -28,7 +28,7 @@ describe('invite form', () => {
     ]);
   });
 
-  it('leads to the code of the new invite', async () => {
+  it('navigates to the code of the new invite', async () => {
     mockSeats([]);
     mockResponse('POST /pets/biscuit/seats', createInvitedSeat());
     await renderApp(FORM_PATH);

@@ -12,7 +12,7 @@ async function enterConfirmation(text: string) {
 }
 
 describe('Delete account', () => {
-  it('names only the own pets among what will go', async () => {
+  it('lists only the user’s own pets for deletion', async () => {
     const items = [
       createTestPet({ photoCount: 248 }),
       createSharedPet({ id: 'miso', name: 'Miso' }),

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { KeepGroup } from '@/network/generated';
 
-import { createTestAccount, createTestPet } from '../support/factories';
+import { createReadOnlyPet, createTestAccount, createTestPet } from '../support/factories';
 import { getRequests, mockError, mockResponse } from '../support/mockApi';
 import { pressControl, renderApp } from '../support/renderApp';
 
@@ -97,7 +97,7 @@ describe('Choose what to keep', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
-  it('says when everything fits the plan', async () => {
+  it('shows the empty state when nothing exceeds the plan', async () => {
     mockResponse('GET /me/keep-groups', { items: [] });
 
     await renderApp('/keep');
@@ -124,7 +124,7 @@ describe('the plan card in Settings', () => {
   it.each([
     ['Upgrade', '/paywall'],
     [/Choose what to keep/, '/keep'],
-  ])('leads from %s to %s', async (controlName, expectedPath) => {
+  ])('navigates from %s to %s', async (controlName, expectedPath) => {
     const { getPathname } = await renderApp('/settings');
 
     await pressControl(controlName);
@@ -134,13 +134,8 @@ describe('the plan card in Settings', () => {
 });
 
 describe('the notice on a read-only album', () => {
-  it('leads to the choice when the user’s own plan is the reason', async () => {
-    const { capabilities } = createTestPet();
-    const pet = createTestPet({
-      readOnlyReason: 'own_plan',
-      capabilities: { ...capabilities, edit: false },
-    });
-    mockResponse('GET /pets/biscuit', pet);
+  it('navigates to the choice when the user’s own plan is the reason', async () => {
+    mockResponse('GET /pets/biscuit', createReadOnlyPet());
     const { getPathname } = await renderApp('/pets/biscuit/edit');
 
     await pressControl('Choose what to keep');

@@ -56,7 +56,7 @@ describe('Inbox', () => {
     ['We removed the photo', '/settings/reports', { type: 'report_upheld' }],
     ['doesn’t break our rules', '/settings/reports', { type: 'report_dismissed' }],
     ['Your export is ready', '/settings/export', { type: 'export_ready' }],
-  ])('leads from "%s" to %s', async (text, expectedPath, notification) => {
+  ])('navigates from "%s" to %s', async (text, expectedPath, notification) => {
     mockInbox([notification]);
     await renderApp('/inbox');
 

@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import { mockAlbum } from '../support/albumApi';
-import { createTestPet } from '../support/factories';
+import { createReadOnlyPet } from '../support/factories';
 import { getRequests, mockError, mockResponse, onRoute } from '../support/mockApi';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 import {
@@ -77,8 +77,7 @@ describe('Manage Seats', () => {
   });
 
   it('offers no Invite without the edit capability', async () => {
-    const pet = createTestPet({ readOnlyReason: 'own_plan' });
-    mockSeats([], { pet: { ...pet, capabilities: { ...pet.capabilities, edit: false } } });
+    mockSeats([], { pet: createReadOnlyPet() });
 
     await renderApp('/pets/biscuit/seats');
 

@@ -5,7 +5,7 @@ import { getRequests, mockError, mockResponse } from '../support/mockApi';
 import { pressControl, renderApp } from '../support/renderApp';
 
 describe('My Pets', () => {
-  it('invites a new user to add a first pet', async () => {
+  it('shows the empty state to a user without pets', async () => {
     await renderApp('/');
 
     expect(await screen.findByText('Add your first pet')).toBeOnTheScreen();

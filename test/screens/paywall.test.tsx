@@ -149,7 +149,7 @@ describe('Paywall', () => {
     expect(screen.getByRole('button', { name: PURCHASE_LABEL })).toBeDisabled();
   });
 
-  it('sells nothing to a suspended account', async () => {
+  it('hides Purchase from a suspended account', async () => {
     mockResponse('GET /me', createTestAccount({ isSuspended: true }));
 
     await renderApp('/paywall');

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   createPhotoPage,
+  createReadOnlyPet,
   createSharedPet,
   createTestPet,
   createTestPhoto,
@@ -59,7 +60,7 @@ describe('creating a pet', () => {
     });
   });
 
-  it('leads to the album', async () => {
+  it('navigates to the album', async () => {
     const { getPathname } = await renderFilledForm();
 
     await pressControl('Save');
@@ -201,7 +202,7 @@ describe('editing a pet', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sir Biscuit');
   });
 
-  it('says what deletion loses', async () => {
+  it('shows the photo and seat counts before deletion', async () => {
     mockUploadTarget(createTestPet({ photoCount: 12, holderCount: 2 }));
     await renderApp('/pets/biscuit/edit');
 
@@ -222,8 +223,7 @@ describe('editing a pet', () => {
   });
 
   it('offers only deletion for a read-only pet', async () => {
-    const pet = createTestPet({ readOnlyReason: 'own_plan' });
-    mockUploadTarget({ ...pet, capabilities: { ...pet.capabilities, edit: false } });
+    mockUploadTarget(createReadOnlyPet());
 
     await renderApp('/pets/biscuit/edit');
 

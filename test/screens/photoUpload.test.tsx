@@ -19,7 +19,7 @@ const VIDEO = { 'clip.mp4': createMovieFixture() };
 beforeEach(() => mockUploadTarget());
 
 describe('Photo Upload', () => {
-  it('leads to the album on submit', async () => {
+  it('navigates to the album on submit', async () => {
     const { getPathname } = await renderPickedFiles();
 
     await pressControl('Add 1 photo');
@@ -122,7 +122,7 @@ describe('picking files', () => {
     expect(services.fileTransfer.deleteFile.mock.calls).toEqual([['a.jpg'], ['b.jpg']]);
   });
 
-  it('leaves out an unreadable file and keeps the others', async () => {
+  it('skips an unreadable file and keeps the others', async () => {
     await renderPickedFiles(
       createPickerServices({ 'notes.jpg': Buffer.from('text'), ...TWO_PHOTOS }),
     );

@@ -51,7 +51,7 @@ describe('a purchase that the server missed', () => {
     expect(screen.queryByText(/another Lapful account/)).toBeNull();
   });
 
-  it('lifts the limits when the user returns after a pending payment completed', async () => {
+  it('applies the member limits when the user returns after a pending payment completed', async () => {
     const { services } = await renderApp('/');
     await screen.findByText('Upgrade to add another pet');
     services.billing.getEntitlement.mockResolvedValue(STORE_ENTITLEMENT);

@@ -103,7 +103,7 @@ describe('My reports', () => {
     expect(await screen.findByText('We’ll answer by 5 March at 09:30.')).toBeOnTheScreen();
   });
 
-  it('apologizes for a missed deadline', async () => {
+  it('marks a report past its deadline as overdue', async () => {
     await openReportList(createTestReport({ deadlineAt: '2020-01-01T12:00:00.000Z' }));
 
     expect(await screen.findByText(/Sorry, our answer was due/)).toBeOnTheScreen();

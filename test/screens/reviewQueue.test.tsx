@@ -6,7 +6,7 @@ import type { Photo } from '@/network/generated';
 import { invalidatePet } from '@/query/invalidation';
 
 import { mockAlbum } from '../support/albumApi';
-import { createTestPet, createTestPhoto } from '../support/factories';
+import { createReadOnlyPet, createTestPet, createTestPhoto } from '../support/factories';
 import { getRequests, mockError, mockResponse } from '../support/mockApi';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 
@@ -110,9 +110,7 @@ describe('Review Queue', () => {
   });
 
   it('allows only rejection in a read-only album', async () => {
-    const pet = createTestPet({ readOnlyReason: 'own_plan' });
-
-    await openQueue(undefined, { ...pet, capabilities: { ...pet.capabilities, edit: false } });
+    await openQueue(undefined, createReadOnlyPet());
 
     expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Reject' })).toBeEnabled();

@@ -20,7 +20,7 @@ describe('Search', () => {
     expect(getPhotoQueries()).toEqual([{}, { search: '100% & café' }]);
   });
 
-  it('narrows by media type and uploader', async () => {
+  it('filters by media type and uploader', async () => {
     mockAlbum();
     mockResponse('GET /pets/biscuit/uploaders', { items: [{ id: 'rose', displayName: 'Rose' }] });
     await renderApp('/pets/biscuit/search');

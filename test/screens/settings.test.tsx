@@ -48,7 +48,7 @@ describe('Settings', () => {
     [/My reports/, '/settings/reports'],
     [/Blocked people/, '/settings/blocked'],
     [/Delete account/, '/settings/delete'],
-  ])('leads from the row %s to %s', async (rowName, expectedPathname) => {
+  ])('navigates from the row %s to %s', async (rowName, expectedPathname) => {
     const { getPathname } = await renderApp('/settings');
 
     await pressControl(rowName);

@@ -35,7 +35,7 @@ describe('Sign in', () => {
     expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
   });
 
-  it('submits a pasted code by itself', async () => {
+  it('submits a pasted code automatically', async () => {
     await openCodeScreen();
 
     await enterText('6-digit code', '123 456');
@@ -57,7 +57,7 @@ describe('Sign in', () => {
     );
   });
 
-  it('empties the boxes for a retry after a wrong code', async () => {
+  it('clears the input after a wrong code', async () => {
     mockError('POST /auth/code/verify', 401, 'invalid_code');
     await openCodeScreen();
 
@@ -77,7 +77,7 @@ describe('Sign in', () => {
     expect(screen.getByText('Too many wrong codes. Try again in 14 minutes.')).toBeOnTheScreen();
   });
 
-  it('sends a new code once the resend timer has run out', async () => {
+  it('sends a new code once the resend timer has expired', async () => {
     await openCodeScreen();
     await advanceTime(31_000);
 
@@ -131,7 +131,7 @@ describe('launch', () => {
     expect(await screen.findByText('My Pets')).toBeOnTheScreen();
   });
 
-  it('leads from an unknown link to My Pets', async () => {
+  it('navigates from an unknown link to My Pets', async () => {
     const { getPathname } = await renderApp('/no/such/screen');
 
     await pressControl('Go to My Pets');

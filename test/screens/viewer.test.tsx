@@ -146,7 +146,7 @@ describe('Photo Viewer', () => {
     expect(await screen.findByText('You, Grandma')).toBeOnTheScreen();
   });
 
-  it('lets the owner lift Family only from a photo in no gallery', async () => {
+  it('sets the audience of a photo in no gallery to everyone', async () => {
     mockResponse('GET /pets/biscuit/viewers', { items: [] });
     mockResponse('PATCH /photos/photo-1', createTestPhoto());
     await openViewer([createTestPhoto({ audience: 'family' })]);
@@ -170,7 +170,7 @@ describe('Photo Viewer', () => {
     expect(getDisplayImages()).toHaveLength(1);
   });
 
-  it('says so when a linked photo no longer exists', async () => {
+  it('shows the not-found state for a deleted photo', async () => {
     mockError('GET /photos/photo-1', 404, 'not_found');
 
     await renderApp('/photos/photo-1');
@@ -182,7 +182,7 @@ describe('Photo Viewer', () => {
 describe('a video', () => {
   const video = createTestPhoto({ mediaType: 'video' });
 
-  it('starts playing by itself', async () => {
+  it('starts playing automatically', async () => {
     await openViewer([video]);
 
     expect(fakeVideoPlayer.play).toHaveBeenCalledTimes(1);

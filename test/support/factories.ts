@@ -54,6 +54,12 @@ export function createTestPet(overrides: Partial<Pet> = {}): Pet {
   };
 }
 
+/** Biscuit after a downgrade has left it over the owner's pet limit. */
+export function createReadOnlyPet(): Pet {
+  const pet = createTestPet({ readOnlyReason: 'own_plan' });
+  return { ...pet, capabilities: { ...pet.capabilities, edit: false, upload: false } };
+}
+
 /** Biscuit as the holder of a default Friends seat gets it. */
 export function createSharedPet(overrides: Partial<Pet> = {}): Pet {
   return createTestPet({

@@ -1,19 +1,17 @@
 import type { Pet } from '@/network/generated';
 
-import { createPhotoPage, createTestGallery, createTestPet } from './factories';
+import { createTestPet } from './factories';
 import { createPickerServices, mockUploadChecks } from './fakeMedia';
 import { createJpegFixture } from './mediaFixtures';
 import { mockResponse } from './mockApi';
 import { advanceTime, pressControl, renderApp } from './renderApp';
+import { mockAlbum } from './albumApi';
 
 export const APRIL_JPEG = createJpegFixture({ dateTimeOriginal: '2023:04:21 19:55:33' });
 
-/** Answers what the forms of this pet request, and the empty album that they lead to. */
+/** Mocks the requests of the edit and upload forms of `pet`, and of its empty album. */
 export function mockUploadTarget(pet: Pet = createTestPet()) {
-  mockResponse('GET /pets/biscuit', pet);
-  mockResponse('GET /pets/biscuit/galleries', { items: [createTestGallery()] });
-  mockResponse('GET /pets/biscuit/photos', createPhotoPage([]));
-  mockResponse('GET /pets/biscuit/memory', { memory: null });
+  mockAlbum({ pet, photos: [] });
   mockResponse('GET /pets/biscuit/viewers', { items: [] });
   mockUploadChecks();
 }

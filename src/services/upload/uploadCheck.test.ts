@@ -48,7 +48,7 @@ describe('checkBatch', () => {
     expect(listRefusalCodes(results)).toEqual([undefined, 'quota_exceeded', undefined]);
   });
 
-  it('stops asking once the album is full', async () => {
+  it('sends no further check after quota_exceeded', async () => {
     mockUploadChecks({ freeBytes: 0 });
 
     await checkBatch(pet, createBatch(100));
@@ -74,7 +74,7 @@ describe('checkBatch', () => {
     expect(listRefusalCodes(results)).toEqual([undefined]);
   });
 
-  it('reduces a live photo to its still where the album takes no video', async () => {
+  it('reduces a live photo to its still if the plan excludes video', async () => {
     mockUploadChecks({ allowsVideo: false });
 
     const results = await checkBatch(pet, [createTestClip('a', 'live')]);

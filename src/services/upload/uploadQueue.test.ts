@@ -121,13 +121,21 @@ describe('upload queue', () => {
     expect(listStatuses()).toEqual(['sending']);
   });
 
-  it('aborts a cancelled file and gives its slot to the next', async () => {
+  it('aborts the transfer of a cancelled file', async () => {
     setTransferDuration(1000);
     await enqueuePhotos(4);
 
     removeUploads(getUploads().slice(0, 1));
 
     expect(fileTransfer.upload.mock.calls[0]?.[0].signal?.aborted).toBe(true);
+  });
+
+  it('starts the next file when one is cancelled', async () => {
+    setTransferDuration(1000);
+    await enqueuePhotos(4);
+
+    removeUploads(getUploads().slice(0, 1));
+
     expect(listStatuses()).toEqual(['sending', 'sending', 'sending']);
   });
 

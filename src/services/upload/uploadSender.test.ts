@@ -119,7 +119,7 @@ describe('createUploadSender', () => {
     await expect(sendUpload({})).rejects.toThrow('POST /uploads failed with status 422');
   });
 
-  it('sends an unchecked live photo as a still where the album takes no video', async () => {
+  it('sends an unchecked live photo as a still if the plan excludes video', async () => {
     mockUploadChecks({ allowsVideo: false });
     const { sendUpload, listRequests } = createTestSender({ media: createTestClip('a', 'live') });
 
