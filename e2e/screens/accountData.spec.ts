@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { createExport } from '@/network/generated';
 
-import { API_URL } from '../support/urls';
 import { createSharedAlbum, createTestUser, getSeededAlbum } from '../support/api';
 import { getButton, openApp, setOffline } from '../support/app';
 import { defineRequestStates, defineScreen, defineState } from '../support/scenes';
+import { API_URL } from '../support/urls';
 
 async function openExportWithStatus(page: Page, status: 'queued' | 'failed' | 'expired') {
   const items = [{ id: 'export-1', status, progress: 0.42, createdAt: new Date().toISOString() }];

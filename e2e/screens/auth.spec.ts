@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
+import { createRandomEmail } from '../support/api';
 import { getButton, setOffline } from '../support/app';
 import { defineScreen, defineState } from '../support/scenes';
 import { enterCode, readEmailedCode, requestSignInCode } from '../support/signIn';
-import { createRandomEmail } from '../support/api';
 
 async function enterWrongCode(page: Page, email: string) {
   await enterCode(page, (await readEmailedCode(email)) === '000000' ? '111111' : '000000');

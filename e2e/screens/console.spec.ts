@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 
 import { deletePet } from '@/network/generated';
 
-import { API_URL } from '../support/urls';
 import { createTestUser, LONG_PERSON_NAME } from '../support/api';
 import { getButton } from '../support/app';
 import {
@@ -12,6 +11,7 @@ import {
   submitConsoleCode,
 } from '../support/moderation';
 import { defineScreen, defineState } from '../support/scenes';
+import { API_URL } from '../support/urls';
 
 async function openSeededReport(page: Page) {
   await openConsole(page);

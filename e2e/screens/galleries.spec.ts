@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { openSeededPetScreen } from '../support/album';
 import { createOwnedAlbum } from '../support/api';
 import { getButton, openApp } from '../support/app';
 import { defineRequestStates, defineScreen, defineState } from '../support/scenes';
-import { openSeededPetScreen } from '../support/album';
 
 async function openSeededGalleries(page: Page) {
   await openSeededPetScreen(page, 'galleries');

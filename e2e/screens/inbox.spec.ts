@@ -3,10 +3,10 @@ import { subMinutes } from 'date-fns/subMinutes';
 
 import { listPhotos, type Notification, type Photo } from '@/network/generated';
 
-import { API_URL } from '../support/urls';
 import { createTestUser, getSeededAlbum, LONG_PERSON_NAME, LONG_PET_NAME } from '../support/api';
 import { openApp, setOffline } from '../support/app';
 import { defineRequestStates, defineScreen, defineState } from '../support/scenes';
+import { API_URL } from '../support/urls';
 
 async function setPushPermission(page: Page, permission: 'granted' | 'denied') {
   await page.addInitScript((value) => localStorage.setItem('pushPermission', value), permission);

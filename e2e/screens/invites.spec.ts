@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { acceptInvite, getInvite } from '@/network/generated';
 
-import { API_URL } from '../support/urls';
+import { openSeededPetScreen } from '../support/album';
 import {
   createOwnedAlbum,
   createSharedAlbum,
@@ -13,7 +13,7 @@ import {
 } from '../support/api';
 import { getButton, openApp, setOffline, stallRequests } from '../support/app';
 import { defineScreen, defineState } from '../support/scenes';
-import { openSeededPetScreen } from '../support/album';
+import { API_URL } from '../support/urls';
 
 const UNKNOWN_CODE = '00000000';
 

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { openSeededPetScreen } from '../support/album';
 import { createOwnedAlbum, createTestPet, createTestUser, LONG_PET_NAME } from '../support/api';
 import { getButton, openApp, stallRequests } from '../support/app';
 import { downgradeUser } from '../support/billing';
 import { defineScreen, defineState } from '../support/scenes';
-import { openSeededPetScreen } from '../support/album';
 
 async function openSeededPetForm(page: Page) {
   await openSeededPetScreen(page, 'edit');

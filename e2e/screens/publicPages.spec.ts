@@ -1,5 +1,5 @@
-import { API_URL } from '../support/urls';
 import { defineScreen, defineState } from '../support/scenes';
+import { API_URL } from '../support/urls';
 
 for (const name of ['terms', 'privacy', 'support']) {
   defineScreen(`page-${name}`, (page) => page.goto(`${API_URL}/${name}`));

@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 
 import { leaveAlbum, revokeSeat, type SeatList } from '@/network/generated';
 
-import { API_URL } from '../support/urls';
 import {
   expectImageLoaded,
   getTiles,
@@ -19,6 +18,7 @@ import {
 import { getButton, openApp, setOffline } from '../support/app';
 import { downgradeUser } from '../support/billing';
 import { defineRequestStates, defineScreen, defineState } from '../support/scenes';
+import { API_URL } from '../support/urls';
 
 async function selectSeat(page: Page, name: string) {
   await getButton(page, new RegExp(`^${name}`)).click();

@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { createExport, getAccount } from '@/network/generated';
 
-import { API_URL } from '../support/urls';
 import { createSharedAlbum, createTestUser, getSeededAlbum } from '../support/api';
 import { getButton, openApp, setOffline } from '../support/app';
 import { defineRequestStates, defineScreen, defineState } from '../support/scenes';
+import { API_URL } from '../support/urls';
 
 async function openSettings(page: Page) {
   const { user } = await getSeededAlbum();

@@ -1,5 +1,6 @@
 /** Arranges test data through the real API, with the app's generated client. */
 import { randomBytes, randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 
 import axios from 'axios';
 import sharp from 'sharp';
@@ -21,7 +22,6 @@ import {
 import { createClient } from '@/network/generated/client';
 
 import { API_URL } from './urls';
-import { readFile } from 'node:fs/promises';
 
 /** Both have the maximum length of 40 characters. */
 export const LONG_PERSON_NAME = 'Great-aunt Wilhelmina Featherstonehaughs';

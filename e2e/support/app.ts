@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { API_URL } from './urls';
 import type { TestUser } from './api';
+import { API_URL } from './urls';
 
 /** Opens the app at `path`, signed in as `user`. */
 export async function openApp(page: Page, user: TestUser, path = '/') {

@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { createReport, type ReportInput } from '@/network/generated';
 
-import { API_URL } from './urls';
 import { createRandomEmail, createSharedAlbum, devApi, type TestUser } from './api';
 import { getButton, openApp } from './app';
 import { readEmailedCode } from './signIn';
+import { API_URL } from './urls';
 
 /** A new moderator each time, because one email gets only 5 codes in 15 minutes. */
 export async function createTestModerator() {

@@ -1,9 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
-import { API_URL } from './urls';
 import { createOwnedAlbum } from './api';
 import { failRequests, openApp, stallRequests } from './app';
+import { API_URL } from './urls';
 
 const VIEWPORTS = [
   { width: 412, height: 892 },

@@ -1,8 +1,8 @@
-import { configureApiClient } from './apiClient';
-import { deleteAccount, getAccount, updateAccount } from './generated';
 import { queryClient } from '@/query/queryClient';
 import { setTokens, useSessionStore } from '@/stores/sessionStore';
 
+import { configureApiClient } from './apiClient';
+import { deleteAccount, getAccount, updateAccount } from './generated';
 import { getRequests, mockError, mockResponse, onRoute } from '../../test/support/mockApi';
 
 const expiredTokens = { accessToken: 'expired', refreshToken: 'refresh-1' };

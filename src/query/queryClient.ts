@@ -1,11 +1,11 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { isCancel } from 'axios';
 import { Image } from 'expo-image';
 
 import { isTransientError } from '@/network/errors';
 import { showErrorToast } from '@/services/toasts';
 import { useLostAlbumStore } from '@/stores/lostAlbumStore';
 import { onSessionEnd } from '@/stores/sessionStore';
-import { isCancel } from 'axios';
 
 declare module '@tanstack/react-query' {
   interface Register {

@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
 
 import type { Photo } from '@/network/generated';
 
@@ -7,8 +9,6 @@ import { createPhotoPage, createTestPhoto } from '../support/factories';
 import { fakeVideoPlayer } from '../support/fakeVideoPlayer';
 import { getRequests, mockError, mockResponse, onRoute } from '../support/mockApi';
 import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp';
-import { Image } from 'expo-image';
-import { router } from 'expo-router';
 
 const olderPhoto = createTestPhoto({ id: 'photo-2', caption: 'Muddy paws' });
 

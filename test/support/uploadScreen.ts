@@ -1,11 +1,11 @@
 import type { Pet } from '@/network/generated';
 
+import { mockAlbum } from './albumApi';
 import { createTestPet } from './factories';
 import { createPickerServices, mockUploadChecks } from './fakeMedia';
 import { createJpegFixture } from './mediaFixtures';
 import { mockResponse } from './mockApi';
 import { advanceTime, pressControl, renderApp } from './renderApp';
-import { mockAlbum } from './albumApi';
 
 export const APRIL_JPEG = createJpegFixture({ dateTimeOriginal: '2023:04:21 19:55:33' });
 
