@@ -42,7 +42,7 @@ describe('Galleries', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hikes');
   });
 
-  it('leads to the paywall from a locked palette', async () => {
+  it('navigates to the paywall from a locked palette', async () => {
     const { getPathname } = await openGalleries();
     await pressControl(/^Walks/);
 
@@ -74,7 +74,7 @@ describe('Galleries', () => {
     expect(getRequests('DELETE /galleries/home')[0]?.query).toEqual({ audience: 'family' });
   });
 
-  it('opens those photos to everyone when the owner switches that off', async () => {
+  it('shows a deleted Family gallery’s photos to everyone if the owner chooses', async () => {
     mockResponse('DELETE /galleries/home');
     await openGalleries();
     await pressControl(/^At home/);

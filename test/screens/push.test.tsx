@@ -65,7 +65,7 @@ describe('push registration', () => {
     await waitFor(() => expect(getRequests('PUT /me/push-token')).toHaveLength(1));
   });
 
-  it('hides the prompt for good after "Not now"', async () => {
+  it('dismisses the prompt permanently after "Not now"', async () => {
     const { services } = await renderApp('/inbox', { services: createServices('undetermined') });
 
     await pressControl('Not now');

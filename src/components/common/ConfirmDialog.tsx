@@ -27,8 +27,7 @@ interface ConfirmDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
-  /** Null leaves the confirm button as the only one. */
-  cancelLabel?: string | null;
+  cancelLabel?: string;
   isDestructive?: boolean;
   isBusy?: boolean;
   isConfirmDisabled?: boolean;
@@ -55,8 +54,16 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const tone = isDestructive ? 'danger' : 'primary';
+
+  // Unmounting during the request would skip the callbacks that were passed to `mutate`.
+  function requestClose(): void {
+    if (!isBusy) {
+      onCancel();
+    }
+  }
+
   return (
-    <DialogOverlay label={title} onRequestClose={onCancel}>
+    <DialogOverlay label={title} onRequestClose={requestClose}>
       <Backdrop behavior="padding">
         <ScrollView
           contentContainerStyle={CENTERED_CONTENT}
@@ -83,14 +90,13 @@ export function ConfirmDialog({
                 isDisabled={isConfirmDisabled}
                 onPress={onConfirm}
               />
-              {cancelLabel !== null && (
-                <Button
-                  label={cancelLabel ?? t('common.cancel')}
-                  variant="outlined"
-                  isDisabled={isBusy}
-                  onPress={onCancel}
-                />
-              )}
+
+              <Button
+                label={cancelLabel ?? t('common.cancel')}
+                variant="outlined"
+                isDisabled={isBusy}
+                onPress={onCancel}
+              />
             </VStack>
           </Panel>
         </ScrollView>
