@@ -92,7 +92,7 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-media-library', { granularPermissions: [] }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-sharing',
     [
