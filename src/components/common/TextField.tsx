@@ -46,6 +46,8 @@ export function TextField({
           cursorColor={colors.primary}
           keyboardAppearance={scheme}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          // iOS brings the caret above the keyboard only if the field itself does not scroll.
+          scrollEnabled={!inputProps.multiline}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           {...inputProps}

@@ -3,12 +3,14 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { use, useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 
 import { radii, spacing } from '@/design/tokens';
+
+import { RegisterSheetContext } from './sheetContext';
 
 interface SheetBackdropProps extends BottomSheetBackdropProps {
   /** Replaces closing the sheet. */
@@ -32,6 +34,8 @@ export function SheetBackdrop({ onPress, ...backdropProps }: SheetBackdropProps)
 
 /** VoiceOver skips only the siblings of a modal view, and the screen is this view's sibling. */
 export function SheetContainer({ children }: PropsWithChildren): ReactElement {
+  const registerSheet = use(RegisterSheetContext);
+  useEffect(() => registerSheet?.(), [registerSheet]);
   return (
     <Container accessibilityViewIsModal style={StyleSheet.absoluteFill}>
       {children}

@@ -1,7 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTheme } from 'styled-components/native';
+
+import { SheetHost } from '@/components/common/SheetHost';
 
 interface ScreenStackProps {
   children?: ReactNode;
@@ -13,9 +14,7 @@ export function ScreenStack({ children }: ScreenStackProps): ReactElement {
   return (
     <Stack
       screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-      screenLayout={(screen) => (
-        <BottomSheetModalProvider>{screen.children}</BottomSheetModalProvider>
-      )}
+      screenLayout={(screen) => <SheetHost>{screen.children}</SheetHost>}
     >
       {children}
     </Stack>
