@@ -2,7 +2,7 @@
 
 type Audience = 'family' | 'everyone';
 
-export interface ModelGallery {
+interface ModelGallery {
   id: string;
   audience: Audience;
 }
@@ -17,7 +17,7 @@ export interface ModelPhoto {
   audience: Audience;
 }
 
-export interface ModelReport {
+interface ModelReport {
   id: string;
   photo: ModelPhoto;
   reporter: ModelUser;
