@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const idParamsSchema = z.object({ id: z.uuid() });
+/** PostgreSQL returns UUIDs in lower case, so `id` can be compared with the id of a row. */
+export const idParamsSchema = z.object({ id: z.uuid().toLowerCase() });
 
 /** A `YYYY-MM-DD` string. It never passes through a time zone. */
 export const calendarDateSchema = z.iso
