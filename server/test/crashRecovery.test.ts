@@ -28,7 +28,6 @@ let server: ServerProcess;
 
 beforeAll(async () => {
   server = await startServerProcess();
-  return () => server.sendSignal('SIGKILL');
 });
 
 async function killAndRestartServer(settings?: NodeJS.ProcessEnv) {

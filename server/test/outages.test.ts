@@ -34,8 +34,7 @@ beforeAll(async () => {
     SMTP_URL: smtpProxy.url,
     PGAPPNAME: APPLICATION_NAME,
   });
-  return async () => {
-    await server.sendSignal('SIGKILL');
+  return () => {
     databaseProxy.stopForwarding();
     smtpProxy.stopForwarding();
   };

@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { TEST_LOGIN_CODE, TEST_LOGINS } from '../dev/testLogins.ts';
 import {
@@ -46,7 +46,6 @@ describe('the running server', () => {
 
   beforeAll(async () => {
     server = await startServerProcess();
-    return () => server.sendSignal('SIGKILL');
   });
 
   it.each([
@@ -79,7 +78,6 @@ describe('the running server', () => {
 describe('SIGTERM', () => {
   it('closes the port, finishes the upload in progress and exits with status 0', async () => {
     const server = await startServerProcess();
-    onTestFinished(() => void server.sendSignal('SIGKILL'));
     const { owner, pet } = await createOwnedAlbum();
     const releaseLock = await holdRowLock('users', owner.id);
     const upload = startRequest(postPhoto(server.createClient(owner), pet, await createJpeg()));

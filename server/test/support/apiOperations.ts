@@ -7,7 +7,9 @@ type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
 interface JsonSchema {
   $ref?: string;
+  type?: string;
   format?: string;
+  enum?: string[];
   anyOf?: JsonSchema[];
   items?: JsonSchema;
   properties?: Record<string, JsonSchema>;
@@ -29,7 +31,8 @@ interface OpenApiDocument {
 interface InputField {
   /** The field's location within a `RequestInput`, such as `['body', 'photoIds', 0]`. */
   keys: (string | number)[];
-  format?: string;
+  /** `enum`, or else the schema's format or type. */
+  kind?: string;
 }
 
 export interface RequestInput {
@@ -59,7 +62,7 @@ function listFields(schema: JsonSchema, keys: InputField['keys']): InputField[] 
       listFields(property, [...keys, name]),
     );
   }
-  return [{ keys, format: schema.format }];
+  return [{ keys, kind: schema.enum ? 'enum' : (schema.format ?? schema.type) }];
 }
 
 export const apiOperations = Object.entries(document.paths).flatMap(([pathTemplate, pathItem]) =>

@@ -1,5 +1,5 @@
 /** The production entry as a child process, on the test file's database and media directory. */
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -19,7 +19,12 @@ export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
 const emptyDemoDirectory = await mkdtemp(path.join(tmpdir(), 'lapful-demo-'));
 await writeManifest(emptyDemoDirectory, []);
-afterAll(() => rm(emptyDemoDirectory, { recursive: true }));
+const children: ChildProcess[] = [];
+
+afterAll(async () => {
+  children.forEach((child) => child.kill('SIGKILL'));
+  await rm(emptyDemoDirectory, { recursive: true });
+});
 
 export function spawnServerProcess(settings: NodeJS.ProcessEnv = {}) {
   const { DATABASE_URL, PUBLIC_URL, MEDIA_DIRECTORY, SMTP_URL } = testContext.config;
@@ -37,6 +42,7 @@ export function spawnServerProcess(settings: NodeJS.ProcessEnv = {}) {
       ...settings,
     },
   });
+  children.push(child);
   const exit = Promise.all([once(child, 'exit'), text(child.stderr)]).then(
     ([[exitCode], errorOutput]) => ({ exitCode, errorOutput }),
   );
