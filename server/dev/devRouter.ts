@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import { Eta } from 'eta';
 import express, { Router } from 'express';
 import { z } from 'zod';
@@ -7,6 +6,7 @@ import { users } from '../src/db/schema/users.ts';
 import { handleError } from '../src/http/errorHandler.ts';
 import { ApiError } from '../src/http/errors.ts';
 import { nameSchema } from '../src/http/schemas.ts';
+import { findUserByEmail } from '../src/modules/account/repository.ts';
 import { emailSchema } from '../src/modules/auth/schemas.ts';
 import { createSession } from '../src/modules/auth/sessions.ts';
 import type { DevContext } from './context.ts';
@@ -19,7 +19,7 @@ import { emitTestPushEvent, TEST_PUSH_EVENT_TYPES } from './testPushEvents.ts';
 const eta = new Eta({ views: import.meta.dirname });
 
 async function getUserId({ db }: DevContext, email: string): Promise<string> {
-  const [user] = await db.select().from(users).where(eq(users.email, email));
+  const user = await findUserByEmail(db, email);
   if (!user) {
     throw new ApiError('account_not_found', `email ${email} has no account`);
   }

@@ -1,9 +1,7 @@
-import { eq } from 'drizzle-orm';
 import { Router, type Request } from 'express';
 import { z } from 'zod';
 
-import { getSingleRow } from '../src/db/database.ts';
-import { users } from '../src/db/schema/users.ts';
+import { getUserById } from '../src/modules/account/repository.ts';
 import { emailSchema } from '../src/modules/auth/schemas.ts';
 import { authenticateRequest } from '../src/modules/auth/sessions.ts';
 import type { DevContext } from './context.ts';
@@ -32,7 +30,7 @@ export function createFakeStoreRouter(context: DevContext): Router {
 
   async function getCallerEmail(request: Request): Promise<string> {
     const { userId } = await authenticateRequest(context, request.headers.authorization);
-    const user = await db.select().from(users).where(eq(users.id, userId)).then(getSingleRow);
+    const user = await getUserById(db, userId);
     return user.email;
   }
 

@@ -9,13 +9,13 @@ import { galleryRoutes } from './modules/galleries/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
 import { inviteRoutes } from './modules/invites/routes.ts';
 import { mediaRoutes } from './modules/media/routes.ts';
-import { passkeyRoutes } from './modules/passkeys/routes.ts';
 import { notificationRoutes } from './modules/notifications/routes.ts';
+import { passkeyRoutes } from './modules/passkeys/routes.ts';
 import { petRoutes } from './modules/pets/routes.ts';
 import { photoRoutes } from './modules/photos/routes.ts';
 import { planRoutes } from './modules/plans/routes.ts';
-import { reportRoutes } from './modules/reports/routes.ts';
 import { pushRoutes } from './modules/push/routes.ts';
+import { reportRoutes } from './modules/reports/routes.ts';
 import { reviewRoutes } from './modules/review/routes.ts';
 import { seatRoutes } from './modules/seats/routes.ts';
 import { uploadRoutes } from './modules/uploads/routes.ts';
@@ -31,13 +31,13 @@ export const apiRoutes: Route[] = [
   ...healthRoutes,
   ...inviteRoutes,
   ...mediaRoutes,
-  ...passkeyRoutes,
   ...notificationRoutes,
+  ...passkeyRoutes,
   ...petRoutes,
   ...photoRoutes,
   ...planRoutes,
-  ...reportRoutes,
   ...pushRoutes,
+  ...reportRoutes,
   ...reviewRoutes,
   ...seatRoutes,
   ...uploadRoutes,

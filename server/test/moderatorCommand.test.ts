@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { describe, expect, it } from 'vitest';
 
 import { DEV_SETTINGS } from '../dev/context.ts';
-import { getUserById } from '../src/modules/moderation/accounts.ts';
+import { getUserById } from '../src/modules/account/repository.ts';
 import { createTestUser } from './support/factories.ts';
 import { testContext } from './support/testServer.ts';
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { passkeyChallenges } from '../src/db/schema/passkeys.ts';
-import { deleteExpiredChallengesJob } from '../src/modules/passkeys/challenges.ts';
+import { deleteExpiredChallengesJob } from '../src/modules/passkeys/jobs.ts';
 import { advanceClock, createTestUser } from './support/factories.ts';
 import {
   createSoftwareAuthenticator,

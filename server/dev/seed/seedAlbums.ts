@@ -18,7 +18,7 @@ interface SeedAlbum {
 }
 
 // A photo from this day last year gives the album a memory card.
-const ONE_YEAR_AGO = differenceInCalendarDays(new Date(), subYears(new Date(), 1));
+const DAYS_SINCE_LAST_YEAR = differenceInCalendarDays(new Date(), subYears(new Date(), 1));
 
 export const BISCUIT: SeedAlbum = {
   pet: {
@@ -48,8 +48,8 @@ export const BISCUIT: SeedAlbum = {
     [66, 'Walks'],
     [67, 'At home', 'Betrayed'],
     [160, 'Beach days', 'Sand in every direction'],
-    [ONE_YEAR_AGO, undefined, 'Any excuse for cake'],
-    [ONE_YEAR_AGO, 'At home'],
+    [DAYS_SINCE_LAST_YEAR, undefined, 'Any excuse for cake'],
+    [DAYS_SINCE_LAST_YEAR, 'At home'],
     [1032, 'At home', 'Worn out after the drive home'],
   ],
 };

@@ -22,42 +22,42 @@ export async function seedDatabase(context: AppContext): Promise<void> {
   if ((await context.db.$count(users, inArray(users.email, emails))) > 0) {
     return;
   }
-  const maya = await seedUser(context, TEST_LOGINS.paidOwner);
-  const sam = await seedUser(context, TEST_LOGINS.freeOwner);
-  const rose = await seedUser(context, TEST_LOGINS.familyHolder);
-  const priya = await seedUser(context, TEST_LOGINS.friendsHolder);
-  const noor = await seedUser(context, { ...TEST_LOGINS.moderator, isModerator: true });
-  await setEntitlement(context.db, maya, true);
+  const mayaId = await seedUser(context, TEST_LOGINS.paidOwner);
+  const samId = await seedUser(context, TEST_LOGINS.freeOwner);
+  const roseId = await seedUser(context, TEST_LOGINS.familyHolder);
+  const priyaId = await seedUser(context, TEST_LOGINS.friendsHolder);
+  const noorId = await seedUser(context, { ...TEST_LOGINS.moderator, isModerator: true });
+  await setEntitlement(context.db, mayaId, true);
 
   const [biscuit, miso, juno] = await Promise.all([
-    seedAlbum(context, maya, BISCUIT),
-    seedAlbum(context, priya, MISO),
-    seedAlbum(context, sam, JUNO),
+    seedAlbum(context, mayaId, BISCUIT),
+    seedAlbum(context, priyaId, MISO),
+    seedAlbum(context, samId, JUNO),
   ]);
 
   const activeSeats = [
-    { ownerId: maya, pet: biscuit, holderId: rose, displayName: 'Grandma', level: 'family' },
-    { ownerId: maya, pet: biscuit, holderId: priya, displayName: 'Priya', level: 'friends' },
-    { ownerId: priya, pet: miso, holderId: maya, displayName: 'Maya', level: 'family' },
-    { ownerId: sam, pet: juno, holderId: maya, displayName: 'Maya', level: 'friends' },
+    { ownerId: mayaId, pet: biscuit, holderId: roseId, displayName: 'Grandma', level: 'family' },
+    { ownerId: mayaId, pet: biscuit, holderId: priyaId, displayName: 'Priya', level: 'friends' },
+    { ownerId: priyaId, pet: miso, holderId: mayaId, displayName: 'Maya', level: 'family' },
+    { ownerId: samId, pet: juno, holderId: mayaId, displayName: 'Maya', level: 'friends' },
   ] as const;
   for (const { ownerId, pet, holderId, ...input } of activeSeats) {
     const { inviteCode } = await createSeat(context, ownerId, pet.id, input);
     await acceptInvite(context, holderId, inviteCode);
   }
-  await createSeat(context, maya, biscuit.id, {
+  await createSeat(context, mayaId, biscuit.id, {
     displayName: 'Sam',
     level: 'family',
     contact: TEST_LOGINS.freeOwner.email,
   });
 
-  await seedReports(context, juno, { uploaderId: sam, reporterId: maya, moderatorId: noor });
-  await uploadSeedPhoto(context, miso, { uploaderId: priya, imageIndex: 3, daysAgo: 6 });
+  await seedReports(context, juno, { uploaderId: samId, reporterId: mayaId, moderatorId: noorId });
+  await uploadSeedPhoto(context, miso, { uploaderId: priyaId, imageIndex: 3, daysAgo: 6 });
   await uploadSeedPhoto(context, biscuit, {
-    uploaderId: rose,
+    uploaderId: roseId,
     imageIndex: 18,
     daysAgo: 0,
     caption: 'Found a stick bigger than he is.',
   });
-  await uploadSeedPhoto(context, biscuit, { uploaderId: priya, imageIndex: 23, daysAgo: 1 });
+  await uploadSeedPhoto(context, biscuit, { uploaderId: priyaId, imageIndex: 23, daysAgo: 1 });
 }

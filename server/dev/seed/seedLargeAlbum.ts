@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { link, mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { AppContext } from '../../src/context.ts';
 import { photos, type PhotoRow } from '../../src/db/schema/photos.ts';
-import { users } from '../../src/db/schema/users.ts';
+import { addStorageUsage } from '../../src/modules/account/repository.ts';
+import { getPhotoStorageKey } from '../../src/modules/media/files.ts';
 import type { Pet } from '../../src/modules/pets/schemas.ts';
-import { PHOTOS_PREFIX } from '../../src/modules/uploads/service.ts';
 import { BISCUIT, seedAlbum } from './seedAlbums.ts';
 import { getDateDaysAgo } from './uploadSeedPhoto.ts';
 
@@ -21,7 +21,7 @@ async function copyPhoto(
   takenDate: string,
 ): Promise<PhotoRow> {
   const id = randomUUID();
-  const storageKey = `${PHOTOS_PREFIX}/${id}`;
+  const storageKey = getPhotoStorageKey(id);
   const sourceDirectory = path.join(config.MEDIA_DIRECTORY, original.storageKey);
   const targetDirectory = path.join(config.MEDIA_DIRECTORY, storageKey);
   await mkdir(targetDirectory);
@@ -54,10 +54,7 @@ export async function seedLargeAlbum(
       originals.map((original, index) => copyPhoto(context, original, getTakenDate(index))),
     );
     await db.insert(photos).values(copies);
-    await db
-      .update(users)
-      .set({ storageUsedBytes: sql`${users.storageUsedBytes} + ${batchBytes}` })
-      .where(eq(users.id, ownerId));
+    await addStorageUsage(db, ownerId, batchBytes);
   }
   return pet;
 }

@@ -1,10 +1,12 @@
 import { parseConfig } from '../config.ts';
-import { createContext } from '../context.ts';
+import { createDatabase } from '../db/database.ts';
 import { migrateDatabase } from '../db/migrate.ts';
+import { createLogger } from '../logger.ts';
 import { runEntryPoint } from '../process.ts';
 
 await runEntryPoint(async () => {
-  const { db } = createContext(parseConfig(process.env));
+  const config = parseConfig(process.env);
+  const db = createDatabase(config.DATABASE_URL, createLogger(config.LOG_LEVEL));
   await migrateDatabase(db);
   await db.$client.end();
   console.log('The database is up to date.');

@@ -78,3 +78,8 @@ export class ApiError extends Error {
     this.details = options.details;
   }
 }
+
+/** One response for a missing resource and an inaccessible one, so neither reveals the other. */
+export function createNotFoundError(): ApiError {
+  return new ApiError('not_found', 'id matches no resource that the caller can access');
+}

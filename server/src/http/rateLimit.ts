@@ -1,8 +1,7 @@
-import { createHmac } from 'node:crypto';
-
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import type { AppContext } from '../context.ts';
+import { computeHmac } from '../tokens.ts';
 import { ApiError } from './errors.ts';
 
 export interface RateLimit {
@@ -26,7 +25,7 @@ function createLimiter({ db }: AppContext, limit: RateLimit): RateLimiterPostgre
 
 /** Subjects are emails, IP addresses and user ids, so only their keyed hash is stored. */
 function hashSubject({ config }: AppContext, subject: string): string {
-  return createHmac('sha256', config.AUTH_SECRET).update(subject).digest('base64url');
+  return computeHmac(config.AUTH_SECRET, subject);
 }
 
 /** Counts one attempt by `subject`. Takes its own connection, so call it outside a transaction. */

@@ -82,7 +82,7 @@ export function defineRoute<Params = undefined, Query = undefined, Body = undefi
       if (caller.isSuspended && definition.method !== 'get' && !definition.allowsSuspended) {
         throw new ApiError(
           'account_suspended',
-          `${definition.operationId} is closed to a suspended account`,
+          `${definition.operationId} is not allowed for a suspended account`,
         );
       }
       const input = parseRequest(definition, request);

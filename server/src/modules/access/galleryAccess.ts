@@ -2,7 +2,8 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Executor } from '../../db/database.ts';
 import { galleries, type GalleryRow } from '../../db/schema/galleries.ts';
-import { createNotFoundError, type PetAccess } from './petAccess.ts';
+import { createNotFoundError } from '../../http/errors.ts';
+import type { PetAccess } from './petAccess.ts';
 import { isGalleryVisible } from './visibility.ts';
 
 /** Returns a gallery that the user can see. In a transaction, its audience holds until commit. */

@@ -4,7 +4,7 @@ import type { Executor } from '../../db/database.ts';
 import { photos, type PhotoRow } from '../../db/schema/photos.ts';
 import { reports } from '../../db/schema/reports.ts';
 import { users } from '../../db/schema/users.ts';
-import { createNotFoundError } from './petAccess.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 
 export const isActiveModerator = sql<boolean>`(${users.isModerator} and not ${users.isSuspended})`;
 

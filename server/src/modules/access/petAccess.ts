@@ -5,7 +5,7 @@ import type { AppContext, Clock } from '../../context.ts';
 import { definePreparedQuery, type Executor } from '../../db/database.ts';
 import { pets, type PetRow } from '../../db/schema/pets.ts';
 import { seats, type SeatRow } from '../../db/schema/seats.ts';
-import { ApiError } from '../../http/errors.ts';
+import { ApiError, createNotFoundError } from '../../http/errors.ts';
 import { isExcessGivenSeat, isExcessHeldSeat, isExcessPet } from '../plans/excess.ts';
 import type { Plan } from '../plans/limits.ts';
 import { selectPlan } from '../plans/plan.ts';
@@ -106,11 +106,6 @@ async function createNoAccessError(db: Executor, userId: string, petId: string):
     default:
       return createNotFoundError();
   }
-}
-
-/** One response for a missing resource and an inaccessible one, so neither reveals the other. */
-export function createNotFoundError(): ApiError {
-  return new ApiError('not_found', 'id matches no resource that the caller can access');
 }
 
 /** Returns the user's access to the pet. Throws without access or without `capability`. */

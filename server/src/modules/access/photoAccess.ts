@@ -5,8 +5,9 @@ import { definePreparedQuery } from '../../db/database.ts';
 import { pets } from '../../db/schema/pets.ts';
 import { photos, type PhotoRow } from '../../db/schema/photos.ts';
 import { seats } from '../../db/schema/seats.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import { assertPhotoCapability } from './capabilities.ts';
-import { createNotFoundError, getPetAccess, type PetAccess } from './petAccess.ts';
+import { getPetAccess, type PetAccess } from './petAccess.ts';
 import type { PhotoCapabilities } from './schemas.ts';
 import { isPhotoVisible, isViewerSeat, joinedScope, owners, viewers } from './visibility.ts';
 

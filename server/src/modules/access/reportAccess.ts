@@ -2,8 +2,9 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
 import { photos, type PhotoRow } from '../../db/schema/photos.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import { assertPhotoCapability } from './capabilities.ts';
-import { createNotFoundError, getPetAccess, type PetAccess } from './petAccess.ts';
+import { getPetAccess, type PetAccess } from './petAccess.ts';
 import { isPhotoVisible } from './visibility.ts';
 
 /** The status that a photo has while no report hides it. */

@@ -2,7 +2,8 @@ import { and, eq } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
 import { seats } from '../../db/schema/seats.ts';
-import { createNotFoundError, getPetAccess, type PetAccess } from './petAccess.ts';
+import { createNotFoundError } from '../../http/errors.ts';
+import { getPetAccess, type PetAccess } from './petAccess.ts';
 
 /**
  * Returns the access for reading an album: the caller's own, or with `asSeatId` that of one of

@@ -10,9 +10,8 @@ import { seats } from '../../db/schema/seats.ts';
 import { signInCodes } from '../../db/schema/signInCodes.ts';
 import { stagedUploads } from '../../db/schema/stagedUploads.ts';
 import { users } from '../../db/schema/users.ts';
-import { enqueueJob } from '../../jobs/job.ts';
 import { getArchivePrefix } from '../exports/storageKeys.ts';
-import { deleteFilesJob } from '../media/jobs.ts';
+import { enqueueFileDeletion } from '../media/jobs.ts';
 import { deletePhotoRows } from '../photos/deletion.ts';
 import { eraseReportNotes } from '../reports/service.ts';
 import { deleteStagedUploads } from '../uploads/staging.ts';
@@ -34,7 +33,10 @@ async function lockUserAndAlbumOwners(tx: Transaction, userId: string): Promise<
 /** A running export fails at its next heartbeat, and removes whatever it wrote after this. */
 async function deleteExports(tx: Transaction, userId: string): Promise<void> {
   const rows = await tx.delete(exportJobs).where(eq(exportJobs.userId, userId)).returning();
-  await enqueueJob(tx, deleteFilesJob, { prefixes: rows.map(({ id }) => getArchivePrefix(id)) });
+  await enqueueFileDeletion(
+    tx,
+    rows.map(({ id }) => getArchivePrefix(id)),
+  );
 }
 
 /** Removes files, report notes and sign-in codes. Foreign key actions delete or unlink the rest. */

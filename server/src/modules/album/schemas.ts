@@ -4,7 +4,12 @@ import { calendarDateSchema, createTextSchema } from '../../http/schemas.ts';
 import { audienceSchema, seatPreviewQuerySchema } from '../access/schemas.ts';
 import { photoImageSchema } from '../media/schemas.ts';
 import { photoCursorSchema } from '../photos/order.ts';
-import { MAX_BATCH_SIZE, mediaTypeSchema, photoSchema } from '../photos/schemas.ts';
+import {
+  MAX_BATCH_SIZE,
+  MAX_CAPTION_LENGTH,
+  mediaTypeSchema,
+  photoSchema,
+} from '../photos/schemas.ts';
 
 export const albumFilterSchema = seatPreviewQuerySchema.extend({
   galleryId: z.uuid().optional(),
@@ -12,7 +17,7 @@ export const albumFilterSchema = seatPreviewQuerySchema.extend({
     .enum(['pending', 'approved'])
     .optional()
     .meta({ description: 'Default: approved photos and the caller’s own pending ones' }),
-  search: createTextSchema(140).optional(),
+  search: createTextSchema(MAX_CAPTION_LENGTH).optional(),
   mediaType: mediaTypeSchema.optional(),
   uploaderId: z.uuid().optional(),
   memoryDate: calendarDateSchema

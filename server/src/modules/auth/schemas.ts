@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 import { nameSchema } from '../../http/schemas.ts';
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+export const MAX_EMAIL_LENGTH = 254;
+
+export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).check(z.email());
 
 const signInCodeSchema = z
   .string()

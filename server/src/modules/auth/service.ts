@@ -1,9 +1,8 @@
-import { eq } from 'drizzle-orm';
-
 import type { AppContext } from '../../context.ts';
 import { users } from '../../db/schema/users.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { Locale } from '../../locale.ts';
+import { findUserByEmail } from '../account/repository.ts';
 import type { CodeVerification, TokenPair } from './schemas.ts';
 import { createSession } from './sessions.ts';
 import { redeemSignInCode } from './signInCodes.ts';
@@ -18,7 +17,7 @@ export function signInWithCode(
     if (displayName !== undefined) {
       await tx.insert(users).values({ email, displayName, locale }).onConflictDoNothing();
     }
-    const [user] = await tx.select().from(users).where(eq(users.email, email));
+    const user = await findUserByEmail(tx, email);
     if (!user) {
       throw new ApiError(
         'account_not_found',

@@ -1,4 +1,4 @@
-import { hash, randomBytes, webcrypto } from 'node:crypto';
+import { webcrypto } from 'node:crypto';
 
 import { addMinutes } from 'date-fns/addMinutes';
 import { addYears } from 'date-fns/addYears';
@@ -11,6 +11,7 @@ import { definePreparedQuery, getSingleRow, type Executor } from '../../db/datab
 import { sessions } from '../../db/schema/sessions.ts';
 import { users } from '../../db/schema/users.ts';
 import { ApiError } from '../../http/errors.ts';
+import { generateToken, hashToken } from '../../tokens.ts';
 import type { TokenPair } from './schemas.ts';
 
 const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
@@ -20,6 +21,12 @@ export interface Caller {
   userId: string;
   sessionId: string;
   isSuspended: boolean;
+}
+
+interface NewRefreshToken {
+  refreshToken: string;
+  refreshTokenHash: string;
+  expiresAt: Date;
 }
 
 const getCallerQuery = definePreparedQuery((db) =>
@@ -51,15 +58,11 @@ async function signAccessToken(
     .sign(await accessTokenKey);
 }
 
-function generateRefreshToken(now: Date): {
-  refreshToken: string;
-  refreshTokenHash: string;
-  expiresAt: Date;
-} {
-  const refreshToken = randomBytes(32).toString('base64url');
+function generateRefreshToken(now: Date): NewRefreshToken {
+  const refreshToken = generateToken();
   return {
     refreshToken,
-    refreshTokenHash: hash('sha256', refreshToken),
+    refreshTokenHash: hashToken(refreshToken),
     expiresAt: addYears(now, IDLE_SESSION_LIFETIME_YEARS),
   };
 }
@@ -84,7 +87,7 @@ export async function refreshSession(
   presentedToken: string,
 ): Promise<TokenPair> {
   const now = context.clock.now();
-  const presentedHash = hash('sha256', presentedToken);
+  const presentedHash = hashToken(presentedToken);
   const { refreshToken, ...values } = generateRefreshToken(now);
   const [session] = await context.db
     .update(sessions)

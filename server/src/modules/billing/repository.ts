@@ -12,7 +12,7 @@ import type { PeriodReport, RenewalReport, SubscriptionReport } from './storeVer
 
 export type SubscriptionKey = Pick<EntitlementRow, 'store' | 'subscriptionId'>;
 
-export function isSubscription({ store, subscriptionId }: SubscriptionKey): SQL | undefined {
+export function hasSubscriptionKey({ store, subscriptionId }: SubscriptionKey): SQL | undefined {
   return and(eq(entitlements.store, store), eq(entitlements.subscriptionId, subscriptionId));
 }
 
@@ -45,7 +45,7 @@ async function saveRenewal(
   await tx
     .update(entitlements)
     .set(renewal)
-    .where(and(isSubscription(key), isOutdated));
+    .where(and(hasSubscriptionKey(key), isOutdated));
 }
 
 /** Returns false if another account has the subscription and `allowsTransfer` is false. */
@@ -58,7 +58,7 @@ export async function assignSubscription(
   const { rowCount } = await tx
     .update(entitlements)
     .set({ userId })
-    .where(and(isSubscription(key), allowsTransfer ? undefined : isAvailable));
+    .where(and(hasSubscriptionKey(key), allowsTransfer ? undefined : isAvailable));
   return rowCount === 1;
 }
 
@@ -73,7 +73,7 @@ async function replaceSubscription(
   const { userId } = await tx
     .select()
     .from(entitlements)
-    .where(isSubscription(replacedKey))
+    .where(hasSubscriptionKey(replacedKey))
     .then(getSingleRow);
   if (userId !== null) {
     await assignSubscription(tx, key, { userId, allowsTransfer: false });
@@ -95,7 +95,7 @@ export async function saveSubscriptionReport(
   }
 }
 
-function toEntitlement(row: EntitlementRow): Entitlement {
+function serializeEntitlement(row: EntitlementRow): Entitlement {
   const { store, productId, expiresAt, graceExpiresAt } = row;
   // A paid period that outlasts the grace period means that the payment has recovered.
   if (expiresAt !== null && graceExpiresAt !== null && graceExpiresAt >= expiresAt) {
@@ -121,5 +121,5 @@ export async function findCurrentEntitlement(
     .where(and(condition, isEntitlementCurrent(now)))
     .orderBy(desc(entitlements.expiresAt))
     .limit(1);
-  return row ? toEntitlement(row) : null;
+  return row ? serializeEntitlement(row) : null;
 }

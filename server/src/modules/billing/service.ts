@@ -11,7 +11,7 @@ import { acknowledgePurchaseJob } from './jobs.ts';
 import {
   assignSubscription,
   findCurrentEntitlement,
-  isSubscription,
+  hasSubscriptionKey,
   saveSubscriptionReport,
 } from './repository.ts';
 import type { Entitlement, PurchaseInput } from './schemas.ts';
@@ -19,10 +19,10 @@ import type { StoreNotification, SubscriptionReport } from './storeVerifier.ts';
 import { getStoreVerifier } from './verifiers.ts';
 
 /** Each Google receipt costs one call from the daily quota that all users share. */
-const VERIFICATION_LIMIT: RateLimit = {
+const VERIFICATION_RATE_LIMIT: RateLimit = {
   name: 'purchase_verifications',
   maxCount: 100,
-  windowSeconds: 3600,
+  windowSeconds: 60 * 60,
 };
 
 /** A purchase that reached no account stays unacknowledged, so that the store refunds it. */
@@ -32,7 +32,7 @@ async function enqueueAcknowledgement(
   { subscriptionId, needsAcknowledgement }: SubscriptionReport,
 ): Promise<void> {
   const key = { store, subscriptionId };
-  const isAssigned = and(isSubscription(key), isNotNull(entitlements.userId));
+  const isAssigned = and(hasSubscriptionKey(key), isNotNull(entitlements.userId));
   if (needsAcknowledgement && (await tx.$count(entitlements, isAssigned)) > 0) {
     await enqueueJob(tx, acknowledgePurchaseJob, key);
   }
@@ -51,13 +51,13 @@ export async function verifyPurchase(
   userId: string,
   { store, receipt, allowsTransfer }: PurchaseInput,
 ): Promise<Entitlement | null> {
-  await consumeRateLimit(context, VERIFICATION_LIMIT, userId);
+  await consumeRateLimit(context, VERIFICATION_RATE_LIMIT, userId);
   const now = context.clock.now();
   const report = await getStoreVerifier(context, store).verifyReceipt(receipt, now);
   if (!report) {
     throw new ApiError(
       'invalid_receipt',
-      `receipt is no purchase of the member product in store ${store}`,
+      `receipt is not a purchase of the member product in store ${store}`,
     );
   }
   const key = { store, subscriptionId: report.subscriptionId };
@@ -71,7 +71,7 @@ export async function verifyPurchase(
       );
     }
     await enqueueAcknowledgement(tx, store, report);
-    return findCurrentEntitlement(tx, isSubscription(key), now);
+    return findCurrentEntitlement(tx, hasSubscriptionKey(key), now);
   });
 }
 

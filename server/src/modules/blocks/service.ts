@@ -7,8 +7,8 @@ import { blocks } from '../../db/schema/blocks.ts';
 import { pets } from '../../db/schema/pets.ts';
 import { seats } from '../../db/schema/seats.ts';
 import { users } from '../../db/schema/users.ts';
-import { ApiError } from '../../http/errors.ts';
-import { createNotFoundError, getPetAccess } from '../access/petAccess.ts';
+import { ApiError, createNotFoundError } from '../../http/errors.ts';
+import { getPetAccess } from '../access/petAccess.ts';
 import { endSeat } from '../seats/endSeat.ts';
 import type { Block, BlockTarget } from './schemas.ts';
 

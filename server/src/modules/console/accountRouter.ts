@@ -2,10 +2,9 @@ import { Router } from 'express';
 
 import type { AppContext } from '../../context.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
+import { findUserByEmail, getUserById } from '../account/repository.ts';
 import {
   applyAccountAction,
-  findUserByEmail,
-  getUserById,
   listAccountActions,
   listSuspendedUsers,
 } from '../moderation/accounts.ts';

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { accountActionTypeEnum } from '../../db/schema/accountActions.ts';
 import { createTextSchema, idParamsSchema } from '../../http/schemas.ts';
+import { MAX_EMAIL_LENGTH } from '../auth/schemas.ts';
 import { reportNoteSchema } from '../reports/schemas.ts';
 
 /** The page to open after sign-in. Anything but a console path would be an open redirect. */
@@ -40,7 +41,7 @@ export const mediaParamsSchema = idParamsSchema.extend({
 });
 
 export const accountQuerySchema = z.object({
-  email: createTextSchema(254).toLowerCase().default(''),
+  email: createTextSchema(MAX_EMAIL_LENGTH).toLowerCase().default(''),
 });
 
 export const accountActionFormSchema = z.object({ type: z.enum(accountActionTypeEnum.enumValues) });

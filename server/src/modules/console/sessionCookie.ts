@@ -1,19 +1,14 @@
-import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
-
 import type { RequestHandler, Response } from 'express';
 import { z } from 'zod';
 
 import type { Config } from '../../config.ts';
 import { ApiError } from '../../http/errors.ts';
+import { areTokensEqual, computeHmac, generateToken, hashToken } from '../../tokens.ts';
 
 const COOKIE_NAME = 'lapful_console';
 
 const cookiesSchema = z.object({ [COOKIE_NAME]: z.string().min(1).optional().catch(undefined) });
 const csrfFormSchema = z.object({ csrfToken: z.string() }).catch({ csrfToken: '' });
-
-export function generateSessionToken(): string {
-  return randomBytes(32).toString('base64url');
-}
 
 export function setSessionCookie(config: Config, response: Response, sessionToken: string): void {
   response.cookie(COOKIE_NAME, sessionToken, {
@@ -25,11 +20,6 @@ export function setSessionCookie(config: Config, response: Response, sessionToke
   });
 }
 
-// timingSafeEqual needs inputs of equal length, which hashing gives.
-function areTokensEqual(first: string, second: string): boolean {
-  return timingSafeEqual(hash('sha256', first, 'buffer'), hash('sha256', second, 'buffer'));
-}
-
 /**
  * Sets `sessionToken` and `csrfToken` in `response.locals`, and refuses a POST without that CSRF
  * token. A visitor gets a cookie before signing in, so that the sign-in forms are protected too.
@@ -37,10 +27,8 @@ function areTokensEqual(first: string, second: string): boolean {
 export function createCsrfProtection(config: Config): RequestHandler {
   return (request, response, next) => {
     const cookieToken = cookiesSchema.parse(request.cookies)[COOKIE_NAME];
-    const sessionToken = cookieToken ?? generateSessionToken();
-    const csrfToken = createHmac('sha256', config.AUTH_SECRET)
-      .update(`csrf:${hash('sha256', sessionToken)}`)
-      .digest('base64url');
+    const sessionToken = cookieToken ?? generateToken();
+    const csrfToken = computeHmac(config.AUTH_SECRET, `csrf:${hashToken(sessionToken)}`);
     const submittedToken = csrfFormSchema.parse(request.body).csrfToken;
     if (request.method === 'POST' && !areTokensEqual(submittedToken, csrfToken)) {
       throw new ApiError('forbidden', 'csrfToken does not match the session cookie');

@@ -1,5 +1,3 @@
-import { hash } from 'node:crypto';
-
 import { addHours } from 'date-fns/addHours';
 import { and, eq, gt } from 'drizzle-orm';
 
@@ -8,9 +6,9 @@ import type { Executor } from '../../db/database.ts';
 import { consoleSessions } from '../../db/schema/consoleSessions.ts';
 import { users, type UserRow } from '../../db/schema/users.ts';
 import { ApiError } from '../../http/errors.ts';
+import { generateToken, hashToken } from '../../tokens.ts';
 import { isActiveModerator } from '../access/moderatorAccess.ts';
 import { redeemSignInCode } from '../auth/signInCodes.ts';
-import { generateSessionToken } from './sessionCookie.ts';
 
 const SESSION_LIFETIME_HOURS = 12;
 
@@ -27,9 +25,9 @@ export function createConsoleSession(
     if (!moderator) {
       throw new ApiError('forbidden', 'email belongs to no active moderator');
     }
-    const sessionToken = generateSessionToken();
+    const sessionToken = generateToken();
     await tx.insert(consoleSessions).values({
-      tokenHash: hash('sha256', sessionToken),
+      tokenHash: hashToken(sessionToken),
       userId: moderator.id,
       expiresAt: addHours(context.clock.now(), SESSION_LIFETIME_HOURS),
     });
@@ -48,7 +46,7 @@ export async function findSessionModerator(
     .innerJoin(users, and(eq(users.id, consoleSessions.userId), isActiveModerator))
     .where(
       and(
-        eq(consoleSessions.tokenHash, hash('sha256', sessionToken)),
+        eq(consoleSessions.tokenHash, hashToken(sessionToken)),
         gt(consoleSessions.expiresAt, clock.now()),
       ),
     );
@@ -56,7 +54,5 @@ export async function findSessionModerator(
 }
 
 export async function deleteConsoleSession(db: Executor, sessionToken: string): Promise<void> {
-  await db
-    .delete(consoleSessions)
-    .where(eq(consoleSessions.tokenHash, hash('sha256', sessionToken)));
+  await db.delete(consoleSessions).where(eq(consoleSessions.tokenHash, hashToken(sessionToken)));
 }

@@ -1,6 +1,7 @@
 import { subHours } from 'date-fns/subHours';
 import { and, eq, isNull, lt, lte } from 'drizzle-orm';
 
+import type { Executor } from '../../db/database.ts';
 import { exportJobs } from '../../db/schema/exportJobs.ts';
 import { enqueueJob, type Job } from '../../jobs/job.ts';
 import { getStallThreshold } from '../../jobs/stalledJobs.ts';
@@ -33,6 +34,17 @@ export const buildExportJob: Job<{ exportId: string }> = {
   },
 };
 
+/** The first job is locked or behind a long queue. Of two jobs, the later fails to claim and ends. */
+async function requeueUnclaimedExports(db: Executor, createdBefore: Date): Promise<void> {
+  const unclaimedExports = await db
+    .select({ exportId: exportJobs.id })
+    .from(exportJobs)
+    .where(and(isQueued, isNull(exportJobs.heartbeatAt), lt(exportJobs.createdAt, createdBefore)));
+  for (const payload of unclaimedExports) {
+    await enqueueJob(db, buildExportJob, payload);
+  }
+}
+
 /** Expires old archives, and fails or restarts the exports of a killed server. */
 export const sweepExportsJob: Job = {
   name: 'sweep_exports',
@@ -43,16 +55,6 @@ export const sweepExportsJob: Job = {
     const stallThreshold = getStallThreshold(now);
     await closeExports(db, 'expired', lte(exportJobs.readyAt, expiryThreshold));
     await closeExports(db, 'failed', lt(exportJobs.heartbeatAt, stallThreshold));
-
-    // Such a job is either locked or behind a long queue. A duplicate loses the claim and ends.
-    const unclaimedExports = await db
-      .select({ exportId: exportJobs.id })
-      .from(exportJobs)
-      .where(
-        and(isQueued, isNull(exportJobs.heartbeatAt), lt(exportJobs.createdAt, stallThreshold)),
-      );
-    for (const payload of unclaimedExports) {
-      await enqueueJob(db, buildExportJob, payload);
-    }
+    await requeueUnclaimedExports(db, stallThreshold);
   },
 };

@@ -1,4 +1,4 @@
-/** The content of `metadata.json`. Columns are listed by name, so a new one is never exported unseen. */
+/** The content of `metadata.json`. Columns are listed by name, so a new column is not exported. */
 import { eq } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
@@ -10,16 +10,16 @@ import { seats } from '../../db/schema/seats.ts';
 import { users } from '../../db/schema/users.ts';
 import type { ExportedPhoto } from './exportedPhotos.ts';
 
-function selectProfile(db: Executor, userId: string): Promise<object> {
+function getProfile(db: Executor, userId: string): Promise<object> {
   const { id, email, displayName, locale, createdAt } = users;
   return db
     .select({ id, email, displayName, locale, createdAt })
     .from(users)
-    .where(eq(id, userId))
+    .where(eq(users.id, userId))
     .then(getSingleRow);
 }
 
-function selectOwnPets(db: Executor, userId: string): Promise<object[]> {
+function listOwnPets(db: Executor, userId: string): Promise<object[]> {
   const { id, name, species, breed, birthday, joinedDate, coverPhotoId, createdAt } = pets;
   return db
     .select({ id, name, species, breed, birthday, joinedDate, coverPhotoId, createdAt })
@@ -28,29 +28,29 @@ function selectOwnPets(db: Executor, userId: string): Promise<object[]> {
     .orderBy(createdAt);
 }
 
-function selectOwnGalleries(db: Executor, userId: string): Promise<object[]> {
+function listOwnGalleries(db: Executor, userId: string): Promise<object[]> {
   const { id, petId, name, position, palette, audience } = galleries;
   return db
     .select({ id, petId, name, position, palette, audience })
     .from(galleries)
-    .innerJoin(pets, eq(pets.id, petId))
+    .innerJoin(pets, eq(pets.id, galleries.petId))
     .where(eq(pets.ownerId, userId))
     .orderBy(pets.createdAt, position);
 }
 
-function selectGivenSeats(db: Executor, userId: string): Promise<object[]> {
+function listGivenSeats(db: Executor, userId: string): Promise<object[]> {
   const { id, petId, displayName, contact, level, status, createdAt, acceptedAt } = seats;
   const { viewAll, viewFamilyGalleries, contribute, seeCaptions, download } = seats;
   const permissions = { viewAll, viewFamilyGalleries, contribute, seeCaptions, download };
   return db
     .select({ id, petId, displayName, contact, level, status, permissions, createdAt, acceptedAt })
     .from(seats)
-    .innerJoin(pets, eq(pets.id, petId))
+    .innerJoin(pets, eq(pets.id, seats.petId))
     .where(eq(pets.ownerId, userId))
     .orderBy(createdAt);
 }
 
-function selectOwnReports(db: Executor, userId: string): Promise<object[]> {
+function listOwnReports(db: Executor, userId: string): Promise<object[]> {
   const { id, reason, note, status, createdAt, answeredAt } = reports;
   return db
     .select({ id, reason, note, status, createdAt, answeredAt })
@@ -82,12 +82,12 @@ export async function createMetadataFile(
 ): Promise<Buffer> {
   const metadata = {
     exportedAt: clock.now(),
-    profile: await selectProfile(db, userId),
-    pets: await selectOwnPets(db, userId),
-    galleries: await selectOwnGalleries(db, userId),
+    profile: await getProfile(db, userId),
+    pets: await listOwnPets(db, userId),
+    galleries: await listOwnGalleries(db, userId),
     photos: exportedPhotos.map(serializePhoto),
-    seats: await selectGivenSeats(db, userId),
-    reports: await selectOwnReports(db, userId),
+    seats: await listGivenSeats(db, userId),
+    reports: await listOwnReports(db, userId),
   };
   return Buffer.from(JSON.stringify(metadata, null, 2));
 }

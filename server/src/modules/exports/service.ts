@@ -4,7 +4,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import { getSingleRow } from '../../db/database.ts';
 import { exportJobs, type ExportJobRow } from '../../db/schema/exportJobs.ts';
-import { ApiError } from '../../http/errors.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { signUrl } from '../media/signedUrls.ts';
 import { buildExportJob } from './jobs.ts';
@@ -54,7 +54,7 @@ export async function getExport(
     .from(exportJobs)
     .where(and(eq(exportJobs.id, exportId), eq(exportJobs.userId, userId)));
   if (!row) {
-    throw new ApiError('not_found', `export ${exportId} does not exist`);
+    throw createNotFoundError();
   }
   return serializeExport(context, row);
 }

@@ -5,8 +5,7 @@ import type { AppContext } from '../../context.ts';
 import type { Executor } from '../../db/database.ts';
 import { lockUsers } from '../../db/locks.ts';
 import { exportJobs, type ExportJobRow } from '../../db/schema/exportJobs.ts';
-import { enqueueJob } from '../../jobs/job.ts';
-import { deleteFilesJob } from '../media/jobs.ts';
+import { enqueueFileDeletion } from '../media/jobs.ts';
 import { createNotification } from '../notifications/createNotification.ts';
 import { getArchivePrefix } from './storageKeys.ts';
 
@@ -54,11 +53,10 @@ export async function closeExports(
       .set({ status })
       .where(and(eq(exportJobs.status, PRECEDING_STATUSES[status]), condition))
       .returning({ id: exportJobs.id });
-    if (rows.length > 0) {
-      await enqueueJob(tx, deleteFilesJob, {
-        prefixes: rows.map(({ id }) => getArchivePrefix(id)),
-      });
-    }
+    await enqueueFileDeletion(
+      tx,
+      rows.map(({ id }) => getArchivePrefix(id)),
+    );
   });
 }
 

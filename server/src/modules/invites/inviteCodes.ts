@@ -5,11 +5,11 @@ import { addDays } from 'date-fns/addDays';
 import type { SeatRow } from '../../db/schema/seats.ts';
 
 const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-export const CODE_LENGTH = 8;
+export const INVITE_CODE_LENGTH = 8;
 const INVITE_LIFETIME_DAYS = 7;
 
 export function generateInvite(now: Date): Pick<SeatRow, 'inviteCode' | 'inviteExpiresAt'> {
-  const characters = Array.from({ length: CODE_LENGTH }, () =>
+  const characters = Array.from({ length: INVITE_CODE_LENGTH }, () =>
     CROCKFORD_ALPHABET.charAt(randomInt(CROCKFORD_ALPHABET.length)),
   );
   return { inviteCode: characters.join(''), inviteExpiresAt: addDays(now, INVITE_LIFETIME_DAYS) };

@@ -49,7 +49,11 @@ async function getInviteRow(db: Executor, userId: string, code: string): Promise
   return invite;
 }
 
-async function lookUpInvite(context: AppContext, userId: string, code: string): Promise<InviteRow> {
+async function getInviteRowWithRateLimit(
+  context: AppContext,
+  userId: string,
+  code: string,
+): Promise<InviteRow> {
   // Counted first and refunded on success, so that parallel guesses cannot pass the limit.
   await consumeRateLimit(context, LOOKUP_RATE_LIMIT, userId);
   const invite = await getInviteRow(context.db, userId, code);
@@ -62,7 +66,7 @@ async function getOpenInvite(
   userId: string,
   code: string,
 ): Promise<InviteRow> {
-  const invite = await lookUpInvite(context, userId, code);
+  const invite = await getInviteRowWithRateLimit(context, userId, code);
   const { seat, pet } = invite;
   const details = { petId: pet.id };
   if (pet.ownerId === userId) {

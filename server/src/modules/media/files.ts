@@ -2,6 +2,8 @@
 import type { PhotoRow } from '../../db/schema/photos.ts';
 import type { FileExtension } from './schemas.ts';
 
+export const PHOTOS_PREFIX = 'photos';
+
 /** The uploaded JPEG: a photo, or the still of a live photo. */
 export const ORIGINAL_JPEG_NAME = 'original';
 export const ORIGINAL_VIDEO_NAME = 'video';
@@ -21,6 +23,10 @@ type StoredPhoto = Pick<
   PhotoRow,
   'storageKey' | 'mediaType' | 'sizeBytes' | 'videoFormat' | 'videoSizeBytes'
 >;
+
+export function getPhotoStorageKey(photoId: string): string {
+  return `${PHOTOS_PREFIX}/${photoId}`;
+}
 
 /** Lists the uploaded files, a live photo's still first. A poster frame is not an original. */
 export function listOriginalFiles(photo: StoredPhoto): OriginalFile[] {

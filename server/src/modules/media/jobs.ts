@@ -1,4 +1,5 @@
-import type { Job } from '../../jobs/job.ts';
+import type { Transaction } from '../../db/database.ts';
+import { enqueueJob, type Job } from '../../jobs/job.ts';
 
 export const deleteFilesJob: Job<{ prefixes: string[] }> = {
   name: 'delete_files',
@@ -8,3 +9,10 @@ export const deleteFilesJob: Job<{ prefixes: string[] }> = {
     }
   },
 };
+
+/** Deletes the files under `prefixes` once `tx` commits. */
+export async function enqueueFileDeletion(tx: Transaction, prefixes: string[]): Promise<void> {
+  if (prefixes.length > 0) {
+    await enqueueJob(tx, deleteFilesJob, { prefixes });
+  }
+}

@@ -1,9 +1,8 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
-
 import { z } from 'zod';
 
 import type { AppContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
+import { areTokensEqual, computeHmac } from '../../tokens.ts';
 import type { PhotoImage, SignedUrl, Variant } from './schemas.ts';
 
 const MEDIA_URL_LIFETIME_MS = 5 * 60 * 1000;
@@ -20,9 +19,7 @@ function computeSignature(
   viewerId: string,
   expiresAtMs: number,
 ): string {
-  return createHmac('sha256', config.URL_SIGNING_SECRET)
-    .update(`${path}\n${viewerId}\n${expiresAtMs}`)
-    .digest('base64url');
+  return computeHmac(config.URL_SIGNING_SECRET, `${path}\n${viewerId}\n${expiresAtMs}`);
 }
 
 /** Returns the absolute URL of `path`, bound to one viewer and an expiry time. */
@@ -46,9 +43,7 @@ export function verifySignedUrl(
     expires = 0,
     signature = '',
   } = signatureQuerySchema.safeParse(request.query).data ?? {};
-  const expected = Buffer.from(computeSignature(context, request.path, viewer, expires));
-  const actual = Buffer.from(signature);
-  if (actual.length !== expected.length || !timingSafeEqual(actual, expected)) {
+  if (!areTokensEqual(signature, computeSignature(context, request.path, viewer, expires))) {
     throw new ApiError('forbidden', 'URL signature is missing or invalid');
   }
   if (expires <= context.clock.now().getTime()) {

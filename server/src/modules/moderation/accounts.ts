@@ -6,7 +6,7 @@ import type { Database, Executor } from '../../db/database.ts';
 import { accountActions, type AccountActionType } from '../../db/schema/accountActions.ts';
 import { users, type UserRow } from '../../db/schema/users.ts';
 import { ApiError } from '../../http/errors.ts';
-import { createNotFoundError } from '../access/petAccess.ts';
+import { getUserById } from '../account/repository.ts';
 
 const MAX_LISTED_ACTION_COUNT = 50;
 
@@ -17,19 +17,6 @@ interface AccountAction {
   createdAt: Date;
   account: UserRow | null;
   moderatorName: string | null;
-}
-
-export async function getUserById(db: Executor, userId: string): Promise<UserRow> {
-  const [user] = await db.select().from(users).where(eq(users.id, userId));
-  if (!user) {
-    throw createNotFoundError();
-  }
-  return user;
-}
-
-export async function findUserByEmail(db: Executor, email: string): Promise<UserRow | undefined> {
-  const [user] = await db.select().from(users).where(eq(users.email, email));
-  return user;
 }
 
 export function listSuspendedUsers(db: Executor): Promise<UserRow[]> {

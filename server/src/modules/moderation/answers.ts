@@ -6,7 +6,7 @@ import { lockPetOwners } from '../../db/locks.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { reports, type ReportRow } from '../../db/schema/reports.ts';
 import { seats } from '../../db/schema/seats.ts';
-import { createNotFoundError } from '../access/petAccess.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import { unhiddenStatus } from '../access/reportAccess.ts';
 import { createNotifications } from '../notifications/createNotification.ts';
 import { deletePhotoRows } from '../photos/deletion.ts';
@@ -39,7 +39,7 @@ async function restorePhoto(tx: Transaction, photoId: string): Promise<void> {
   if (photo?.status !== 'pending') {
     return;
   }
-  // Ending a seat deletes its pending contributions, but it spared this one while it was hidden.
+  // Ending a seat deletes its pending contributions, but not those with status hidden.
   const activeSeatCount = await tx.$count(
     seats,
     and(
@@ -59,7 +59,9 @@ async function notifyReporters(
   answeredReports: ReportRow[],
   status: ReportAnswer['status'],
 ): Promise<void> {
-  const reporterIds = answeredReports.flatMap(({ reporterId }) => reporterId ?? []);
+  const reporterIds = answeredReports
+    .map(({ reporterId }) => reporterId)
+    .filter((id) => id !== null);
   await createNotifications(
     tx,
     reporterIds.map((userId) => ({ userId, type: `report_${status}` })),

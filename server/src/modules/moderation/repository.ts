@@ -5,8 +5,8 @@ import { getSingleRow, type Executor } from '../../db/database.ts';
 import { photos, type PhotoRow } from '../../db/schema/photos.ts';
 import { reports, type ReportRow } from '../../db/schema/reports.ts';
 import { users, type UserRow } from '../../db/schema/users.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import { isPhotoUnderReview } from '../access/moderatorAccess.ts';
-import { createNotFoundError } from '../access/petAccess.ts';
 import { getDueSoonThreshold } from '../reports/deadlines.ts';
 
 const PAGE_SIZE = 50;

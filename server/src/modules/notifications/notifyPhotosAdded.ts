@@ -13,7 +13,7 @@ import {
 } from '../access/visibility.ts';
 import { createNotifications } from './createNotification.ts';
 
-/** Tells each active seat holder how many of the photos they can see, not counting their own. */
+/** Notifies each active seat holder of the `photoIds` visible to them, except their own uploads. */
 export async function notifyPhotosAdded(
   tx: Transaction,
   { petId, photoIds }: { petId: string; photoIds: string[] },

@@ -43,7 +43,7 @@ const visiblePhotos = new QueryBuilder()
     ),
   );
 
-/** News of added photos leaves the inbox while the reader can see none of them. */
+/** Omits a `photos_added` notification while none of its photos is visible to the reader. */
 function isInInbox(userId: string): SQL | undefined {
   return and(
     eq(notifications.userId, userId),

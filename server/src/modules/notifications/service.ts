@@ -3,7 +3,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import { notifications } from '../../db/schema/notifications.ts';
 import { encodeCursor } from '../../http/cursor.ts';
-import { createNotFoundError } from '../access/petAccess.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import { findNotifications } from './repository.ts';
 import type { NotificationPage, NotificationPageQuery } from './schemas.ts';
 

@@ -3,7 +3,7 @@ import { Router, type Response } from 'express';
 import type { Config } from '../../config.ts';
 import { getRequestLocale, LOCALES } from '../../locale.ts';
 import { renderView } from '../../views.ts';
-import { CODE_LENGTH, normalizeInviteCode } from '../invites/inviteCodes.ts';
+import { INVITE_CODE_LENGTH, normalizeInviteCode } from '../invites/inviteCodes.ts';
 import { pageSecurityPolicy } from './securityPolicy.ts';
 import { PAGE_TEXT } from './text.ts';
 
@@ -36,7 +36,7 @@ export function createPageRouter(config: Config): Router {
   // The page is the same for a valid and an unknown code, so it cannot be used to guess codes.
   router.get('/invite/:code', pageSecurityPolicy, (request, response) => {
     const code = normalizeInviteCode(request.params.code);
-    if (code.length !== CODE_LENGTH) {
+    if (code.length !== INVITE_CODE_LENGTH) {
       sendPublicPage(config, response.status(404), 'incompleteInvite', {});
       return;
     }

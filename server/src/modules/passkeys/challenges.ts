@@ -1,9 +1,8 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import { eq, lt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
 import { passkeyChallenges } from '../../db/schema/passkeys.ts';
-import type { Job } from '../../jobs/job.ts';
 
 export const CHALLENGE_LIFETIME_MS = 5 * 60 * 1000;
 
@@ -29,11 +28,3 @@ export async function consumeChallenge(
     .returning();
   return row?.userId === userId && row.expiresAt > clock.now();
 }
-
-export const deleteExpiredChallengesJob: Job = {
-  name: 'delete_expired_passkey_challenges',
-  schedule: '0 * * * *',
-  async run({ db, clock }) {
-    await db.delete(passkeyChallenges).where(lt(passkeyChallenges.expiresAt, clock.now()));
-  },
-};

@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Executor } from '../../db/database.ts';
 import { passkeys, type PasskeyRow } from '../../db/schema/passkeys.ts';
-import { ApiError } from '../../http/errors.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import type { Passkey } from './schemas.ts';
 
 const PROVIDER_NAMES_BY_AAGUID: Record<string, string> = {
@@ -40,6 +40,6 @@ export async function deletePasskey(
     .delete(passkeys)
     .where(and(eq(passkeys.id, passkeyId), eq(passkeys.userId, userId)));
   if (rowCount === 0) {
-    throw new ApiError('not_found', `passkey ${passkeyId} does not exist`);
+    throw createNotFoundError();
   }
 }

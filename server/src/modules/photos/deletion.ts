@@ -5,8 +5,7 @@ import { lockPetOwners } from '../../db/locks.ts';
 import { pets } from '../../db/schema/pets.ts';
 import { photos, type PhotoRow } from '../../db/schema/photos.ts';
 import { users } from '../../db/schema/users.ts';
-import { enqueueJob } from '../../jobs/job.ts';
-import { deleteFilesJob } from '../media/jobs.ts';
+import { enqueueFileDeletion } from '../media/jobs.ts';
 
 type DeletedPhoto = Pick<PhotoRow, 'petId' | 'uploaderId' | 'sizeBytes' | 'storageKey'>;
 
@@ -38,8 +37,9 @@ export async function deletePhotoRows(
     storageKey: photos.storageKey,
   });
   await releaseStorage(tx, deletedPhotos);
-  await enqueueJob(tx, deleteFilesJob, {
-    prefixes: deletedPhotos.map(({ storageKey }) => storageKey),
-  });
+  await enqueueFileDeletion(
+    tx,
+    deletedPhotos.map(({ storageKey }) => storageKey),
+  );
   return deletedPhotos;
 }

@@ -7,10 +7,11 @@ import { photoImageSchema } from '../media/schemas.ts';
 
 /** The most photos in one page or one bulk action. */
 export const MAX_BATCH_SIZE = 200;
+export const MAX_CAPTION_LENGTH = 140;
 
 export const mediaTypeSchema = z.enum(mediaTypeEnum.enumValues).meta({ id: 'MediaType' });
 
-export const captionSchema = createNullableTextSchema(140);
+export const captionSchema = createNullableTextSchema(MAX_CAPTION_LENGTH);
 
 export const photoSchema = photoImageSchema
   .extend({

@@ -6,9 +6,9 @@ import { lockPetOwners } from '../../db/locks.ts';
 import { pets } from '../../db/schema/pets.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { reports, type ReportRow } from '../../db/schema/reports.ts';
-import { ApiError } from '../../http/errors.ts';
+import { ApiError, createNotFoundError } from '../../http/errors.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts';
-import { createNotFoundError, type PetAccess } from '../access/petAccess.ts';
+import type { PetAccess } from '../access/petAccess.ts';
 import { getReportablePhoto } from '../access/reportAccess.ts';
 import { createNotifications } from '../notifications/createNotification.ts';
 import { getAnswerDeadline } from './deadlines.ts';
@@ -21,7 +21,7 @@ const REPORT_RATE_LIMIT: RateLimit = {
   windowSeconds: 24 * 60 * 60,
 };
 
-function toReport(row: ReportRow, petName: string | null): Report {
+function serializeReport(row: ReportRow, petName: string | null): Report {
   return {
     id: row.id,
     photoId: row.photoId,
@@ -36,7 +36,7 @@ function toReport(row: ReportRow, petName: string | null): Report {
   };
 }
 
-/** Hides the photo and tells its owner and uploader, unless an earlier report already has. */
+/** Hides the photo and notifies its owner and uploader, unless an earlier report already has. */
 async function hidePhoto(tx: Transaction, access: PetAccess, photoId: string): Promise<void> {
   const { pet, userId: reporterId } = access;
   await lockPetOwners(tx, [pet.id]);
@@ -86,7 +86,7 @@ export async function createReport(
       throw new ApiError('already_reported', `caller has already reported photo ${photoId}`);
     }
     await enqueueModeratorMail(tx, report.id, 'new_report');
-    return toReport(report, access.pet.name);
+    return serializeReport(report, access.pet.name);
   });
 }
 
@@ -97,7 +97,7 @@ export async function listReports(db: Executor, reporterId: string): Promise<Rep
     .leftJoin(pets, eq(pets.id, reports.petId))
     .where(eq(reports.reporterId, reporterId))
     .orderBy(desc(reports.createdAt), desc(reports.id));
-  return rows.map(({ report, petName }) => toReport(report, petName));
+  return rows.map(({ report, petName }) => serializeReport(report, petName));
 }
 
 /** Erases the free text of every report that involves the user, because it can name them. */

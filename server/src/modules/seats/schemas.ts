@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { seatLevelEnum, seatStatusEnum } from '../../db/schema/seats.ts';
 import { createNullableTextSchema, hasAnyField, nameSchema } from '../../http/schemas.ts';
+import { MAX_EMAIL_LENGTH } from '../auth/schemas.ts';
 
 export const seatLevelSchema = z.enum(seatLevelEnum.enumValues).meta({ id: 'SeatLevel' });
 
@@ -19,7 +20,7 @@ export const seatInputSchema = z
   .object({
     displayName: nameSchema,
     level: seatLevelSchema,
-    contact: createNullableTextSchema(254).optional(),
+    contact: createNullableTextSchema(MAX_EMAIL_LENGTH).optional(),
   })
   .meta({ id: 'SeatInput' });
 

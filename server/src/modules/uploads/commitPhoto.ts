@@ -1,13 +1,13 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
 import type { Transaction } from '../../db/database.ts';
 import { lockUsers } from '../../db/locks.ts';
 import { photos, type PhotoRow } from '../../db/schema/photos.ts';
 import { stagedUploads } from '../../db/schema/stagedUploads.ts';
-import { users } from '../../db/schema/users.ts';
 import { getVisibleGallery } from '../access/galleryAccess.ts';
 import { getPetAccess } from '../access/petAccess.ts';
+import { addStorageUsage } from '../account/repository.ts';
 import { createNotification } from '../notifications/createNotification.ts';
 import { notifyPhotosAdded } from '../notifications/notifyPhotosAdded.ts';
 import { createDuplicateError } from './duplicates.ts';
@@ -59,10 +59,7 @@ export function commitPhoto(
     if (!photo) {
       throw createDuplicateError(values.petId);
     }
-    await tx
-      .update(users)
-      .set({ storageUsedBytes: sql`${users.storageUsedBytes} + ${photo.sizeBytes}` })
-      .where(eq(users.id, ownerId));
+    await addStorageUsage(tx, ownerId, photo.sizeBytes);
     if (stillUploadId) {
       await deleteStagedUploads(tx, eq(stagedUploads.id, stillUploadId));
     }

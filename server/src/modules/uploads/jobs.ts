@@ -7,7 +7,7 @@ import { stagedUploads } from '../../db/schema/stagedUploads.ts';
 import type { Job } from '../../jobs/job.ts';
 import { createDiskStorage } from '../../storage/diskStorage.ts';
 import type { Storage } from '../../storage/storage.ts';
-import { PHOTOS_PREFIX } from './service.ts';
+import { PHOTOS_PREFIX } from '../media/files.ts';
 import { deleteStagedUploads, STAGED_PREFIX } from './staging.ts';
 import { TEMPORARY_PREFIX } from './temporaryFile.ts';
 
@@ -59,9 +59,9 @@ async function deleteUnreferencedFiles(
 }
 
 async function deleteTemporaryFiles({ config }: AppContext, cutoff: Date): Promise<void> {
-  const localStorage = createDiskStorage(config.MEDIA_DIRECTORY);
-  for await (const prefix of localStorage.listPrefixes(TEMPORARY_PREFIX)) {
-    await deleteIfWrittenBefore(localStorage, prefix, cutoff);
+  const diskStorage = createDiskStorage(config.MEDIA_DIRECTORY);
+  for await (const prefix of diskStorage.listPrefixes(TEMPORARY_PREFIX)) {
+    await deleteIfWrittenBefore(diskStorage, prefix, cutoff);
   }
 }
 

@@ -4,6 +4,7 @@ import { assertNotFutureDate } from '../../calendarDates.ts';
 import type { AppContext } from '../../context.ts';
 import { assertPetCapability } from '../access/capabilities.ts';
 import { getPetAccess, type PetAccess } from '../access/petAccess.ts';
+import { getPhotoStorageKey } from '../media/files.ts';
 import { getCaptionColumns } from '../photos/captions.ts';
 import { getPhotoById } from '../photos/repository.ts';
 import type { Photo } from '../photos/schemas.ts';
@@ -21,8 +22,6 @@ import {
   getUsageBytes,
   storeMedia,
 } from './uploadedMedia.ts';
-
-export const PHOTOS_PREFIX = 'photos';
 
 interface UploadOptions {
   idempotencyKey?: string;
@@ -71,7 +70,7 @@ async function ingestUpload(
   await assertUploadAllowed(db, access, { mediaType, sizeBytes });
 
   const id = randomUUID();
-  const storageKey = `${PHOTOS_PREFIX}/${id}`;
+  const storageKey = getPhotoStorageKey(id);
   return withFileRollback(context, storageKey, async () => {
     const values = {
       ...columns,

@@ -9,8 +9,7 @@ import type { Executor, Transaction } from '../../db/database.ts';
 import { lockUsers } from '../../db/locks.ts';
 import { stagedUploads, type StagedUploadRow } from '../../db/schema/stagedUploads.ts';
 import { ApiError } from '../../http/errors.ts';
-import { enqueueJob } from '../../jobs/job.ts';
-import { deleteFilesJob } from '../media/jobs.ts';
+import { enqueueFileDeletion } from '../media/jobs.ts';
 import { MAX_STAGED_UPLOADS_PER_USER } from './limits.ts';
 import type { StagedUpload } from './schemas.ts';
 import { storeJpeg, withFileRollback } from './storeFiles.ts';
@@ -23,9 +22,10 @@ const STAGED_UPLOAD_LIFETIME_HOURS = 1;
 /** Deletes the rows and, once `tx` commits, their files. */
 export async function deleteStagedUploads(tx: Transaction, condition: SQL): Promise<void> {
   const rows = await tx.delete(stagedUploads).where(condition).returning();
-  if (rows.length > 0) {
-    await enqueueJob(tx, deleteFilesJob, { prefixes: rows.map(({ storageKey }) => storageKey) });
-  }
+  await enqueueFileDeletion(
+    tx,
+    rows.map(({ storageKey }) => storageKey),
+  );
 }
 
 // A refusal instead would let the stills of cancelled uploads block new ones for an hour.

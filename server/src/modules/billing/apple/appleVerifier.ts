@@ -43,7 +43,7 @@ async function decodeSignedData<Payload>(
   jws: string,
   schema: z.ZodType<Payload>,
 ): Promise<Payload> {
-  // The certificate parser is slow to load, so it waits for the first receipt.
+  // The certificate parser is slow to load, so it is imported on first use.
   const { verifySignedData } = await import('./signedData.ts');
   try {
     return schema.parse(await verifySignedData(jws, settings.rootCertificate));

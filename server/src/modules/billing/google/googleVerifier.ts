@@ -27,7 +27,7 @@ function needsAcknowledgement(subscription: PlaySubscription): boolean {
   );
 }
 
-function toReport(
+function createSubscriptionReport(
   { productId, acceptsTestPurchases }: GoogleSettings,
   purchaseToken: string,
   subscription: PlaySubscription,
@@ -72,7 +72,7 @@ export function createGoogleVerifier(settings: GoogleSettings): StoreVerifier {
     const subscription = await playApi.findSubscription(purchaseToken).catch((error: unknown) => {
       throw new ApiError('service_unavailable', 'Google Play lookup failed', { cause: error });
     });
-    return subscription && toReport(settings, purchaseToken, subscription, now);
+    return subscription && createSubscriptionReport(settings, purchaseToken, subscription, now);
   }
 
   return {
