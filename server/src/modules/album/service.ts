@@ -1,6 +1,7 @@
-import { and, count, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, count, desc, eq, sql } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
+import { isInSmallSubquery } from '../../db/conditions.ts';
 import { pets } from '../../db/schema/pets.ts';
 import { photos } from '../../db/schema/photos.ts';
 import { seats } from '../../db/schema/seats.ts';
@@ -50,7 +51,7 @@ export async function listUploaders(
   return db
     .select({ id: users.id, displayName: users.displayName })
     .from(users)
-    .where(inArray(users.id, uploaderIds))
+    .where(isInSmallSubquery(users.id, uploaderIds))
     .orderBy(users.displayName);
 }
 

@@ -1,6 +1,7 @@
-import { desc, eq, inArray, or } from 'drizzle-orm';
+import { desc, eq, or } from 'drizzle-orm';
 
 import type { AppContext } from '../../context.ts';
+import { isInSmallSubquery } from '../../db/conditions.ts';
 import type { Executor, Transaction } from '../../db/database.ts';
 import { lockPetOwners } from '../../db/locks.ts';
 import { pets } from '../../db/schema/pets.ts';
@@ -110,7 +111,7 @@ export async function eraseReportNotes(tx: Transaction, userId: string): Promise
       or(
         eq(reports.reporterId, userId),
         eq(reports.uploaderId, userId),
-        inArray(reports.petId, ownPetIds),
+        isInSmallSubquery(reports.petId, ownPetIds),
       ),
     );
   await tx.update(reports).set({ answerNote: null }).where(eq(reports.moderatorId, userId));
