@@ -331,4 +331,6 @@ CREATE UNIQUE INDEX "seats_active_holder_index" ON "seats" USING btree ("holder_
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_refresh_token_hash_index" ON "sessions" USING btree ("refresh_token_hash");--> statement-breakpoint
 CREATE INDEX "sessions_previous_refresh_token_hash_index" ON "sessions" USING btree ("previous_refresh_token_hash");--> statement-breakpoint
-CREATE INDEX "staged_uploads_uploader_id_index" ON "staged_uploads" USING btree ("uploader_id");
+CREATE INDEX "staged_uploads_uploader_id_index" ON "staged_uploads" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "users_moderator_index" ON "users" USING btree ("id") WHERE "users"."is_moderator";--> statement-breakpoint
+CREATE INDEX "users_suspended_index" ON "users" USING btree ("email") WHERE "users"."is_suspended";
