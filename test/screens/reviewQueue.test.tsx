@@ -164,3 +164,37 @@ describe('reviewing all photos at once', () => {
     expect(getRequests(APPROVAL_ROUTE).map(({ body }) => body.photoIds.length)).toEqual([200, 1]);
   });
 });
+
+describe('a pending photo in the viewer', () => {
+  async function openPendingPhoto() {
+    const app = await openQueue();
+    await pressControl(/First swim/);
+    await screen.findByText('Waiting for approval');
+    return app;
+  }
+
+  it('returns to the queue once the last photo is approved', async () => {
+    const { getPathname } = await openPendingPhoto();
+    mockAlbum({ photos: [] });
+
+    await pressControl('Approve');
+
+    await screen.findByText('All caught up');
+    expect(getPathname()).toBe('/pets/biscuit/review');
+  });
+
+  it('can be rejected', async () => {
+    await openPendingPhoto();
+
+    await pressControl('Reject');
+    await pressControl('Reject');
+
+    expect(getRequests(REJECTION_ROUTE)).toMatchObject([{ body: { photoIds: ['first'] } }]);
+  });
+
+  it('offers the owner no Report', async () => {
+    await openPendingPhoto();
+
+    expect(screen.queryByText('Report')).toBeNull();
+  });
+});

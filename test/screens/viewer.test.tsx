@@ -91,6 +91,16 @@ describe('Photo Viewer', () => {
     });
   });
 
+  it('asks before the screen reader’s escape gesture discards a caption', async () => {
+    await openViewer();
+    await pressControl('Edit');
+    await enterText('Caption', 'Second swim');
+
+    fireEvent(screen.getByText('Edit photo'), 'accessibilityEscape');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('sets the photo as the cover', async () => {
     mockResponse('PATCH /pets/biscuit', {});
     await openViewer();

@@ -59,7 +59,12 @@ export function PhotoTile({
         image={photo}
         variant={frame.width > MAX_THUMBNAIL_WIDTH ? 'preview' : 'thumbnail'}
       />
-      <TileMarks photo={photo} isSelected={isSelected} isOffline={isOffline} />
+      <TileMarks
+        photo={photo}
+        hasPendingMark={photo.status === 'pending'}
+        isSelected={isSelected}
+        isOffline={isOffline}
+      />
     </Container>
   );
 }

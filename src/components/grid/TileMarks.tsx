@@ -10,11 +10,17 @@ import type { Photo } from '@/network/generated';
 
 interface TileMarksProps {
   photo: Photo;
-  isSelected: boolean;
+  hasPendingMark?: boolean;
+  isSelected?: boolean;
   isOffline: boolean;
 }
 
-export function TileMarks({ photo, isSelected, isOffline }: TileMarksProps): ReactElement {
+export function TileMarks({
+  photo,
+  hasPendingMark = false,
+  isSelected = false,
+  isOffline,
+}: TileMarksProps): ReactElement {
   const { t } = useTranslation();
   const duration = photo.durationMs === null ? undefined : formatDuration(photo.durationMs);
   return (
@@ -27,9 +33,7 @@ export function TileMarks({ photo, isSelected, isOffline }: TileMarksProps): Rea
         {isSelected && <Badge tone="highlight" icon="checkmark-sharp" />}
       </HStack>
       <HStack $gap="xxs" $wrap>
-        {photo.status === 'pending' && (
-          <Badge tone="warning" icon="time" label={t('album.marks.pending')} />
-        )}
+        {hasPendingMark && <Badge tone="warning" icon="time" label={t('album.marks.pending')} />}
         {photo.audience === 'family' && photo.galleryId === null && (
           <Badge tone="scrim" icon="lock-closed" />
         )}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ThemeProvider } from 'styled-components/native';
 
 import { HStack } from '@/components/common/stacks';
 import { BarButton } from '@/components/navigation/BarButton';
@@ -7,9 +8,18 @@ import { DeletePhotosButton } from '@/components/photoActions/DeletePhotosButton
 import { EditPhotoSheet } from '@/components/photoActions/EditPhotoSheet';
 import { SavePhotosButton } from '@/components/photoActions/SavePhotosButton';
 import { ReportSheet } from '@/components/reports/ReportSheet';
+import { DecisionButtons } from '@/components/review/DecisionButtons';
+import { RejectDialog } from '@/components/review/RejectDialog';
+import { darkTheme } from '@/design/themes';
 import { useUpdatePet } from '@/hooks/pets';
 import type { Pet, Photo } from '@/network/generated';
 import { showToast } from '@/services/toasts';
+
+/** A sheet or dialog keeps the photo that it opened on, even if a refetch moves the viewer. */
+interface Overlay {
+  name: 'edit' | 'report' | 'reject';
+  photo: Photo;
+}
 
 interface ViewerToolbarProps {
   pet: Pet;
@@ -19,9 +29,10 @@ interface ViewerToolbarProps {
 export function ViewerToolbar({ pet, photo }: ViewerToolbarProps): ReactElement {
   const { t } = useTranslation();
   const updatePet = useUpdatePet(pet.id);
-  // A sheet keeps the photo that it opened on, even if a refetch moves the viewer.
-  const [sheet, setSheet] = useState<{ name: 'edit' | 'report'; photo: Photo } | null>(null);
+  const [overlay, setOverlay] = useState<Overlay | null>(null);
+  const closeOverlay = (): void => setOverlay(null);
   const { capabilities } = photo;
+  const isReviewing = pet.capabilities.manage && photo.status === 'pending';
   const canSetCover =
     pet.capabilities.edit && photo.status === 'approved' && photo.thumbhash !== null;
 
@@ -34,6 +45,15 @@ export function ViewerToolbar({ pet, photo }: ViewerToolbarProps): ReactElement 
 
   return (
     <>
+      {isReviewing && (
+        <ThemeProvider theme={darkTheme}>
+          <DecisionButtons
+            photo={photo}
+            canApprove={pet.capabilities.edit}
+            onReject={() => setOverlay({ name: 'reject', photo })}
+          />
+        </ThemeProvider>
+      )}
       <HStack role="toolbar">
         {capabilities.download && <SavePhotosButton photos={[photo]} color="onMedia" />}
         {capabilities.edit && (
@@ -41,7 +61,7 @@ export function ViewerToolbar({ pet, photo }: ViewerToolbarProps): ReactElement 
             icon="create-outline"
             label={t('common.edit')}
             color="onMedia"
-            onPress={() => setSheet({ name: 'edit', photo })}
+            onPress={() => setOverlay({ name: 'edit', photo })}
           />
         )}
         {canSetCover && (
@@ -53,23 +73,24 @@ export function ViewerToolbar({ pet, photo }: ViewerToolbarProps): ReactElement 
             onPress={setCover}
           />
         )}
-        {capabilities.report && (
+        {capabilities.report && !isReviewing && (
           <BarButton
             icon="flag-outline"
             label={t('viewer.report')}
             color="onMedia"
-            onPress={() => setSheet({ name: 'report', photo })}
+            onPress={() => setOverlay({ name: 'report', photo })}
           />
         )}
         {capabilities.delete && (
           <DeletePhotosButton petId={pet.id} photos={[photo]} color="onMedia" />
         )}
       </HStack>
-      {sheet?.name === 'edit' && (
-        <EditPhotoSheet pet={pet} photo={sheet.photo} onClose={() => setSheet(null)} />
+      {overlay?.name === 'edit' && (
+        <EditPhotoSheet pet={pet} photo={overlay.photo} onClose={closeOverlay} />
       )}
-      {sheet?.name === 'report' && (
-        <ReportSheet photo={sheet.photo} onClose={() => setSheet(null)} />
+      {overlay?.name === 'report' && <ReportSheet photo={overlay.photo} onClose={closeOverlay} />}
+      {overlay?.name === 'reject' && (
+        <RejectDialog petId={pet.id} photoIds={[overlay.photo.id]} onClose={closeOverlay} />
       )}
     </>
   );
