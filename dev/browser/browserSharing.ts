@@ -2,6 +2,8 @@ import type { LocalFile } from '@/platform/FileTransfer';
 import type { MediaLibrary } from '@/platform/MediaLibrary';
 import type { ShareSheet } from '@/platform/ShareSheet';
 
+import { isMediaPermissionDenied } from './browserMediaPermission';
+
 async function saveAsDownload({ uri, name }: LocalFile): Promise<void> {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
 }
@@ -12,6 +14,6 @@ export const browserShareSheet: ShareSheet = {
 };
 
 export const browserMediaLibrary: MediaLibrary = {
-  requestSavePermission: async () => true,
+  requestSavePermission: async () => !isMediaPermissionDenied(),
   saveFile: saveAsDownload,
 };

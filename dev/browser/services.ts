@@ -1,6 +1,5 @@
 import './polyfills';
 
-import { phoneMediaPicker } from '@/platform/phone/phoneMediaPicker';
 import { phonePasskeys } from '@/platform/phone/phonePasskeys';
 import type { PlatformServices } from '@/platform/PlatformServices';
 
@@ -8,6 +7,7 @@ import { fakeBilling } from '../fakeBilling';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileTransfer } from './browserFileTransfer';
 import { browserMediaConverter } from './browserMediaConverter';
+import { browserMediaPicker } from './browserMediaPicker';
 import { browserPush } from './browserPush';
 import { browserMediaLibrary, browserShareSheet } from './browserSharing';
 import { browserStorage } from './browserStorage';
@@ -17,8 +17,7 @@ export const services: PlatformServices = {
   fileTransfer: browserFileTransfer,
   shareSheet: browserShareSheet,
   mediaLibrary: browserMediaLibrary,
-  // In a browser expo-image-picker opens the file dialog.
-  mediaPicker: phoneMediaPicker,
+  mediaPicker: browserMediaPicker,
   mediaConverter: browserMediaConverter,
   datePicker: { presentation: 'inline', Component: BrowserDatePicker },
   push: browserPush,

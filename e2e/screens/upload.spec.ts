@@ -11,7 +11,14 @@ import {
   getSeededAlbum,
   LONG_PET_NAME,
 } from '../support/api';
-import { failRequests, getButton, openApp, setOffline, stallRequests } from '../support/app';
+import {
+  denyMediaPermission,
+  failRequests,
+  getButton,
+  openApp,
+  setOffline,
+  stallRequests,
+} from '../support/app';
 import { defineScreen, defineState } from '../support/scenes';
 import {
   createJpegFile,
@@ -110,3 +117,15 @@ defineState('upload-queue-failures', async (page) => {
   await getButton(page, '1 photo wasn’t added').click();
   await page.getByText('Already in this album').waitFor();
 });
+
+async function pickWithoutPermission(page: Page, sourceLabel: string) {
+  const { owner, pet } = await createOwnedAlbum();
+  await openApp(page, owner, `/pets/${pet.id}/upload`);
+  await denyMediaPermission(page);
+  await getButton(page, sourceLabel).click();
+  await getButton(page, 'Open Settings').waitFor();
+}
+
+defineState('upload-library-denied', (page) => pickWithoutPermission(page, 'Choose from library'));
+
+defineState('upload-camera-denied', (page) => pickWithoutPermission(page, 'Take a photo'));

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { openSeededAlbum } from '../support/album';
+import { getTiles, openSeededAlbum } from '../support/album';
 import { createTestUser } from '../support/api';
-import { failRequests, getButton, openApp } from '../support/app';
+import { denyMediaPermission, failRequests, getButton, openApp } from '../support/app';
 import { defineScreen, defineState } from '../support/scenes';
+import { openSeededPetScreen } from '../support/seats';
 
 async function openViewer(page: Page, tileName: RegExp, email?: string) {
   await openSeededAlbum(page, { subpath: '/search', email });
@@ -18,6 +19,19 @@ defineScreen('viewer', (page) => openViewer(page, /First swim/));
 defineState('viewer-holder', (page) => openViewer(page, /Guest of honour/, 'priya@example.com'));
 
 defineState('viewer-pending', (page) => openViewer(page, /Found a stick/, 'rose@example.com'));
+
+defineState('viewer-review', async (page) => {
+  await openSeededPetScreen(page, 'review');
+  await getTiles(page).first().click();
+  await page.getByText('Waiting for approval').waitFor();
+});
+
+defineState('viewer-save-denied', async (page) => {
+  await openViewer(page, /First swim/);
+  await denyMediaPermission(page);
+  await getButton(page, 'Save').click();
+  await page.getByText('Allow saving photos').waitFor();
+});
 
 defineState('viewer-live', (page) => openViewer(page, /^Live photo/));
 

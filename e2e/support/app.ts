@@ -38,3 +38,7 @@ export async function setOffline(page: Page, isOffline: boolean) {
   // NetInfo listens to this event, which Chromium's emulation does not always send.
   await page.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
 }
+
+export async function denyMediaPermission(page: Page) {
+  await page.evaluate(() => localStorage.setItem('mediaPermission', 'denied'));
+}
