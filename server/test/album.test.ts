@@ -9,7 +9,7 @@ import {
 } from './support/factories.ts';
 
 /** Returns a reader of pages, with each photo reduced to its date. */
-async function createDatedAlbum() {
+async function createPageReader() {
   const { owner, pet } = await createOwnedAlbum();
   for (const takenDate of ['2023-04-30', '2025-01-01', '2020-06-15', '2023-05-01', '2023-04-01']) {
     await createTestPhoto(owner, pet, { takenDate });
@@ -36,7 +36,7 @@ describe('album order', () => {
 
 describe('paging', () => {
   it('continues with older photos from nextCursor', async () => {
-    const getPage = await createDatedAlbum();
+    const getPage = await createPageReader();
     const firstPage = await getPage({});
 
     const secondPage = await getPage({ cursor: firstPage.nextCursor });
@@ -45,13 +45,13 @@ describe('paging', () => {
   });
 
   it('has no cursor on a page that holds the whole album', async () => {
-    const getPage = await createDatedAlbum();
+    const getPage = await createPageReader();
 
     expect(await getPage({ limit: 5 })).toMatchObject({ nextCursor: null, previousCursor: null });
   });
 
   it('starts at the last day of the requested month', async () => {
-    const getPage = await createDatedAlbum();
+    const getPage = await createPageReader();
 
     const page = await getPage({ month: '2023-04' });
 
@@ -59,7 +59,7 @@ describe('paging', () => {
   });
 
   it('continues with newer photos from previousCursor', async () => {
-    const getPage = await createDatedAlbum();
+    const getPage = await createPageReader();
     const monthPage = await getPage({ month: '2023-04' });
 
     const newerPage = await getPage({ month: '2023-04', before: monthPage.previousCursor });
@@ -68,7 +68,7 @@ describe('paging', () => {
   });
 
   it('gives the oldest photos for a month before the album begins', async () => {
-    const getPage = await createDatedAlbum();
+    const getPage = await createPageReader();
 
     const page = await getPage({ month: '2010-01' });
 

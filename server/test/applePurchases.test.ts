@@ -1,3 +1,4 @@
+import { secondsInDay } from 'date-fns/constants';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 
@@ -5,7 +6,6 @@ import { createFakeReceipt } from '../dev/fakeStoreVerifier.ts';
 import { createAppleSigner, createAppleTransaction, getTimestamp } from './support/appStore.ts';
 import { advanceClock, createTestUser } from './support/factories.ts';
 import {
-  DAY_SECONDS,
   getEntitlement,
   getPlan,
   installProductionVerifiers,
@@ -144,7 +144,7 @@ describe('App Store notifications', () => {
 
     await sendEvent(transaction, RENEWAL);
 
-    await advanceClock(49 * DAY_SECONDS, user);
+    await advanceClock(49 * secondsInDay, user);
     expect(await getPlan(user)).toBe('member');
   });
 
@@ -158,7 +158,7 @@ describe('App Store notifications', () => {
 
       await sendEvent(transaction, CANCELLATION);
 
-      await advanceClock(dayCount * DAY_SECONDS, user);
+      await advanceClock(dayCount * secondsInDay, user);
       expect(await getPlan(user)).toBe(expectedPlan);
     },
   );
@@ -171,14 +171,14 @@ describe('App Store notifications', () => {
 
     await sendEvent(transaction, FAILED_RENEWAL);
 
-    await advanceClock(dayCount * DAY_SECONDS, user);
+    await advanceClock(dayCount * secondsInDay, user);
     expect(await getPlan(user)).toBe(expectedPlan);
   });
 
   it('keeps the grace period when the phone sends a newly signed receipt', async () => {
     const { user, transaction } = await createSubscriber();
     await sendEvent(transaction, FAILED_RENEWAL);
-    await advanceClock(25 * DAY_SECONDS, user);
+    await advanceClock(25 * secondsInDay, user);
 
     const receipt = await signer.signPayload({ ...transaction, signedDate: getTimestamp(25) });
     const response = await postPurchase(user, receipt);
@@ -230,7 +230,7 @@ describe('App Store notifications', () => {
 
     await sendEvent(transaction, { ...REFUND, dayOffset: 25 });
 
-    await advanceClock(26 * DAY_SECONDS, user);
+    await advanceClock(26 * secondsInDay, user);
     expect(await getPlan(user)).toBe('member');
   });
 

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { holdLock, startRequest, waitForBlockedQueries } from './support/databaseLocks.ts';
 import {
+  createApprovedContribution,
   createJpeg,
   createOwnedAlbum,
   createTestGallery,
@@ -17,8 +18,7 @@ async function createRequests() {
   const { owner, pet } = await createOwnedAlbum();
   const { holder, seat } = await createTestSeat(owner, pet);
   const { id: galleryId } = await createTestGallery(owner, pet);
-  const approved = await createTestPhoto(holder, pet, { galleryId });
-  await owner.post(`/photos/${approved.id}/approve`).expect(200);
+  const approved = await createApprovedContribution(owner, holder, pet, { galleryId });
   const pending = await createTestPhoto(holder, pet, { galleryId });
   const { inviteCode } = await createTestInvite(owner, pet);
   const invitee = await createTestUser();

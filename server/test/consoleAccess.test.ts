@@ -1,3 +1,4 @@
+import { secondsInHour } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
 import { setModeratorRole } from '../src/modules/moderation/accounts.ts';
@@ -89,7 +90,7 @@ describe('the console session', () => {
     }
   });
 
-  it('does not open the API', async () => {
+  it('does not authenticate an API request', async () => {
     const { email } = await createTestUser({ isModerator: true });
     const { response } = await submitSignIn(email);
 
@@ -107,7 +108,7 @@ describe('the console session', () => {
   it('ends after 12 hours', async () => {
     const moderator = await createTestModerator();
 
-    await advanceClock(12 * 60 * 60);
+    await advanceClock(12 * secondsInHour);
 
     await moderator.get('/console').expect(303);
   });

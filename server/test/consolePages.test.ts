@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 
 import { addMinutes } from 'date-fns/addMinutes';
 import sharp from 'sharp';
@@ -7,12 +6,12 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { reports } from '../src/db/schema/reports.ts';
 import {
-  createJpeg,
   createSharedAlbum,
   createTestPhoto,
   createTestSeat,
   postPhoto,
 } from './support/factories.ts';
+import { createJpegWithLocation } from './support/jpegFixtures.ts';
 import {
   createReportedAlbum,
   createTestModerator,
@@ -20,6 +19,7 @@ import {
   listLinkedReportIds,
 } from './support/moderation.ts';
 import { testContext } from './support/testServer.ts';
+import { readPlayableClip } from './support/videoFixtures.ts';
 
 const moderator = await createTestModerator();
 
@@ -86,12 +86,19 @@ describe('the queue', () => {
 });
 
 describe('the history', () => {
-  it('takes an answered report from the queue, and names its moderator', async () => {
+  it('takes an answered report from the queue', async () => {
     const { report } = await createReportedAlbum();
 
     await moderator.answerReport(report, 'dismissed');
 
     expect(listLinkedReportIds(await getPageHtml('/'))).toEqual([]);
+  });
+
+  it('names the moderator and the time of an answer', async () => {
+    const { report } = await createReportedAlbum();
+
+    await moderator.answerReport(report, 'dismissed');
+
     expect(await getPageHtml('/history')).toMatch(/By Noor · .+ UTC/);
   });
 
@@ -151,9 +158,7 @@ describe('the report page', () => {
 describe('reported media', () => {
   it('has no EXIF data', async () => {
     const { owner, holder, pet } = await createSharedAlbum();
-    const file = await sharp(await createJpeg())
-      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
-      .toBuffer();
+    const file = await createJpegWithLocation();
     const { body: photo } = await postPhoto(owner, pet, file).expect(201);
     const report = await createTestReport(holder, photo);
 
@@ -164,7 +169,7 @@ describe('reported media', () => {
 
   it('plays a video from the report page', async () => {
     const { owner, holder, pet } = await createSharedAlbum({ plan: 'member' });
-    const { body: video } = await postPhoto(owner, pet, await readFile('dev/seed/clip.mp4'));
+    const { body: video } = await postPhoto(owner, pet, await readPlayableClip());
     const report = await createTestReport(holder, video);
 
     const [, videoPath] = /<video src="(.+?)"/.exec(await getPageHtml(`/reports/${report.id}`))!;

@@ -1,3 +1,4 @@
+import { secondsInHour } from 'date-fns/constants';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { registeredJobs } from '../src/jobs/registry.ts';
@@ -68,7 +69,7 @@ describe('SIGKILL', { timeout: 60_000 }, () => {
     expect(await listPhotoIds(client, pet)).toEqual([photo.id]);
     expect(await fetchVariant(client, photo.id, 'download')).toEqual(jpeg);
     expect(await getStorageUsedBytes(client)).toBe(jpeg.length);
-    await advanceClock(6 * 3600);
+    await advanceClock(6 * secondsInHour);
     await deleteOrphanFilesJob.run(testContext, {});
     expect(await listStoredFiles()).toEqual(acknowledgedFiles);
   });

@@ -8,13 +8,14 @@ import { createDemoAlbum, listDemoPets } from './support/demoDirectory.ts';
 import {
   createJpeg,
   createOwnedAlbum,
-  createSharedAlbum,
   createTestInvite,
   createTestUser,
   getSignedUrl,
   postPhoto,
 } from './support/factories.ts';
+import { createHeldSeats } from './support/invites.ts';
 import { anonymous, testContext } from './support/testServer.ts';
+import { getStorageUsedBytes } from './support/uploads.ts';
 
 const READ_ONLY_RESPONSE = { status: 403, body: { code: 'read_only' } };
 
@@ -95,7 +96,7 @@ describe('the limits of the free plan', () => {
 
   it('leaves all five held seats available beside a demo album', async () => {
     const { viewer } = await createDemoAlbum();
-    await Promise.all(Array.from({ length: 4 }, () => createSharedAlbum({ holder: viewer })));
+    await createHeldSeats(viewer, 4);
     const { owner, pet } = await createOwnedAlbum();
     const { inviteCode } = await createTestInvite(owner, pet);
 
@@ -107,8 +108,6 @@ describe('the limits of the free plan', () => {
   it('does not count demo photos as used storage', async () => {
     const { viewer } = await createDemoAlbum();
 
-    const response = await viewer.get('/me');
-
-    expect(response.body.storageUsedBytes).toBe(0);
+    expect(await getStorageUsedBytes(viewer)).toBe(0);
   });
 });

@@ -1,5 +1,4 @@
-import { readFile } from 'node:fs/promises';
-
+import { secondsInDay } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
@@ -19,8 +18,10 @@ import {
   setPlan,
   type TestUser,
 } from './support/factories.ts';
-import { DAY_SECONDS, postPurchase } from './support/purchases.ts';
+import { createHeldSeats } from './support/invites.ts';
+import { postPurchase } from './support/purchases.ts';
 import { listStoredFiles, runQueuedJobs, testContext } from './support/testServer.ts';
+import { readPlayableClip } from './support/videoFixtures.ts';
 
 type Album = Awaited<ReturnType<typeof createSecondAlbum>>;
 type Action = [
@@ -171,7 +172,7 @@ describe('a downgrade', () => {
     await postPurchase(owner, createFakeReceipt(new Date())).expect(200);
     const secondPet = await createTestPet(owner);
 
-    await advanceClock(31 * DAY_SECONDS, owner);
+    await advanceClock(31 * secondsInDay, owner);
 
     const response = await owner.get(`/pets/${secondPet.id}`);
     expect(response.body.readOnlyReason).toBe('own_plan');
@@ -179,7 +180,7 @@ describe('a downgrade', () => {
 
   it('leaves an existing video playable', async () => {
     const { owner, pet } = await createOwnedAlbum({ plan: 'member' });
-    const clip = await readFile(new URL('../dev/seed/clip.mp4', import.meta.url));
+    const clip = await readPlayableClip();
     const { body: video } = await postPhoto(owner, pet, clip).expect(201);
 
     await setPlan(owner, 'free');
@@ -236,10 +237,7 @@ describe('a downgrade', () => {
 describe('the owner’s preview of a seat', () => {
   it('does not reveal that the holder’s plan makes it read-only', async () => {
     const { owner: holder } = await createOwnedAlbum({ plan: 'member' });
-    for (let seatCount = 0; seatCount < 5; seatCount += 1) {
-      const album = await createOwnedAlbum();
-      await createTestSeat(album.owner, album.pet, { holder });
-    }
+    await createHeldSeats(holder, 5);
     const { owner, pet } = await createOwnedAlbum();
     const { seat } = await createTestSeat(owner, pet, { holder });
     await setPlan(holder, 'free');

@@ -1,15 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
 import {
+  createApprovedContribution,
   createSharedAlbum,
   createTestPhoto,
   createTestSeat,
   getSignedUrl,
   listPhotoIds,
+  type SharedAlbum,
 } from './support/factories.ts';
 import { listInbox } from './support/inbox.ts';
-
-type SharedAlbum = Awaited<ReturnType<typeof createSharedAlbum>>;
 
 function revokeSeat({ owner, seat }: SharedAlbum) {
   return owner.delete(`/seats/${seat.id}`).expect(204);
@@ -92,8 +92,7 @@ describe.each([
 ])('contributions after %s', (_description, endSeat) => {
   it('keeps an approved contribution', async () => {
     const album = await createSharedAlbum();
-    const contribution = await createTestPhoto(album.holder, album.pet);
-    await album.owner.post(`/photos/${contribution.id}/approve`).expect(200);
+    const contribution = await createApprovedContribution(album.owner, album.holder, album.pet);
 
     await endSeat(album);
 

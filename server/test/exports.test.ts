@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 
+import { secondsInDay } from 'date-fns/constants';
 import { sql } from 'drizzle-orm';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
@@ -21,8 +22,6 @@ import {
   setPlan,
 } from './support/factories.ts';
 import { runQueuedJobs, testContext } from './support/testServer.ts';
-
-const DAY_SECONDS = 24 * 60 * 60;
 
 async function sweepExports() {
   await sweepExportsJob.run(testContext, undefined);
@@ -93,7 +92,7 @@ describe('GET /exports', () => {
     const user = await createTestUser();
     const { id } = await runExport(user);
 
-    await advanceClock(DAY_SECONDS, user);
+    await advanceClock(secondsInDay, user);
 
     expect((await getExport(user, id)).status).toBe('expired');
   });
@@ -172,8 +171,8 @@ describe('archive URL', () => {
   });
 
   it.each([
-    [200, DAY_SECONDS - 60],
-    [403, DAY_SECONDS],
+    [200, secondsInDay - 60],
+    [403, secondsInDay],
   ])('returns %i after %i seconds', async (expectedStatus, elapsedSeconds) => {
     const { url } = await runExport(await createTestUser());
     await advanceClock(elapsedSeconds);
@@ -192,8 +191,8 @@ describe('archive URL', () => {
 
 describe('sweepExportsJob', () => {
   it.each([
-    [1, DAY_SECONDS - 60],
-    [0, DAY_SECONDS],
+    [1, secondsInDay - 60],
+    [0, secondsInDay],
   ])('leaves %i archives after %i seconds', async (expectedFileCount, elapsedSeconds) => {
     const { id } = await runExport(await createTestUser());
     await advanceClock(elapsedSeconds);

@@ -105,7 +105,7 @@ describe('DELETE /galleries/:id', () => {
     expect(await listPhotoIds(holder, pet)).toEqual([]);
   });
 
-  it('opens those photos to Friends when the owner chooses so', async () => {
+  it('opens those photos to Friends with audience=everyone', async () => {
     const { owner, holder, pet, photo, gallery } = await createAlbumWithGallery('family');
 
     await owner.delete(`/galleries/${gallery.id}?audience=everyone`).expect(204);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addDays } from 'date-fns/addDays';
+import { secondsInDay } from 'date-fns/constants';
 import { generateKeyPair } from 'jose';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 
@@ -8,7 +9,7 @@ import { createFakeReceipt } from '../dev/fakeStoreVerifier.ts';
 import { createGoogleVerifier } from '../src/modules/billing/google/googleVerifier.ts';
 import { advanceClock, createTestUser, type TestUser } from './support/factories.ts';
 import { startMockPlayStore } from './support/playStore.ts';
-import { DAY_SECONDS, getEntitlement, getPlan, postPurchase } from './support/purchases.ts';
+import { getEntitlement, getPlan, postPurchase } from './support/purchases.ts';
 import { anonymous, runQueuedJobs, testContext } from './support/testServer.ts';
 
 const { state, settings, signPushToken, stop } = await startMockPlayStore();
@@ -158,7 +159,7 @@ describe('Google Play notifications', () => {
 
     await updateSubscription(token, { lineItems: createLineItems({ dayCount: 60 }) });
 
-    await advanceClock(59 * DAY_SECONDS, user);
+    await advanceClock(59 * secondsInDay, user);
     expect(await getPlan(user)).toBe('member');
   });
 
@@ -190,7 +191,7 @@ describe('Google Play notifications', () => {
 
   it('keeps the plan during the grace period', async () => {
     const { user, token } = await createSubscriber();
-    await advanceClock(31 * DAY_SECONDS, user);
+    await advanceClock(31 * secondsInDay, user);
 
     await updateSubscription(token, {
       subscriptionState: 'SUBSCRIPTION_STATE_IN_GRACE_PERIOD',
@@ -235,7 +236,7 @@ describe('Google Play notifications', () => {
 
     await updateSubscription(newToken, { lineItems: createLineItems({ dayCount: 60 }) });
 
-    await advanceClock(59 * DAY_SECONDS, user);
+    await advanceClock(59 * secondsInDay, user);
     expect(await getPlan(user)).toBe('member');
   });
 
@@ -251,8 +252,8 @@ describe('Google Play notifications', () => {
   it.each([
     ['a test notification', 204, { testNotification: { version: '1.0' } }],
     ['an unknown token', 204, { subscriptionNotification: { purchaseToken: 'unknown' } }],
-    ['data that is no notification', 400, 'text'],
-  ])('answers %s with %i', async (_description, expectedStatus, notification) => {
+    ['malformed data', 400, 'text'],
+  ])('responds to %s with %i', async (_description, expectedStatus, notification) => {
     const response = await postNotification(notification, await signPushToken());
 
     expect(response.status).toBe(expectedStatus);

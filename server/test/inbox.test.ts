@@ -1,3 +1,4 @@
+import { secondsInDay } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
 import { deleteOldNotificationsJob } from '../src/modules/notifications/jobs.ts';
@@ -10,8 +11,6 @@ import {
 } from './support/factories.ts';
 import { createTestNotification, listInbox } from './support/inbox.ts';
 import { testContext } from './support/testServer.ts';
-
-const DAY_SECONDS = 24 * 60 * 60;
 
 async function getUnreadCount(user: TestUser): Promise<number> {
   const response = await user.get('/notifications/unread-count').expect(200);
@@ -90,7 +89,7 @@ describe('GET /notifications', () => {
     ]);
   });
 
-  it('never names the person behind a photo under review', async () => {
+  it('omits actorName from photo_under_review', async () => {
     const { owner, holder, pet } = await createSharedAlbum();
 
     await createTestNotification(owner, {
@@ -115,9 +114,9 @@ describe('marking as read', () => {
 
   it('returns 404 for another user’s notification', async () => {
     const [notification] = await listInbox(await createUserWithNotifications(['first']));
-    const stranger = await createTestUser();
+    const otherUser = await createTestUser();
 
-    const response = await stranger.post(`/notifications/${notification!.id}/read`);
+    const response = await otherUser.post(`/notifications/${notification!.id}/read`);
 
     expect(response.status).toBe(404);
   });
@@ -140,7 +139,7 @@ describe('retention', () => {
     'leaves $expectedCount notifications after $ageDays days',
     async ({ ageDays, expectedCount }) => {
       const user = await createUserWithNotifications(['first']);
-      await advanceClock(ageDays * DAY_SECONDS, user);
+      await advanceClock(ageDays * secondsInDay, user);
 
       await deleteOldNotificationsJob.run(testContext, {});
 

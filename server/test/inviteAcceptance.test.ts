@@ -1,22 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import {
-  createOwnedAlbum,
-  createTestInvite,
-  createTestSeat,
-  createTestUser,
-  setPlan,
-  type TestUser,
-} from './support/factories.ts';
-import { createOpenInvite } from './support/invites.ts';
+import { createTestInvite, createTestUser, setPlan } from './support/factories.ts';
+import { createHeldSeats, createOpenInvite } from './support/invites.ts';
 import { listInbox } from './support/inbox.ts';
-
-async function createHeldSeats(holder: TestUser, seatCount: number) {
-  for (let index = 0; index < seatCount; index += 1) {
-    const { owner, pet } = await createOwnedAlbum();
-    await createTestSeat(owner, pet, { holder });
-  }
-}
 
 describe('POST /invites/:code/accept', () => {
   it('returns the pet with the role of the seat', async () => {
@@ -27,7 +13,7 @@ describe('POST /invites/:code/accept', () => {
     expect(response.body).toMatchObject({ id: pet.id, role: 'friends' });
   });
 
-  it('tells the owner who accepted', async () => {
+  it('notifies the owner with the name of the user who accepted', async () => {
     const { owner, invitee, code } = await createOpenInvite();
 
     await invitee.post(`/invites/${code}/accept`).expect(200);
@@ -101,7 +87,7 @@ describe('held seat limit', () => {
 });
 
 describe('POST /invites/:code/decline', () => {
-  it('uses up the code', async () => {
+  it('consumes the code', async () => {
     const { invitee, code } = await createOpenInvite();
     await invitee.post(`/invites/${code}/decline`).expect(204);
 
@@ -110,7 +96,7 @@ describe('POST /invites/:code/decline', () => {
     expect(response.body.code).toBe('invite_used');
   });
 
-  it('tells the owner who declined', async () => {
+  it('notifies the owner with the name of the user who declined', async () => {
     const { owner, invitee, code } = await createOpenInvite();
 
     await invitee.post(`/invites/${code}/decline`).expect(204);

@@ -1,3 +1,4 @@
+import { secondsInWeek } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
 import { normalizeInviteCode } from '../src/modules/invites/inviteCodes.ts';
@@ -9,8 +10,6 @@ import {
 } from './support/factories.ts';
 import { createOpenInvite } from './support/invites.ts';
 import { testContext } from './support/testServer.ts';
-
-const WEEK_SECONDS = 7 * 24 * 60 * 60;
 
 describe('invite codes', () => {
   it('has 8 Crockford base32 characters', async () => {
@@ -51,7 +50,7 @@ describe('invite codes', () => {
 
   it('is valid one minute before its 7 days end', async () => {
     const { invitee, code } = await createOpenInvite();
-    await advanceClock(WEEK_SECONDS - 60, invitee);
+    await advanceClock(secondsInWeek - 60, invitee);
 
     const response = await invitee.post(`/invites/${code}/accept`);
 
@@ -60,7 +59,7 @@ describe('invite codes', () => {
 
   it('expires after 7 days', async () => {
     const { invitee, code } = await createOpenInvite();
-    await advanceClock(WEEK_SECONDS, invitee);
+    await advanceClock(secondsInWeek, invitee);
 
     const response = await invitee.post(`/invites/${code}/accept`);
 
@@ -173,7 +172,7 @@ describe('invite lookup rate limit', () => {
 describe('POST /seats/:id/renew', () => {
   it('is offered for an invite that the seat list marks as expired', async () => {
     const { owner, pet } = await createOpenInvite();
-    await advanceClock(WEEK_SECONDS, owner);
+    await advanceClock(secondsInWeek, owner);
 
     const response = await owner.get(`/pets/${pet.id}/seats`);
 
@@ -182,7 +181,7 @@ describe('POST /seats/:id/renew', () => {
 
   it('gives an expired invite a code that works', async () => {
     const { owner, invitee, seat } = await createOpenInvite();
-    await advanceClock(WEEK_SECONDS, owner, invitee);
+    await advanceClock(secondsInWeek, owner, invitee);
     const { body: renewedSeat } = await owner.post(`/seats/${seat.id}/renew`).expect(200);
 
     const response = await invitee.post(`/invites/${renewedSeat.inviteCode}/accept`);

@@ -1,3 +1,4 @@
+import { secondsInHour } from 'date-fns/constants';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { reports } from '../src/db/schema/reports.ts';
@@ -18,8 +19,8 @@ async function countReminders(moderator: TestUser) {
   return mail.filter(({ subject }) => subject === 'Lapful: A report is due within 4 hours').length;
 }
 
-async function runSweepAfter(hourCount: number) {
-  await advanceClock(hourCount * 60 * 60);
+async function runReminderJobAfter(hourCount: number) {
+  await advanceClock(hourCount * secondsInHour);
   await remindModeratorsJob.run(testContext, undefined);
 }
 
@@ -65,7 +66,7 @@ describe('the reminder', () => {
     const moderator = await createTestUser({ isModerator: true });
     await createReportedAlbum();
 
-    await runSweepAfter(19.9);
+    await runReminderJobAfter(19.9);
 
     expect(await countReminders(moderator)).toBe(0);
   });
@@ -74,8 +75,8 @@ describe('the reminder', () => {
     const moderator = await createTestUser({ isModerator: true });
     await createReportedAlbum();
 
-    await runSweepAfter(20);
-    await runSweepAfter(0);
+    await runReminderJobAfter(20);
+    await runReminderJobAfter(0);
 
     expect(await countReminders(moderator)).toBe(1);
   });
@@ -85,7 +86,7 @@ describe('the reminder', () => {
     const { report } = await createReportedAlbum();
     await answerReport(testContext, moderator.id, report.id, { status: 'dismissed' });
 
-    await runSweepAfter(20);
+    await runReminderJobAfter(20);
 
     expect(await countReminders(moderator)).toBe(0);
   });

@@ -12,7 +12,7 @@ import {
 import { listInbox } from './support/inbox.ts';
 import { testContext } from './support/testServer.ts';
 
-describe('news of added photos', () => {
+describe('a photos_added notification', () => {
   it('merges parallel uploads into one notification', async () => {
     const { owner, holder, pet } = await createSharedAlbum();
 
@@ -56,12 +56,12 @@ describe('news of added photos', () => {
     expect(await listInbox(holder)).toMatchObject([{ photoCount: 1, photoId: sharedPhoto.id }]);
   });
 
-  it('tells the other holders, but not the contributor, about an approved photo', async () => {
+  it('notifies the other holders, but not the contributor, about an approved photo', async () => {
     const { owner, holder: contributor, pet } = await createSharedAlbum();
     const { holder } = await createTestSeat(owner, pet);
     const photo = await createTestPhoto(contributor, pet);
 
-    await owner.post(`/photos/${photo.id}/approve`);
+    await owner.post(`/photos/${photo.id}/approve`).expect(200);
 
     expect(await listInbox(holder, 'photos_added')).toHaveLength(1);
     expect(await listInbox(contributor, 'photos_added')).toEqual([]);
@@ -99,7 +99,7 @@ describe('news of added photos', () => {
   });
 });
 
-describe('news of pending contributions', () => {
+describe('a contribution_pending notification', () => {
   it('merges per contributor', async () => {
     const { owner, holder, pet } = await createSharedAlbum();
     const { holder: otherHolder } = await createTestSeat(owner, pet);

@@ -1,3 +1,4 @@
+import { secondsInHour } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
 import { enqueueJob } from '../src/jobs/job.ts';
@@ -18,8 +19,6 @@ import {
   waitForStoredFileCount,
 } from './support/uploads.ts';
 
-const HOUR_SECONDS = 3600;
-
 async function runOrphanJob() {
   await enqueueJob(testContext.db, deleteOrphanFilesJob, {});
   await runQueuedJobs();
@@ -35,7 +34,7 @@ describe('the orphan job', () => {
     'deletes an old file under %s that has no row',
     async (prefix) => {
       await testContext.storage.write(`${prefix}/orphan/original`, Buffer.from('bytes'));
-      await advanceClock(6 * HOUR_SECONDS);
+      await advanceClock(6 * secondsInHour);
 
       await runOrphanJob();
 
@@ -45,7 +44,7 @@ describe('the orphan job', () => {
 
   it('deletes an expired staged upload', async () => {
     const stillUploadId = await stageStill(await createTestUser());
-    await advanceClock(7 * HOUR_SECONDS);
+    await advanceClock(7 * secondsInHour);
 
     await runOrphanJob();
 
@@ -54,7 +53,7 @@ describe('the orphan job', () => {
 
   it('keeps an expired staged upload while its video can still be uploading', async () => {
     const stillUploadId = await stageStill(await createTestUser());
-    await advanceClock(5 * HOUR_SECONDS);
+    await advanceClock(5 * secondsInHour);
 
     await runOrphanJob();
 
@@ -64,7 +63,7 @@ describe('the orphan job', () => {
   it('keeps the files of an old photo', async () => {
     const { owner, pet } = await createOwnedAlbum();
     const photo = await createTestPhoto(owner, pet);
-    await advanceClock(24 * HOUR_SECONDS);
+    await advanceClock(24 * secondsInHour);
 
     await runOrphanJob();
 
@@ -76,7 +75,7 @@ describe('the orphan job', () => {
     const filesBefore = await listStoredFiles();
     const upload = startUpload(owner, pet, await createJpeg());
     await waitForStoredFileCount(filesBefore.length + 1);
-    await advanceClock(4 * HOUR_SECONDS);
+    await advanceClock(4 * secondsInHour);
 
     await runOrphanJob();
     upload.finish();

@@ -52,7 +52,7 @@ describe('GET /invite/:code', () => {
     expect(text).toContain('href="lapful://invite/K7QM4XPD"');
   });
 
-  it('says nothing about the pet, its owner or the seat', async () => {
+  it('omits the names of the pet, its owner and the seat', async () => {
     const { owner, pet } = await createOwnedAlbum();
     const { inviteCode } = await createTestInvite(owner, pet);
 

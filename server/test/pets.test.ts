@@ -9,6 +9,7 @@ import {
   createTestUser,
 } from './support/factories.ts';
 import { listStoredFiles, runQueuedJobs } from './support/testServer.ts';
+import { getStorageUsedBytes } from './support/uploads.ts';
 
 describe('POST /pets', () => {
   it('returns the new pet with trimmed text', async () => {
@@ -149,9 +150,7 @@ describe('DELETE /pets/:id', () => {
     const { owner, pet } = await createSharedAlbum();
     await owner.delete(`/pets/${pet.id}`).expect(204);
 
-    const response = await owner.get('/me');
-
-    expect(response.body.storageUsedBytes).toBe(0);
+    expect(await getStorageUsedBytes(owner)).toBe(0);
   });
 
   it('removes the files of its photos', async () => {

@@ -1,17 +1,18 @@
 import { describe, expect, it } from 'vitest';
 
 import {
+  createApprovedContribution,
   createSharedAlbum,
   createTestGallery,
   createTestPhoto,
   listPhotoIds,
 } from './support/factories.ts';
 import { listStoredFiles, runQueuedJobs } from './support/testServer.ts';
+import { getStorageUsedBytes } from './support/uploads.ts';
 
-async function createApprovedContribution() {
+async function createAlbumWithContribution() {
   const album = await createSharedAlbum();
-  const contribution = await createTestPhoto(album.holder, album.pet);
-  await album.owner.post(`/photos/${contribution.id}/approve`);
+  const contribution = await createApprovedContribution(album.owner, album.holder, album.pet);
   return { ...album, contribution };
 }
 
@@ -70,7 +71,7 @@ describe('PATCH /photos/:id', () => {
 
 describe('a contributor', () => {
   it('keeps the photo approved when editing it', async () => {
-    const { holder, contribution } = await createApprovedContribution();
+    const { holder, contribution } = await createAlbumWithContribution();
 
     const response = await holder
       .patch(`/photos/${contribution.id}`)
@@ -80,7 +81,7 @@ describe('a contributor', () => {
   });
 
   it('causes a notification to the owner by changing the caption', async () => {
-    const { owner, holder, contribution } = await createApprovedContribution();
+    const { owner, holder, contribution } = await createAlbumWithContribution();
     await holder.patch(`/photos/${contribution.id}`).send({ caption: 'New words' }).expect(200);
 
     const response = await owner.get('/notifications');
@@ -91,8 +92,9 @@ describe('a contributor', () => {
   it('cannot move the photo out of every gallery without viewAll', async () => {
     const { owner, holder, pet } = await createSharedAlbum({ permissions: { viewAll: false } });
     const gallery = await createTestGallery(owner, pet);
-    const contribution = await createTestPhoto(holder, pet, { galleryId: gallery.id });
-    await owner.post(`/photos/${contribution.id}/approve`).expect(200);
+    const contribution = await createApprovedContribution(owner, holder, pet, {
+      galleryId: gallery.id,
+    });
 
     const response = await holder.patch(`/photos/${contribution.id}`).send({ galleryId: null });
 
@@ -100,7 +102,7 @@ describe('a contributor', () => {
   });
 
   it('cannot move the photo into a gallery that the seat cannot see', async () => {
-    const { owner, holder, pet, contribution } = await createApprovedContribution();
+    const { owner, holder, pet, contribution } = await createAlbumWithContribution();
     const gallery = await createTestGallery(owner, pet, { audience: 'family' });
 
     const response = await holder
@@ -114,7 +116,7 @@ describe('a contributor', () => {
     ['patch', 403],
     ['delete', 204],
   ] as const)('without contribute gets for %s the status %i', async (method, expectedStatus) => {
-    const { owner, holder, seat, contribution } = await createApprovedContribution();
+    const { owner, holder, seat, contribution } = await createAlbumWithContribution();
     await owner
       .patch(`/seats/${seat.id}`)
       .send({ permissions: { contribute: false } })
@@ -130,12 +132,10 @@ describe('a contributor', () => {
 
 describe('DELETE /photos/:id', () => {
   it('returns a contribution’s storage to the owner', async () => {
-    const { owner, holder, photo, contribution } = await createApprovedContribution();
+    const { owner, holder, photo, contribution } = await createAlbumWithContribution();
     await holder.delete(`/photos/${contribution.id}`).expect(204);
 
-    const response = await owner.get('/me');
-
-    expect(response.body.storageUsedBytes).toBe(photo.sizeBytes);
+    expect(await getStorageUsedBytes(owner)).toBe(photo.sizeBytes);
   });
 
   it('removes the original and the derived files', async () => {
@@ -153,7 +153,7 @@ describe('DELETE /photos/:id', () => {
 
 describe('bulk changes', () => {
   it('moves every selected photo', async () => {
-    const { owner, pet, photo, contribution } = await createApprovedContribution();
+    const { owner, pet, photo, contribution } = await createAlbumWithContribution();
     const { id: galleryId } = await createTestGallery(owner, pet);
     const photoIds = [contribution.id, photo.id];
 
@@ -166,7 +166,7 @@ describe('bulk changes', () => {
   });
 
   it('deletes every selected photo', async () => {
-    const { owner, pet, photo, contribution } = await createApprovedContribution();
+    const { owner, pet, photo, contribution } = await createAlbumWithContribution();
 
     await owner
       .post(`/pets/${pet.id}/photo-deletions`)
@@ -177,7 +177,7 @@ describe('bulk changes', () => {
   });
 
   it('deletes nothing when one selected photo is not the caller’s', async () => {
-    const { holder, pet, photo, contribution } = await createApprovedContribution();
+    const { holder, pet, photo, contribution } = await createAlbumWithContribution();
     const photoIds = [contribution.id, photo.id];
 
     await holder.post(`/pets/${pet.id}/photo-deletions`).send({ photoIds }).expect(403);

@@ -1,3 +1,4 @@
+import { secondsInDay } from 'date-fns/constants';
 import { afterEach, describe, expect, it } from 'vitest';
 
 import { createFakeReceipt } from '../dev/fakeStoreVerifier.ts';
@@ -5,7 +6,6 @@ import { billingConfigShape } from '../src/modules/billing/config.ts';
 import { createAppleSigner } from './support/appStore.ts';
 import { advanceClock, createTestUser } from './support/factories.ts';
 import {
-  DAY_SECONDS,
   getEntitlement,
   getPlan,
   installProductionVerifiers,
@@ -63,7 +63,7 @@ describe('POST /purchases', () => {
   it('ends the member plan when the period expires', async () => {
     const { subscriber } = await createSubscriber();
 
-    await advanceClock(31 * DAY_SECONDS, subscriber);
+    await advanceClock(31 * secondsInDay, subscriber);
 
     expect(await getPlan(subscriber)).toBe('free');
     expect(await getEntitlement(subscriber)).toBeNull();

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { sql } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 
@@ -9,16 +7,11 @@ import {
   createTestUser,
   type TestUser,
 } from './support/factories.ts';
-import { createTestNotification, listInbox } from './support/inbox.ts';
+import { createTestNotification, listInbox, registerDevice } from './support/inbox.ts';
 import { runQueuedJobs, testContext } from './support/testServer.ts';
 import { createSession } from '../src/modules/auth/sessions.ts';
 
 const { db, fakePushSender } = testContext;
-
-async function registerDevice(user: TestUser, token: string = randomUUID()) {
-  await user.put('/me/push-token').send({ platform: 'ios', token }).expect(204);
-  return token;
-}
 
 async function registerSecondDevice(user: TestUser) {
   const { accessToken } = await createSession(testContext, db, user.id);

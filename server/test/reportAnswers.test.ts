@@ -8,7 +8,7 @@ import {
   createTestSeat,
   listPhotoIds,
 } from './support/factories.ts';
-import { listInbox } from './support/inbox.ts';
+import { listInbox, registerDevice } from './support/inbox.ts';
 import {
   createReportedAlbum,
   createTestModerator,
@@ -16,6 +16,7 @@ import {
   listOwnReports,
 } from './support/moderation.ts';
 import { listStoredFiles, runQueuedJobs, testContext } from './support/testServer.ts';
+import { getStorageUsedBytes } from './support/uploads.ts';
 
 const moderator = await createTestModerator();
 
@@ -43,12 +44,12 @@ describe.each(['upheld', 'dismissed'] as const)('a report that is %s', (status) 
 
   it('sends a push message to the reporter', async () => {
     const { holder, report } = await createReportedAlbum();
-    await holder.put('/me/push-token').send({ platform: 'ios', token: holder.id }).expect(204);
+    const token = await registerDevice(holder);
 
     await moderator.answerReport(report, status);
     await runQueuedJobs();
 
-    expect(testContext.fakePushSender.takeMessages(holder.id)).toHaveLength(1);
+    expect(testContext.fakePushSender.takeMessages(token)).toHaveLength(1);
   });
 
   it('records the moderator and the time', async () => {
@@ -98,7 +99,7 @@ describe('upholding', () => {
 
     await moderator.answerReport(report, 'upheld');
 
-    expect((await owner.get('/me')).body.storageUsedBytes).toBe(0);
+    expect(await getStorageUsedBytes(owner)).toBe(0);
   });
 
   it('answers every open report on the photo', async () => {
@@ -147,7 +148,7 @@ describe('dismissing', () => {
 
     await moderator.answerReport(report, 'dismissed');
 
-    expect((await owner.get('/me')).body.storageUsedBytes).toBe(photo.sizeBytes);
+    expect(await getStorageUsedBytes(owner)).toBe(photo.sizeBytes);
   });
 
   it('does not let the same user report the photo again', async () => {

@@ -10,9 +10,10 @@ import {
 } from './support/factories.ts';
 import { listInbox } from './support/inbox.ts';
 import { listStoredFiles, runQueuedJobs } from './support/testServer.ts';
+import { getStorageUsedBytes } from './support/uploads.ts';
 
 /** An album whose only photo is a pending contribution. */
-async function createContribution() {
+async function createAlbumWithPendingPhoto() {
   const { owner, pet } = await createOwnedAlbum();
   const { holder } = await createTestSeat(owner, pet);
   const { holder: otherHolder } = await createTestSeat(owner, pet, { level: 'family' });
@@ -21,19 +22,19 @@ async function createContribution() {
 
 describe('a pending contribution', () => {
   it('is in the owner’s queue', async () => {
-    const { owner, pet, photo } = await createContribution();
+    const { owner, pet, photo } = await createAlbumWithPendingPhoto();
 
     expect(await listPhotoIds(owner, pet, { status: 'pending' })).toEqual([photo.id]);
   });
 
   it('is not listed for another holder', async () => {
-    const { otherHolder, pet } = await createContribution();
+    const { otherHolder, pet } = await createAlbumWithPendingPhoto();
 
     expect(await listPhotoIds(otherHolder, pet, { status: 'pending' })).toEqual([]);
   });
 
   it.each(['approve', 'reject'])('returns 403 when its contributor posts %s', async (action) => {
-    const { holder, photo } = await createContribution();
+    const { holder, photo } = await createAlbumWithPendingPhoto();
 
     const response = await holder.post(`/photos/${photo.id}/${action}`);
 
@@ -41,7 +42,7 @@ describe('a pending contribution', () => {
   });
 
   it('takes one of two parallel decisions', async () => {
-    const { owner, pet, photo } = await createContribution();
+    const { owner, pet, photo } = await createAlbumWithPendingPhoto();
 
     const responses = await Promise.all([
       owner.post(`/pets/${pet.id}/photo-approvals`).send({ photoIds: [photo.id] }),
@@ -54,7 +55,7 @@ describe('a pending contribution', () => {
 
 describe('POST /photos/:id/approve', () => {
   it('shows the photo to other holders', async () => {
-    const { owner, otherHolder, pet, photo } = await createContribution();
+    const { owner, otherHolder, pet, photo } = await createAlbumWithPendingPhoto();
 
     await owner.post(`/photos/${photo.id}/approve`).expect(200);
 
@@ -62,7 +63,7 @@ describe('POST /photos/:id/approve', () => {
   });
 
   it('notifies the contributor', async () => {
-    const { owner, holder, photo } = await createContribution();
+    const { owner, holder, photo } = await createAlbumWithPendingPhoto();
 
     await owner.post(`/photos/${photo.id}/approve`).expect(200);
 
@@ -71,8 +72,8 @@ describe('POST /photos/:id/approve', () => {
     ]);
   });
 
-  it('tells other holders about the new photo', async () => {
-    const { owner, otherHolder, photo } = await createContribution();
+  it('notifies other holders about the new photo', async () => {
+    const { owner, otherHolder, photo } = await createAlbumWithPendingPhoto();
 
     await owner.post(`/photos/${photo.id}/approve`).expect(200);
 
@@ -80,7 +81,7 @@ describe('POST /photos/:id/approve', () => {
   });
 
   it.each(['approve', 'reject'])('makes a later %s return photo_not_pending', async (action) => {
-    const { owner, photo } = await createContribution();
+    const { owner, photo } = await createAlbumWithPendingPhoto();
     await owner.post(`/photos/${photo.id}/approve`).expect(200);
 
     const response = await owner.post(`/photos/${photo.id}/${action}`);
@@ -91,7 +92,7 @@ describe('POST /photos/:id/approve', () => {
 
 describe('POST /photos/:id/reject', () => {
   it('deletes the files', async () => {
-    const { owner, holder, pet } = await createContribution();
+    const { owner, holder, pet } = await createAlbumWithPendingPhoto();
     await runQueuedJobs();
     const expectedFiles = await listStoredFiles();
     const photo = await createTestPhoto(holder, pet);
@@ -103,15 +104,15 @@ describe('POST /photos/:id/reject', () => {
   });
 
   it('returns the storage to the owner', async () => {
-    const { owner, photo } = await createContribution();
+    const { owner, photo } = await createAlbumWithPendingPhoto();
 
     await owner.post(`/photos/${photo.id}/reject`).expect(204);
 
-    expect((await owner.get('/me')).body.storageUsedBytes).toBe(0);
+    expect(await getStorageUsedBytes(owner)).toBe(0);
   });
 
   it('sends the note to the contributor', async () => {
-    const { owner, holder, photo } = await createContribution();
+    const { owner, holder, photo } = await createAlbumWithPendingPhoto();
 
     await owner.post(`/photos/${photo.id}/reject`).send({ note: ' Too blurry ' }).expect(204);
 
@@ -121,7 +122,7 @@ describe('POST /photos/:id/reject', () => {
   });
 
   it('returns 400 for a note of 501 characters', async () => {
-    const { owner, photo } = await createContribution();
+    const { owner, photo } = await createAlbumWithPendingPhoto();
 
     const response = await owner.post(`/photos/${photo.id}/reject`).send({ note: 'a'.repeat(501) });
 
@@ -134,28 +135,31 @@ describe.each([
   ['photo-rejections', 'contribution_rejected'],
 ] as const)('POST /pets/:id/%s', (route, notificationType) => {
   it('leaves a photo that was not selected in the queue', async () => {
-    const { owner, holder, pet, photo } = await createContribution();
+    const { owner, holder, pet, photo } = await createAlbumWithPendingPhoto();
     const laterPhoto = await createTestPhoto(holder, pet);
 
-    await owner.post(`/pets/${pet.id}/${route}`).send({ photoIds: [photo.id] });
+    await owner
+      .post(`/pets/${pet.id}/${route}`)
+      .send({ photoIds: [photo.id] })
+      .expect(200);
 
     expect(await listPhotoIds(owner, pet, { status: 'pending' })).toEqual([laterPhoto.id]);
   });
 
   it('sends each contributor one notification with their own count', async () => {
-    const { owner, holder, otherHolder, pet } = await createContribution();
+    const { owner, holder, otherHolder, pet } = await createAlbumWithPendingPhoto();
     await createTestPhoto(holder, pet);
     await createTestPhoto(otherHolder, pet);
     const photoIds = await listPhotoIds(owner, pet, { status: 'pending' });
 
-    await owner.post(`/pets/${pet.id}/${route}`).send({ photoIds });
+    await owner.post(`/pets/${pet.id}/${route}`).send({ photoIds }).expect(200);
 
     expect(await listInbox(holder, notificationType)).toMatchObject([{ photoCount: 2 }]);
     expect(await listInbox(otherHolder, notificationType)).toMatchObject([{ photoCount: 1 }]);
   });
 
   it('skips a photo that its contributor has withdrawn', async () => {
-    const { owner, holder, pet, photo } = await createContribution();
+    const { owner, holder, pet, photo } = await createAlbumWithPendingPhoto();
     const withdrawnPhoto = await createTestPhoto(holder, pet);
     await holder.delete(`/photos/${withdrawnPhoto.id}`).expect(204);
 
@@ -167,7 +171,7 @@ describe.each([
   });
 
   it('skips a photo of another owner’s pet', async () => {
-    const { photo } = await createContribution();
+    const { photo } = await createAlbumWithPendingPhoto();
     const { owner, pet } = await createOwnedAlbum();
 
     const response = await owner.post(`/pets/${pet.id}/${route}`).send({ photoIds: [photo.id] });

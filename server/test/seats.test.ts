@@ -145,7 +145,10 @@ describe('PATCH /seats/:id', () => {
     const { owner, pet, seat } = await createSharedAlbum();
     await createTestSeat(owner, pet);
 
-    await owner.patch(`/seats/${seat.id}`).send({ permissions: { download: true } });
+    await owner
+      .patch(`/seats/${seat.id}`)
+      .send({ permissions: { download: true } })
+      .expect(200);
 
     const response = await owner.get(`/pets/${pet.id}/seats`);
     expect(response.body.items).toMatchObject([

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createSession } from '../src/modules/auth/sessions.ts';
-import { createTestUser } from './support/factories.ts';
+import { advanceClock, createTestUser } from './support/factories.ts';
 import { anonymous, testContext } from './support/testServer.ts';
 
 function refreshTokens(refreshToken: string) {
@@ -11,7 +11,7 @@ function refreshTokens(refreshToken: string) {
 describe('access token', () => {
   it('expires after 15 minutes', async () => {
     const user = await createTestUser();
-    testContext.clock.advanceSeconds(901);
+    await advanceClock(901);
 
     const response = await user.get('/me');
 
@@ -31,7 +31,7 @@ describe('access token', () => {
 describe('POST /auth/refresh', () => {
   it('returns a working access token after the first has expired', async () => {
     const user = await createTestUser();
-    testContext.clock.advanceSeconds(901);
+    await advanceClock(901);
     const { body: tokens } = await refreshTokens(user.refreshToken).expect(200);
 
     const response = await anonymous.get('/me').auth(tokens.accessToken, { type: 'bearer' });

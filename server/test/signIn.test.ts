@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import { secondsInHour } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 
 import { signInCodes } from '../src/db/schema/signInCodes.ts';
 import { deleteExpiredCredentialsJob } from '../src/modules/auth/jobs.ts';
-import { createTestUser } from './support/factories.ts';
-import { anonymous, testContext } from './support/testServer.ts';
+import { advanceClock, createTestUser } from './support/factories.ts';
+import { anonymous, getLatestSignInCode, testContext } from './support/testServer.ts';
 
-const { clock, db, mailCatcher } = testContext;
+const { db, mailCatcher } = testContext;
 
 function createEmail() {
   return `${randomUUID()}@example.com`;
@@ -16,7 +17,7 @@ function createEmail() {
 
 async function requestCode(email: string) {
   await anonymous.post('/auth/code/request').send({ email }).expect(204);
-  return mailCatcher.listMail()[0]!.subject.slice(0, 6);
+  return getLatestSignInCode(email);
 }
 
 function verifyCode(email: string, code: string, displayName?: string) {
@@ -117,7 +118,7 @@ describe('POST /auth/code/verify', () => {
   it('refuses a code after 10 minutes', async () => {
     const { email } = await createTestUser();
     const code = await requestCode(email);
-    clock.advanceSeconds(601);
+    await advanceClock(601);
 
     const response = await verifyCode(email, code);
 
@@ -151,7 +152,7 @@ describe('lockout', () => {
     const { email } = await createTestUser();
     const code = await requestCode(email);
     await submitWrongCodes(email, code, 5);
-    clock.advanceSeconds(300);
+    await advanceClock(300);
 
     const response = await verifyCode(email, code).expect(429);
 
@@ -170,7 +171,7 @@ describe('lockout', () => {
   it('ends after 15 minutes', async () => {
     const { email } = await createTestUser();
     await submitWrongCodes(email, await requestCode(email), 5);
-    clock.advanceSeconds(901);
+    await advanceClock(901);
 
     const response = await verifyCode(email, await requestCode(email));
 
@@ -182,7 +183,7 @@ describe('deleteExpiredCredentialsJob', () => {
   it('deletes an unused code a day after it expires', async () => {
     const email = createEmail();
     await requestCode(email);
-    clock.advanceSeconds(26 * 60 * 60);
+    await advanceClock(26 * secondsInHour);
 
     await deleteExpiredCredentialsJob.run(testContext, undefined);
 

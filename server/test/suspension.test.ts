@@ -35,11 +35,21 @@ describe('a suspended account', () => {
     await owner.post('/exports').expect(201);
   });
 
-  it('deletes its photos, its pets and itself', async () => {
-    const { owner, pet, photo } = await createSuspendedAlbum();
+  it('deletes its photos', async () => {
+    const { owner, photo } = await createSuspendedAlbum();
 
     await owner.delete(`/photos/${photo.id}`).expect(204);
+  });
+
+  it('deletes its pets', async () => {
+    const { owner, pet } = await createSuspendedAlbum();
+
     await owner.delete(`/pets/${pet.id}`).expect(204);
+  });
+
+  it('deletes itself', async () => {
+    const { owner } = await createSuspendedAlbum();
+
     await owner.delete('/me').expect(204);
   });
 

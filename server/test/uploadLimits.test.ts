@@ -53,6 +53,28 @@ describe('POST /pets/:id/upload-checks', () => {
   );
 });
 
+describe('an upload check with reservedBytes', () => {
+  it('counts them against the quota', async () => {
+    const { owner, pet } = await createOwnedAlbum();
+
+    const response = await owner
+      .post(`/pets/${pet.id}/upload-checks`)
+      .send({ mediaType: 'jpg', sizeBytes: 2_000_000, reservedBytes: 49_000_000 });
+
+    expect(response.body.code).toBe('quota_exceeded');
+  });
+
+  it('does not count them against the size limit of one file', async () => {
+    const { owner, pet } = await createOwnedAlbum({ plan: 'member' });
+
+    const response = await owner
+      .post(`/pets/${pet.id}/upload-checks`)
+      .send({ mediaType: 'jpg', sizeBytes: 2_000_000, reservedBytes: 300_000_000 });
+
+    expect(response.status).toBe(204);
+  });
+});
+
 describe('the storage quota', () => {
   it('refuses a 2 MB photo at 49 MB and stores no file', async () => {
     const { owner, pet } = await createOwnedAlbum({ storageUsedBytes: 49_000_000 });
@@ -84,7 +106,7 @@ describe('the storage quota', () => {
     expect(await getStorageUsedBytes(holder)).toBe(0);
   });
 
-  it('tells a contributor nothing about the owner’s usage', async () => {
+  it('does not reveal the owner’s usage to a contributor', async () => {
     const { owner, pet } = await createOwnedAlbum({ storageUsedBytes: 49_999_999 });
     const { holder } = await createTestSeat(owner, pet);
 

@@ -1,5 +1,4 @@
-import { readFile } from 'node:fs/promises';
-
+import { secondsInHour } from 'date-fns/constants';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
@@ -18,13 +17,13 @@ import {
   postLivePhoto,
   stageStill,
 } from './support/uploads.ts';
-import { createVideo } from './support/videoFixtures.ts';
+import { createVideo, readPlayableClip } from './support/videoFixtures.ts';
 
 describe('a video', () => {
   it('takes its dimensions from its poster', async () => {
     const { owner, pet } = await createOwnedAlbum({ plan: 'member' });
     const stillUploadId = await stageStill(owner, await createJpeg(80, 60));
-    const clip = await readFile(new URL('../dev/seed/clip.mp4', import.meta.url));
+    const clip = await readPlayableClip();
 
     const response = await postPhoto(owner, pet, clip, { stillUploadId, durationMs: '3000' });
 
@@ -138,7 +137,7 @@ describe('a staged upload', () => {
   it('expires after one hour', async () => {
     const { owner, pet } = await createOwnedAlbum({ plan: 'member' });
     const stillUploadId = await stageStill(owner);
-    await advanceClock(3600, owner);
+    await advanceClock(secondsInHour, owner);
 
     const response = await postLivePhoto(owner, pet, stillUploadId);
 

@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer } from 'node:http';
 
-import supertest from 'supertest';
+import { secondsInHour } from 'date-fns/constants';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { createContext } from '../../src/context.ts';
@@ -13,10 +12,12 @@ import {
   createJpeg,
   createOwnedAlbum,
   createSharedAlbum,
+  createUserClient,
   getSignedUrl,
   postPhoto,
   type TestUser,
 } from '../support/factories.ts';
+import { listenOnLoopback } from '../support/loopback.ts';
 import { runQueuedJobs, testContext } from '../support/testServer.ts';
 import {
   createJpegOfSize,
@@ -30,9 +31,8 @@ import { listObjectKeys, s3Config } from './testBucket.ts';
 
 let secondOrigin: string;
 
-function connectToSecondInstance({ id, email, accessToken, refreshToken }: TestUser): TestUser {
-  const agent = supertest.agent(secondOrigin).auth(accessToken, { type: 'bearer' });
-  return Object.assign(agent, { id, email, accessToken, refreshToken });
+function connectToSecondInstance(user: TestUser) {
+  return createUserClient(secondOrigin, user);
 }
 
 function fetchFromSecondInstance(url: string, headers = {}) {
@@ -43,9 +43,8 @@ describe('two instances that share a database and a bucket', () => {
   beforeAll(async () => {
     testContext.storage = createS3Storage(s3Config);
     const secondContext = createContext({ ...testContext.config, ...s3Config });
-    const server = createApp(secondContext).listen(0, '127.0.0.1');
-    await once(server, 'listening');
-    secondOrigin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+    const server = createServer(createApp(secondContext));
+    secondOrigin = `http://127.0.0.1:${await listenOnLoopback(server)}`;
     return async () => {
       server.close().closeAllConnections();
       await secondContext.db.$client.end();
@@ -118,7 +117,7 @@ describe('two instances that share a database and a bucket', () => {
   it('remove only the objects that have no row', async () => {
     const { photo } = await createSharedAlbum();
     await testContext.storage.write('photos/orphan/original', Buffer.from('bytes'));
-    await advanceClock(6 * 3600);
+    await advanceClock(6 * secondsInHour);
 
     await deleteOrphanFilesJob.run(testContext, {});
 

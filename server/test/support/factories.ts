@@ -18,8 +18,17 @@ import { testContext } from './testServer.ts';
 type UserOptions = Partial<typeof users.$inferInsert> & { plan?: Plan };
 type SeatOptions = { level?: SeatLevel; permissions?: Partial<SeatPermissions>; holder?: TestUser };
 
-/** An HTTP client that is signed in as a new user. */
-export type TestUser = Awaited<ReturnType<typeof createTestUser>>;
+type Credentials = Record<'id' | 'email' | 'accessToken' | 'refreshToken', string>;
+
+/** An HTTP client that is signed in as one user. */
+export type TestUser = ReturnType<typeof createUserClient>;
+export type SharedAlbum = Awaited<ReturnType<typeof createSharedAlbum>>;
+
+export function createUserClient(origin: string, credentials: Credentials) {
+  const { id, email, accessToken, refreshToken } = credentials;
+  const agent = supertest.agent(origin).auth(accessToken, { type: 'bearer' });
+  return Object.assign(agent, { id, email, accessToken, refreshToken });
+}
 
 export async function createTestUser({ plan = 'free', ...values }: UserOptions = {}) {
   const { db, config } = testContext;
@@ -32,8 +41,7 @@ export async function createTestUser({ plan = 'free', ...values }: UserOptions =
     await setEntitlement(db, id, true);
   }
   const tokens = await createSession(testContext, db, id);
-  const agent = supertest.agent(config.PUBLIC_URL).auth(tokens.accessToken, { type: 'bearer' });
-  return Object.assign(agent, { id, email, ...tokens });
+  return createUserClient(config.PUBLIC_URL, { id, email, ...tokens });
 }
 
 export async function setPlan(user: TestUser, plan: Plan) {
@@ -90,6 +98,17 @@ export async function createTestPhoto(
   fields: Record<string, string> = {},
 ): Promise<Photo> {
   const response = await postPhoto(uploader, pet, await createJpeg(), fields).expect(201);
+  return response.body;
+}
+
+export async function createApprovedContribution(
+  owner: TestUser,
+  contributor: TestUser,
+  pet: Pet,
+  fields: Record<string, string> = {},
+): Promise<Photo> {
+  const { id } = await createTestPhoto(contributor, pet, fields);
+  const response = await owner.post(`/photos/${id}/approve`).expect(200);
   return response.body;
 }
 

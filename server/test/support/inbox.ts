@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   createNotification,
   type NotificationEvent,
@@ -19,4 +21,9 @@ export async function listInbox(
 ): Promise<Notification[]> {
   const response = await user.get('/notifications').expect(200);
   return response.body.items.filter((item: Notification) => !type || item.type === type);
+}
+
+export async function registerDevice(user: TestUser, token: string = randomUUID()) {
+  await user.put('/me/push-token').send({ platform: 'ios', token }).expect(204);
+  return token;
 }

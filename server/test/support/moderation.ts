@@ -2,7 +2,7 @@ import supertest from 'supertest';
 
 import type { Report } from '../../src/modules/reports/schemas.ts';
 import { createSharedAlbum, createTestUser, type TestUser } from './factories.ts';
-import { testContext } from './testServer.ts';
+import { getLatestSignInCode, testContext } from './testServer.ts';
 
 export async function createTestReport(
   reporter: TestUser,
@@ -45,7 +45,7 @@ export function createConsoleClient() {
 
   async function requestCode(email: string) {
     await submitForm('/console/sign-in', { email });
-    return testContext.mailCatcher.listMail(email)[0]!.subject.slice(0, 6);
+    return getLatestSignInCode(email);
   }
 
   return Object.assign(agent, { getCsrfToken, submitForm, requestCode });

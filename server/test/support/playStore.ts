@@ -1,17 +1,16 @@
 /** Google's token endpoint, Play Developer API and signing keys, on loopback. */
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer } from 'node:http';
 
 import express from 'express';
-import { exportJWK, exportPKCS8, generateKeyPair, jwtVerify, SignJWT } from 'jose';
+import { exportJWK, generateKeyPair, SignJWT } from 'jose';
+import { createMockServiceAccount } from './googleOAuth.ts';
+import { listenOnLoopback } from './loopback.ts';
 
-const CLIENT_EMAIL = 'play@lapful.example';
 const ACCESS_TOKEN = 'play-access-token';
 const NOTIFICATION_URL = 'https://lapful.example/store-notifications/google';
 const PURCHASES_PATH = '/androidpublisher/v3/applications/app.lapful/purchases';
 
 export async function startMockPlayStore() {
-  const accountKeys = await generateKeyPair('RS256', { extractable: true });
   const pushKeys = await generateKeyPair('RS256');
   const state = {
     subscriptions: new Map<string, Record<string, unknown>>(),
@@ -20,23 +19,20 @@ export async function startMockPlayStore() {
     isFailing: false,
   };
 
-  const app = express();
-  const server = app.listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const app = express().post('/token', (_request, _response, next) => {
+    state.tokenRequestCount += 1;
+    next();
+  });
+  const server = createServer(app);
+  const origin = `http://127.0.0.1:${await listenOnLoopback(server)}`;
+  const serviceAccount = await createMockServiceAccount(app, {
+    origin,
+    scope: 'https://www.googleapis.com/auth/androidpublisher',
+    accessToken: ACCESS_TOKEN,
+  });
 
   app.get('/certs', async (_request, response) => {
     response.json({ keys: [await exportJWK(pushKeys.publicKey)] });
-  });
-
-  app.post('/token', express.urlencoded(), async (request, response) => {
-    state.tokenRequestCount += 1;
-    const { payload } = await jwtVerify(request.body.assertion, accountKeys.publicKey, {
-      issuer: CLIENT_EMAIL,
-      audience: `${url}/token`,
-    });
-    const isAllowed = payload.scope === 'https://www.googleapis.com/auth/androidpublisher';
-    response.status(isAllowed ? 200 : 400).json({ access_token: ACCESS_TOKEN, expires_in: 3600 });
   });
 
   app.use(PURCHASES_PATH, (request, response, next) => {
@@ -64,25 +60,20 @@ export async function startMockPlayStore() {
   );
 
   const settings = {
-    apiUrl: url,
-    keySetUrl: `${url}/certs`,
+    apiUrl: origin,
+    keySetUrl: `${origin}/certs`,
     notificationUrl: NOTIFICATION_URL,
     packageName: 'app.lapful',
     productId: 'app.lapful.member.monthly',
     acceptsTestPurchases: false,
-    serviceAccount: {
-      project_id: 'lapful',
-      client_email: CLIENT_EMAIL,
-      private_key: await exportPKCS8(accountKeys.privateKey),
-      token_uri: `${url}/token`,
-    },
+    serviceAccount,
   };
 
   function signPushToken(claims: object = {}, privateKey = pushKeys.privateKey) {
     return new SignJWT({
       iss: 'https://accounts.google.com',
       aud: NOTIFICATION_URL,
-      email: CLIENT_EMAIL,
+      email: serviceAccount.client_email,
       email_verified: true,
       exp: Date.now() / 1000 + 3600,
       ...claims,

@@ -5,8 +5,6 @@ import type { Plan } from '../../src/modules/plans/limits.ts';
 import type { TestUser } from './factories.ts';
 import { testContext } from './testServer.ts';
 
-export const DAY_SECONDS = 86_400;
-
 /** Replaces the fake verifier with the ones that production builds from these settings. */
 export function installProductionVerifiers(
   settings: Partial<Pick<Config, 'APP_STORE_ROOT_CERTIFICATE' | 'ACCEPT_TEST_PURCHASES'>>,

@@ -1,19 +1,20 @@
-/** APNs and FCM on loopback. Each records its requests and answers each with `reply`. */
+/** APNs and FCM on loopback. Each records its requests and responds with `reply`. */
 import 'reflect-metadata';
 
-import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders } from 'node:http';
 import { createSecureServer } from 'node:http2';
-import type { AddressInfo, Server, Socket } from 'node:net';
+import type { Server, Socket } from 'node:net';
 import { json } from 'node:stream/consumers';
 
 import { X509CertificateGenerator } from '@peculiar/x509';
 import express from 'express';
-import { exportPKCS8, generateKeyPair, jwtVerify } from 'jose';
+import { exportPKCS8, generateKeyPair } from 'jose';
 import { onTestFinished } from 'vitest';
 
 import { createApnsSender } from '../../src/modules/push/apnsSender.ts';
 import { createFcmSender } from '../../src/modules/push/fcmSender.ts';
+import { createMockServiceAccount } from './googleOAuth.ts';
+import { listenOnLoopback } from './loopback.ts';
 
 interface GatewayRequest {
   path: string;
@@ -28,8 +29,7 @@ async function listenDuringTest(server: Server) {
     server.close();
     sockets.forEach((socket) => socket.destroy());
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  return (server.address() as AddressInfo).port;
+  return listenOnLoopback(server);
 }
 
 export async function startMockApns(reply: { status: number; reason?: string } | 'disconnect') {
@@ -64,27 +64,17 @@ export async function startMockApns(reply: { status: number; reason?: string } |
 }
 
 export async function startMockFcm(reply: { status: number; body: object }) {
-  const keys = await generateKeyPair('RS256', { extractable: true });
   const requests: GatewayRequest[] = [];
-  const app = express()
-    .post('/token', express.urlencoded(), async (request, response) => {
-      const { payload } = await jwtVerify(request.body.assertion, keys.publicKey);
-      const isAllowed = payload.scope === 'https://www.googleapis.com/auth/firebase.messaging';
-      response
-        .status(isAllowed ? 200 : 400)
-        .json({ access_token: 'fcm-access-token', expires_in: 3600 });
-    })
-    .use(express.json(), ({ path, headers, body }, response) => {
-      requests.push({ path, headers, body });
-      response.status(reply.status).send(reply.body);
-    });
-  const url = `http://127.0.0.1:${await listenDuringTest(createServer(app))}`;
-
-  const sender = createFcmSender(url, {
-    project_id: 'lapful',
-    client_email: 'push@lapful.example',
-    private_key: await exportPKCS8(keys.privateKey),
-    token_uri: `${url}/token`,
+  const app = express();
+  const origin = `http://127.0.0.1:${await listenDuringTest(createServer(app))}`;
+  const serviceAccount = await createMockServiceAccount(app, {
+    origin,
+    scope: 'https://www.googleapis.com/auth/firebase.messaging',
+    accessToken: 'fcm-access-token',
   });
-  return { sender, requests };
+  app.use(express.json(), ({ path, headers, body }, response) => {
+    requests.push({ path, headers, body });
+    response.status(reply.status).send(reply.body);
+  });
+  return { sender: createFcmSender(origin, serviceAccount), requests };
 }

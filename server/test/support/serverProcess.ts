@@ -12,7 +12,7 @@ import { afterAll } from 'vitest';
 
 import { DEV_SETTINGS } from '../../dev/context.ts';
 import { writeManifest } from './demoDirectory.ts';
-import type { TestUser } from './factories.ts';
+import { createUserClient, type TestUser } from './factories.ts';
 import { testContext } from './testServer.ts';
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
@@ -65,13 +65,7 @@ export async function startServerProcess(settings?: NodeJS.ProcessEnv) {
   return {
     anonymous: supertest(url),
     getLog: () => logLines.join('\n'),
-    createClient: (user: TestUser) =>
-      Object.assign(supertest.agent(url).auth(user.accessToken, { type: 'bearer' }), {
-        id: user.id,
-        email: user.email,
-        accessToken: user.accessToken,
-        refreshToken: user.refreshToken,
-      }),
+    createClient: (user: TestUser) => createUserClient(url, user),
     /** Resolves once the process has exited. */
     sendSignal(signal: NodeJS.Signals) {
       child.kill(signal);

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
+import { listenOnLoopback } from './loopback.ts';
 
 const POSTGRESQL_PORT = 5432;
 
@@ -23,8 +24,7 @@ export async function startTcpProxy(targetUrl: string) {
       disconnectText && chunk.includes(disconnectText) ? closeSockets() : upstream.write(chunk),
     );
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const { port } = server.address() as AddressInfo;
+  const port = await listenOnLoopback(server);
 
   return {
     url: Object.assign(new URL(targetUrl), { host: `127.0.0.1:${port}` }).href,

@@ -1,9 +1,7 @@
 /** Importing this module starts the app for that test file, on its own database and port. */
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -16,17 +14,18 @@ import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev
 import { startMailCatcher } from '../../dev/mailCatcher.ts';
 import { createApp } from '../../src/createApp.ts';
 import { createRunnerOptions } from '../../src/jobs/runner.ts';
+import { listenOnLoopback } from './loopback.ts';
 
 const templateName = inject('templateDatabaseName');
 const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
 await createDatabaseIfMissing(databaseName, templateName);
 
-const server = createServer().listen(0, '127.0.0.1');
-await once(server, 'listening');
+const server = createServer();
+const port = await listenOnLoopback(server);
 
 const environment = {
   DATABASE_URL: getDatabaseUrl(databaseName),
-  PUBLIC_URL: `http://localhost:${(server.address() as AddressInfo).port}`,
+  PUBLIC_URL: `http://localhost:${port}`,
   MEDIA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'lapful-media-')),
   LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
 };
@@ -39,6 +38,10 @@ export const anonymous = supertest(environment.PUBLIC_URL);
 /** Runs every job that is due, including those that these jobs enqueue. */
 export async function runQueuedJobs() {
   await runOnce(createRunnerOptions(testContext));
+}
+
+export function getLatestSignInCode(email: string) {
+  return testContext.mailCatcher.listMail(email.toLowerCase())[0]!.subject.slice(0, 6);
 }
 
 export async function listStoredFiles() {

@@ -1,5 +1,6 @@
 /** Builds MP4 and MOV files with a real box structure around arbitrary sample bytes. */
 import { randomBytes } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 
 export const VIDEO_LOCATION = '+48.8584+002.2945/';
 
@@ -102,6 +103,10 @@ export function createVideo(options: VideoOptions = {}): Buffer {
     createBox('moov', ...trackBoxes, extraBytes.moov),
     extraBytes.file ?? Buffer.alloc(0),
   ]);
+}
+
+export function readPlayableClip() {
+  return readFile(new URL('../../dev/seed/clip.mp4', import.meta.url));
 }
 
 export function createVideoWithLocation(brand?: VideoOptions['brand']) {
