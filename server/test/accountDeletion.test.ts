@@ -17,7 +17,7 @@ import {
   type TestUser,
 } from './support/factories.ts';
 import { registerDevice } from './support/inbox.ts';
-import { createTestReport } from './support/moderation.ts';
+import { createTestReport } from './support/reports.ts';
 import {
   createTestPasskey,
   requestRegistrationChallenge,

@@ -2,13 +2,9 @@ import { secondsInHour } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
 import { setModeratorRole } from '../src/modules/moderation/accounts.ts';
+import { createConsoleClient, createTestModerator } from './support/consoleClient.ts';
 import { advanceClock, createTestUser } from './support/factories.ts';
-import {
-  createConsoleClient,
-  createReportedAlbum,
-  createTestModerator,
-  listOwnReports,
-} from './support/moderation.ts';
+import { createReportedAlbum, listOwnReports } from './support/reports.ts';
 import { anonymous, testContext } from './support/testServer.ts';
 
 async function submitSignIn(email: string, fields = {}) {

@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { reports } from '../src/db/schema/reports.ts';
+import { createTestModerator, listLinkedReportIds } from './support/consoleClient.ts';
 import {
   createSharedAlbum,
   createTestPhoto,
@@ -12,12 +13,7 @@ import {
   postPhoto,
 } from './support/factories.ts';
 import { createJpegWithLocation } from './support/jpegFixtures.ts';
-import {
-  createReportedAlbum,
-  createTestModerator,
-  createTestReport,
-  listLinkedReportIds,
-} from './support/moderation.ts';
+import { createReportedAlbum, createTestReport } from './support/reports.ts';
 import { testContext } from './support/testServer.ts';
 import { readPlayableClip } from './support/videoFixtures.ts';
 

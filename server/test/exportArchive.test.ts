@@ -12,7 +12,7 @@ import {
   createTestUser,
   postPhoto,
 } from './support/factories.ts';
-import { createTestReport } from './support/moderation.ts';
+import { createTestReport } from './support/reports.ts';
 import { runQueuedJobs } from './support/testServer.ts';
 import { postLivePhoto, stageStill } from './support/uploads.ts';
 import { createVideoWithLocation } from './support/videoFixtures.ts';

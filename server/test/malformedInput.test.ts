@@ -9,10 +9,11 @@ import {
   type ApiOperation,
 } from './support/apiOperations.ts';
 import { createAppleSigner } from './support/appStore.ts';
+import { createTestModerator } from './support/consoleClient.ts';
 import { createTestUser } from './support/factories.ts';
-import { createReportedAlbum, createTestModerator } from './support/moderation.ts';
 import { installProductionVerifiers } from './support/purchases.ts';
 import { startMockPlayStore } from './support/playStore.ts';
+import { createReportedAlbum } from './support/reports.ts';
 import { createSampleAlbum, createSampleInput } from './support/sampleRequests.ts';
 import { testContext } from './support/testServer.ts';
 

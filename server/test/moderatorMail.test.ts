@@ -6,7 +6,7 @@ import { users } from '../src/db/schema/users.ts';
 import { answerReport } from '../src/modules/moderation/answers.ts';
 import { remindModeratorsJob } from '../src/modules/reports/jobs.ts';
 import { advanceClock, createTestUser, type TestUser } from './support/factories.ts';
-import { createReportedAlbum } from './support/moderation.ts';
+import { createReportedAlbum } from './support/reports.ts';
 import { runQueuedJobs, testContext } from './support/testServer.ts';
 
 async function receiveMail({ email }: TestUser) {

@@ -56,7 +56,7 @@ describe('a photos_added notification', () => {
     expect(await listInbox(holder)).toMatchObject([{ photoCount: 1, photoId: sharedPhoto.id }]);
   });
 
-  it('notifies the other holders, but not the contributor, about an approved photo', async () => {
+  it('reaches the other holders, but not the contributor, on approval', async () => {
     const { owner, holder: contributor, pet } = await createSharedAlbum();
     const { holder } = await createTestSeat(owner, pet);
     const photo = await createTestPhoto(contributor, pet);

@@ -15,7 +15,7 @@ import {
   listPhotoIds,
   postPhoto,
 } from './support/factories.ts';
-import { createReportedAlbum } from './support/moderation.ts';
+import { createReportedAlbum } from './support/reports.ts';
 import { startServerProcess, type ServerProcess } from './support/serverProcess.ts';
 import { startTcpProxy } from './support/tcpProxy.ts';
 import { testContext } from './support/testServer.ts';

@@ -9,7 +9,7 @@ import {
   createTestPhoto,
   createTestSeat,
 } from './support/factories.ts';
-import { createTestReport } from './support/moderation.ts';
+import { createTestReport } from './support/reports.ts';
 
 async function countQueries(request: Test) {
   const querySpy = vi.spyOn(pg.Client.prototype, 'query');

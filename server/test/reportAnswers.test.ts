@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { reports } from '../src/db/schema/reports.ts';
+import { createTestModerator } from './support/consoleClient.ts';
 import {
   createSharedAlbum,
   createTestPhoto,
@@ -9,12 +10,7 @@ import {
   listPhotoIds,
 } from './support/factories.ts';
 import { listInbox, registerDevice } from './support/inbox.ts';
-import {
-  createReportedAlbum,
-  createTestModerator,
-  createTestReport,
-  listOwnReports,
-} from './support/moderation.ts';
+import { createReportedAlbum, createTestReport, listOwnReports } from './support/reports.ts';
 import { listStoredFiles, runQueuedJobs, testContext } from './support/testServer.ts';
 import { getStorageUsedBytes } from './support/uploads.ts';
 

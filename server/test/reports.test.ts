@@ -14,7 +14,7 @@ import {
   type TestUser,
 } from './support/factories.ts';
 import { listInbox } from './support/inbox.ts';
-import { createReportedAlbum, createTestReport, listOwnReports } from './support/moderation.ts';
+import { createReportedAlbum, createTestReport, listOwnReports } from './support/reports.ts';
 import { testContext } from './support/testServer.ts';
 
 function postReport(user: TestUser, photo: { id: string }, input = {}) {

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { accountActions } from '../src/db/schema/accountActions.ts';
 import { listAccountActions } from '../src/modules/moderation/accounts.ts';
+import { createTestModerator } from './support/consoleClient.ts';
 import {
   createJpeg,
   createSharedAlbum,
@@ -11,7 +12,6 @@ import {
   listPhotoIds,
   postPhoto,
 } from './support/factories.ts';
-import { createTestModerator } from './support/moderation.ts';
 import { testContext } from './support/testServer.ts';
 
 const moderator = await createTestModerator();

@@ -33,10 +33,8 @@ async function lockUserAndAlbumOwners(tx: Transaction, userId: string): Promise<
 /** A running export fails at its next heartbeat, and removes whatever it wrote after this. */
 async function deleteExports(tx: Transaction, userId: string): Promise<void> {
   const rows = await tx.delete(exportJobs).where(eq(exportJobs.userId, userId)).returning();
-  await enqueueFileDeletion(
-    tx,
-    rows.map(({ id }) => getArchivePrefix(id)),
-  );
+  const prefixes = rows.map(({ id }) => getArchivePrefix(id));
+  await enqueueFileDeletion(tx, prefixes);
 }
 
 /** Removes files, report notes and sign-in codes. Foreign key actions delete or unlink the rest. */

@@ -53,10 +53,8 @@ export async function closeExports(
       .set({ status })
       .where(and(eq(exportJobs.status, PRECEDING_STATUSES[status]), condition))
       .returning({ id: exportJobs.id });
-    await enqueueFileDeletion(
-      tx,
-      rows.map(({ id }) => getArchivePrefix(id)),
-    );
+    const prefixes = rows.map(({ id }) => getArchivePrefix(id));
+    await enqueueFileDeletion(tx, prefixes);
   });
 }
 

@@ -37,9 +37,7 @@ export async function deletePhotoRows(
     storageKey: photos.storageKey,
   });
   await releaseStorage(tx, deletedPhotos);
-  await enqueueFileDeletion(
-    tx,
-    deletedPhotos.map(({ storageKey }) => storageKey),
-  );
+  const prefixes = deletedPhotos.map(({ storageKey }) => storageKey);
+  await enqueueFileDeletion(tx, prefixes);
   return deletedPhotos;
 }

@@ -22,10 +22,8 @@ const STAGED_UPLOAD_LIFETIME_HOURS = 1;
 /** Deletes the rows and, once `tx` commits, their files. */
 export async function deleteStagedUploads(tx: Transaction, condition: SQL): Promise<void> {
   const rows = await tx.delete(stagedUploads).where(condition).returning();
-  await enqueueFileDeletion(
-    tx,
-    rows.map(({ storageKey }) => storageKey),
-  );
+  const prefixes = rows.map(({ storageKey }) => storageKey);
+  await enqueueFileDeletion(tx, prefixes);
 }
 
 // A refusal instead would let the stills of cancelled uploads block new ones for an hour.
