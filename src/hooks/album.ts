@@ -48,6 +48,8 @@ export function usePhotoListQuery(
     getPreviousPageParam: ({ previousCursor }) =>
       previousCursor ? { path, query: { before: previousCursor } } : null,
     select: flattenPages,
+    // An album that was opened since launch stays available offline.
+    gcTime: Infinity,
   });
 }
 

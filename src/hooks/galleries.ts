@@ -18,6 +18,7 @@ export function useGalleryListQuery(petId: string, asSeatId?: string): UseQueryR
   return useQuery({
     ...listGalleriesOptions({ path: { id: petId }, query: { asSeatId } }),
     select: ({ items }) => items,
+    gcTime: Infinity,
   });
 }
 

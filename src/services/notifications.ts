@@ -7,12 +7,10 @@ import { queryClient } from '@/query/queryClient';
 
 import { handleSeatRevoked } from './revocation';
 
-function refreshTarget({ type, petId }: NotificationTarget): void {
+function refreshTarget({ petId }: NotificationTarget): void {
   if (!petId) {
     // An answered report or a finished export names no album, and an answer can change any.
     void queryClient.invalidateQueries();
-  } else if (type === 'seat_revoked') {
-    handleSeatRevoked(petId);
   } else {
     void invalidatePet(petId);
   }
@@ -20,7 +18,11 @@ function refreshTarget({ type, petId }: NotificationTarget): void {
 
 export function handlePushMessage(message: PushMessage): void {
   void invalidateInbox();
-  refreshTarget(message);
+  if (message.type === 'seat_revoked' && message.petId) {
+    handleSeatRevoked(message.petId);
+  } else {
+    refreshTarget(message);
+  }
 }
 
 /** Shows the screen that a notification is about, with fresh data. */

@@ -5,7 +5,7 @@ import { Image } from 'expo-image';
 import { router } from 'expo-router';
 
 import { getErrorBody } from '@/network/errors';
-import type { Photo } from '@/network/generated';
+import type { ListPetsResponse, Photo } from '@/network/generated';
 import { listPetsOptions } from '@/network/generated/@tanstack/react-query.gen';
 import { client } from '@/network/generated/client.gen';
 import {
@@ -93,12 +93,30 @@ function handleErrorResponse(error: AxiosError): void {
   }
 }
 
-/** Checks every failed API response for the loss of an album. */
-export function observeAlbumAccess(): void {
-  client.instance.interceptors.response.use(undefined, (error: unknown) => {
-    if (isAxiosError(error)) {
-      handleErrorResponse(error);
+/** An album that is not open makes no request that could fail, so My Pets reveals its loss. */
+function evictUnlistedAlbums({ items }: ListPetsResponse): void {
+  const cachedPets = queryClient.getQueryData(listPetsOptions().queryKey)?.items ?? [];
+  for (const { id, capabilities } of cachedPets) {
+    if (capabilities.leave && !items.some((pet) => pet.id === id) && !isAlbumOpen(id)) {
+      evictAlbum(id);
     }
-    throw error;
-  });
+  }
+}
+
+/** Checks every API response for the loss of an album. */
+export function observeAlbumAccess(): void {
+  client.instance.interceptors.response.use(
+    (response) => {
+      if (response.config.method === 'get' && response.config.url?.endsWith('/pets')) {
+        evictUnlistedAlbums(response.data);
+      }
+      return response;
+    },
+    (error: unknown) => {
+      if (isAxiosError(error)) {
+        handleErrorResponse(error);
+      }
+      throw error;
+    },
+  );
 }

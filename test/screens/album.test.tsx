@@ -107,6 +107,19 @@ describe('Pet Album', () => {
     expect(screen.getByLabelText('Photo, 8 December 2026, First swim, Offline')).toBeOnTheScreen();
   });
 
+  it('reopens offline long after it was last visited', async () => {
+    mockAlbum();
+    mockResponse('GET /pets', { items: [createTestPet()] });
+    await openAlbum();
+    await pressControl('Back');
+    act(() => onlineManager.setOnline(false));
+    await advanceTime(6 * 60 * 1000);
+
+    await pressControl(/Biscuit/);
+
+    expect(await screen.findByText('December 2026')).toBeOnTheScreen();
+  });
+
   it('records the visit of a holder who has new photos', async () => {
     mockAlbum({ pet: createSharedPet({ newPhotoCount: 2 }) });
     mockResponse('POST /pets/biscuit/visits');

@@ -1,7 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { invalidatePet, matchResource, MEDIA_URL_QUERY_KEY } from '@/query/invalidation';
+import {
+  invalidateOverview,
+  invalidatePet,
+  matchResource,
+  MEDIA_URL_QUERY_KEY,
+} from '@/query/invalidation';
 import { queryClient } from '@/query/queryClient';
 import { handleSeatRevoked } from '@/services/revocation';
 
@@ -79,6 +84,19 @@ describe('losing an open album', () => {
     await advanceTime(1000);
 
     expect(getPathname()).toBe('/pets/biscuit');
+  });
+});
+
+describe('losing an album that is not open', () => {
+  it('drops its queries once My Pets no longer lists it', async () => {
+    mockResponse('GET /pets', { items: [createSharedPet()] });
+    await openSharedAlbum();
+    await pressControl('Back');
+    mockResponse('GET /pets', { items: [] });
+
+    await act(invalidateOverview);
+
+    expect(queryClient.getQueriesData(matchResource('biscuit'))).toEqual([]);
   });
 });
 

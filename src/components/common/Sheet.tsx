@@ -73,7 +73,8 @@ export function Sheet({
       <BottomSheetModal
         ref={modalRef}
         stackBehavior="push"
-        topInset={insets.top + spacing.md}
+        // Leaves enough backdrop above the tallest sheet to tap it closed.
+        topInset={insets.top + spacing.xxl}
         enablePanDownToClose={!hasUnsavedChanges}
         keyboardBlurBehavior="restore"
         enableBlurKeyboardOnGesture
