@@ -2,11 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { getTiles, openSeededAlbum } from '../support/album';
+import { getTiles, openSeededAlbum, openSeededPetScreen } from '../support/album';
 import { createTestUser } from '../support/api';
 import { denyMediaPermission, failRequests, getButton, openApp } from '../support/app';
 import { defineScreen, defineState } from '../support/scenes';
-import { openSeededPetScreen } from '../support/seats';
 
 async function openViewer(page: Page, tileName: RegExp, email?: string) {
   await openSeededAlbum(page, { subpath: '/search', email });
