@@ -1,7 +1,8 @@
 import { PassThrough, type Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
+import { promisify } from 'node:util';
 
-import { ZipFile } from 'yazl';
+import ZipStream from 'zip-stream';
 
 // Lets the next read and its checksum overlap the current write, and makes each write large.
 const OUTPUT_BUFFER_BYTES = 512 * 1024;
@@ -13,26 +14,27 @@ export interface ZipEntry {
 }
 
 async function addEntries(
-  zipFile: ZipFile,
+  archive: ZipStream,
   entries: AsyncIterable<ZipEntry>,
   signal: AbortSignal,
 ): Promise<void> {
+  const addEntry = promisify(archive.entry.bind(archive));
   for await (const { name, content, modifiedAt } of entries) {
-    // A DOS timestamp has no time zone. yazl's default Unix timestamp throws for a date before 1970.
-    const options = { compress: false, mtime: modifiedAt, forceDosTimestamp: true };
-    zipFile.addReadStream(content, name, options);
-    // yazl neither listens for an input's errors nor closes the input when the output fails.
-    await finished(content, { signal }).finally(() => content.destroy());
+    // When the output fails, zip-stream neither calls back nor closes the input.
+    await Promise.all([
+      addEntry(content, { name, date: modifiedAt }),
+      finished(content, { signal }),
+    ]).finally(() => content.destroy());
   }
-  zipFile.end({ forceZip64Format: true, comment: '' });
+  archive.finalize();
 }
 
 /** Streams a ZIP64 archive of uncompressed entries. Takes an entry once the previous one is read. */
 export function createZipStream(entries: AsyncIterable<ZipEntry>): Readable {
-  const zipFile = new ZipFile();
-  const output = zipFile.outputStream.pipe(new PassThrough({ highWaterMark: OUTPUT_BUFFER_BYTES }));
+  const archive = new ZipStream({ store: true, forceZip64: true, forceLocalTime: true });
+  const output = archive.pipe(new PassThrough({ highWaterMark: OUTPUT_BUFFER_BYTES }));
   const controller = new AbortController();
   output.on('close', () => controller.abort());
-  addEntries(zipFile, entries, controller.signal).catch((error: Error) => output.destroy(error));
+  addEntries(archive, entries, controller.signal).catch((error: Error) => output.destroy(error));
   return output;
 }
