@@ -16,3 +16,9 @@ window.addEventListener('unhandledrejection', (event) => {
     event.preventDefault();
   }
 });
+
+// A phone breaks a word that is wider than its container. A browser widens the text instead.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  '<style>* { overflow-wrap: anywhere !important; }</style>',
+);

@@ -60,6 +60,17 @@ describe('Review Queue', () => {
     expect(getPathname()).toBe('/pets/biscuit/viewer');
   });
 
+  it('updates the album’s badge on the way back', async () => {
+    mockAlbum();
+    await renderApp('/pets/biscuit');
+    await pressControl(/^Review/);
+    mockAlbum({ pet: createTestPet({ pendingPhotoCount: 3 }) });
+
+    await pressControl('Back');
+
+    expect(await screen.findByRole('button', { name: /^Review/ })).toHaveTextContent(/3$/);
+  });
+
   it('shows the empty state after the last approval', async () => {
     await openQueue();
     mockAlbum({ photos: [] });

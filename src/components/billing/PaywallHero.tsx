@@ -8,7 +8,7 @@ import { AppText } from '@/components/common/AppText';
 import { VStack } from '@/components/common/stacks';
 import { PetCover } from '@/components/pets/PetCover';
 import { paletteGradients } from '@/design/palettes';
-import { radii, spacing } from '@/design/tokens';
+import { COMPACT_FONT_SCALE, radii, spacing } from '@/design/tokens';
 import type { Pet } from '@/network/generated';
 
 const PORTRAIT_TO_WINDOW_HEIGHT_RATIO = 0.12;
@@ -34,7 +34,14 @@ export function PaywallHero({ pet, isMember }: PaywallHeroProps): ReactElement {
         <PetCover pet={pet ?? { species: 'cat', cover: null }} />
       </Portrait>
       <Titles $gap="xxs">
-        <AppText variant="title" color="onMedia" role="heading" align="center">
+        <AppText
+          variant="title"
+          color="onMedia"
+          role="heading"
+          align="center"
+          numberOfLines={3}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {isMember ? t('billing.paywall.memberTitle') : offerTitle}
         </AppText>
         <AppText color="onMedia" align="center">

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
-import { sizes, spacing } from '@/design/tokens';
+import { COMPACT_FONT_SCALE, sizes, spacing } from '@/design/tokens';
 import { openPublicPage } from '@/services/externalLinks';
 
 import { AppText } from './AppText';
@@ -19,13 +19,22 @@ export function LegalLinks({ note }: LegalLinksProps): ReactElement {
   const { t } = useTranslation();
   return (
     <VStack $align="center">
-      <AppText variant="caption" color="secondaryText" align="center">
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        align="center"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {note}
       </AppText>
       <HStack>
         {PAGES.map((page) => (
           <Link key={page} role="link" onPress={() => openPublicPage(page)}>
-            <AppText variant="captionStrong" color="primary">
+            <AppText
+              variant="captionStrong"
+              color="primary"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {t(`common.legal.${page}`)}
             </AppText>
           </Link>

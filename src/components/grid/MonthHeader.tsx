@@ -20,10 +20,10 @@ export function MonthHeader({ date, birthday, onPress }: MonthHeaderProps): Reac
   const { t } = useTranslation();
   return (
     <Container accessibilityHint={t('album.jump.title')} onPress={onPress}>
-      <HStack $gap="xxs">
+      <Title $gap="xxs">
         <AppText variant="subheading">{formatDate(date, 'monthAndYear')}</AppText>
         <Icon name="chevron-down" size={16} color="secondaryText" />
-      </HStack>
+      </Title>
       <AppText variant="caption" color="secondaryText">
         {formatExactAge(birthday, date)}
       </AppText>
@@ -36,4 +36,8 @@ const Container = styled(Touchable)`
   align-items: center;
   justify-content: space-between;
   padding: 14px ${spacing.md}px 10px;
+`;
+
+const Title = styled(HStack)`
+  flex-shrink: 1;
 `;

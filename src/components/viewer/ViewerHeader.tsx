@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { VStack } from '@/components/common/stacks';
 import { HeaderBar } from '@/components/navigation/HeaderBar';
 import { PhotoDetailsSheet } from '@/components/photoActions/PhotoDetailsSheet';
-import { COMPACT_FONT_SCALE } from '@/design/tokens';
+import { COMPACT_FONT_SCALE, spacing } from '@/design/tokens';
 import { formatAge, formatDate } from '@/i18n/formatters';
 import type { Pet, Photo } from '@/network/generated';
 import { goBack } from '@/services/navigation';
@@ -24,7 +25,7 @@ export function ViewerHeader({ pet, photo }: ViewerHeaderProps): ReactElement {
     <>
       <HeaderBar isTransparent>
         <IconButton icon="close" label={t('common.close')} variant="onMedia" onPress={goBack} />
-        <VStack $fill>
+        <Titles $fill>
           <AppText
             variant="bodyStrong"
             color="onMedia"
@@ -45,7 +46,7 @@ export function ViewerHeader({ pet, photo }: ViewerHeaderProps): ReactElement {
               {t('viewer.age', { name: pet.name, age })}
             </AppText>
           )}
-        </VStack>
+        </Titles>
         <IconButton
           icon="ellipsis-horizontal"
           label={t('viewer.details.title')}
@@ -59,3 +60,7 @@ export function ViewerHeader({ pet, photo }: ViewerHeaderProps): ReactElement {
     </>
   );
 }
+
+const Titles = styled(VStack)`
+  padding-vertical: ${spacing.xs}px;
+`;

@@ -90,7 +90,7 @@ export const invites = defineMessages({
       expiry: 'Un solo uso · caduca el {{date}}',
       share: 'Compartir invitación',
       shareQrCode: 'Enviar QR',
-      copy: 'Copiar código',
+      copy: 'Copiar',
       copied: 'Código copiado',
       message:
         'Te invito a un álbum privado en Lapful: {{url}}\nTambién puedes escribir este código en la app: {{code}}',

@@ -10,12 +10,15 @@ import { GridSkeleton } from '@/components/grid/GridSkeleton';
 import { PetBoundary } from '@/components/pets/PetBoundary';
 import { useRecordVisit } from '@/hooks/album';
 import { usePetQuery } from '@/hooks/pets';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 
 export default function AlbumScreen(): ReactElement {
   const { t } = useTranslation();
   const { id, asSeatId } = useLocalSearchParams<{ id: string; asSeatId?: string }>();
-  const newPhotoCount = usePetQuery(id).data?.newPhotoCount ?? 0;
+  const { data: latestPet, refetch: refetchPet } = usePetQuery(id);
+  const newPhotoCount = latestPet?.newPhotoCount ?? 0;
   const { mutate: recordVisit } = useRecordVisit(id);
+  useRefetchOnFocus(refetchPet);
 
   useEffect(() => {
     if (newPhotoCount > 0) {
