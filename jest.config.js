@@ -18,6 +18,7 @@ module.exports = {
     { ...sharedConfig, preset: 'jest-expo/ios' },
     { ...sharedConfig, preset: 'jest-expo/android' },
   ],
+  maxWorkers: '100%',
   testTimeout: 60_000,
   collectCoverageFrom: ['{app,src}/**/*.{ts,tsx}', '!**/*.test.*', '!src/network/generated/**'],
   coverageThreshold: { global: { lines: 80 } },

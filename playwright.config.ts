@@ -7,6 +7,7 @@ export default defineConfig({
   testDir: 'e2e',
   timeout: 90_000,
   expect: { timeout: 15_000 },
+  workers: 3,
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,
