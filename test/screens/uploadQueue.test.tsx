@@ -1,6 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import * as photoDescriptions from '@/i18n/describePhoto';
+
+import { mockAlbum } from '../support/albumApi';
 import { createPickerServices, createUploadError } from '../support/fakeMedia';
 import { advanceTime, pressControl } from '../support/renderApp';
 import { APRIL_JPEG, mockUploadTarget, renderPickedFiles } from '../support/uploadScreen';
@@ -24,6 +27,18 @@ describe('upload queue in the album', () => {
     act(() => listUploads()[0]?.onProgress?.(0.4));
 
     expect(screen.getByLabelText('Upload progress')).toHaveAccessibilityValue({ now: 40 });
+  });
+
+  it('re-renders no tile for progress', async () => {
+    mockAlbum();
+    const { listUploads } = await submitPhoto(NO_RESPONSE);
+    await screen.findByLabelText(/^Photo, /);
+    // Each render of a tile describes its photo once.
+    const describePhoto = jest.spyOn(photoDescriptions, 'describePhoto');
+
+    act(() => listUploads()[0]?.onProgress?.(0.4));
+
+    expect(describePhoto).not.toHaveBeenCalled();
   });
 
   it('cancels a file from the sheet', async () => {
