@@ -69,10 +69,13 @@ export function handleSeatRevoked(petId: string): void {
   handleAlbumLoss(petId, 'seat_revoked');
 }
 
-/** Only the pet's own route proves that the pet is gone. Any other 404 is a reason to request it. */
-function handleNotFound(url: string): void {
+/**
+ * Only a 404 from `GET /pets/:id` proves that the pet is deleted: a PATCH also returns it for a
+ * missing cover photo. Any other 404 is a reason to send that request.
+ */
+function handleNotFound(method: string | undefined, url: string): void {
   const petId = PET_URL_PATTERN.exec(url)?.[1];
-  if (petId) {
+  if (method === 'get' && petId) {
     handleAlbumLoss(petId, 'not_found');
   } else {
     void queryClient.invalidateQueries(matchResourceType('pet'), { cancelRefetch: false });
@@ -87,7 +90,7 @@ function handleErrorResponse(error: AxiosError): void {
     return;
   }
   if (code === 'not_found') {
-    handleNotFound(url);
+    handleNotFound(error.config?.method, url);
   } else if ((code === 'seat_revoked' || code === 'album_closed') && details?.petId) {
     handleAlbumLoss(details.petId, code);
   }

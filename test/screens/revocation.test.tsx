@@ -71,6 +71,17 @@ describe('losing an open album', () => {
     expect(getPathname()).toBe('/pets/biscuit/viewer');
   });
 
+  it('stays in the album when the photo for a new cover is not found', async () => {
+    mockAlbum();
+    mockError('PATCH /pets/biscuit', 404, 'not_found');
+    const { getPathname } = await renderApp('/pets/biscuit/viewer?photoId=photo-1');
+
+    await pressControl('Set cover');
+
+    await screen.findByText('That isn’t available any more.');
+    expect(getPathname()).toBe('/pets/biscuit/viewer');
+  });
+
   it('keeps the owner in a seat preview that is not found', async () => {
     mockAlbum();
     mockSeats([createActiveSeat()]);
