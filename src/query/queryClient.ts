@@ -2,7 +2,7 @@ import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { isCancel } from 'axios';
 import { Image } from 'expo-image';
 
-import { isTransientError } from '@/network/errors';
+import { isStaleDataError, isTransientError } from '@/network/errors';
 import { showErrorToast } from '@/services/toasts';
 import { useLostAlbumStore } from '@/stores/lostAlbumStore';
 import { onSessionEnd } from '@/stores/sessionStore';
@@ -20,7 +20,7 @@ const STALE_TIME_MS = 15_000;
 const MAX_RETRY_COUNT = 1;
 
 /** Memory only: responses hold signed URLs, which must never reach the disk. */
-export const queryClient = new QueryClient({
+export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
     queries: {
       staleTime: STALE_TIME_MS,
@@ -35,6 +35,9 @@ export const queryClient = new QueryClient({
       const isAlbumLost = useLostAlbumStore.getState().reason !== null;
       if (!mutation.meta?.skipsErrorToast && !isAlbumLost && !isCancel(error)) {
         showErrorToast(error);
+      }
+      if (isStaleDataError(error)) {
+        void queryClient.invalidateQueries();
       }
     },
   }),

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as photoDescriptions from '@/i18n/describePhoto';
 
@@ -74,6 +74,17 @@ describe('selecting many photos', () => {
     await pressControl(/^Walks/, 'radio');
 
     expect(screen.getByText('2 selected')).toBeOnTheScreen();
+  });
+
+  it('drops a photo that the server no longer has when a change fails', async () => {
+    mockError('PATCH /pets/biscuit/photos', 404, 'not_found');
+    await selectTwoPhotos();
+    mockAlbum({ photos: photos.slice(1) });
+
+    await pressControl('Move');
+    await pressControl(/^Walks/, 'radio');
+
+    await waitFor(() => expect(screen.queryByLabelText(/, one/)).toBeNull());
   });
 
   it('offers no action that a selected photo does not allow', async () => {
