@@ -91,6 +91,27 @@ describe('Photo Viewer', () => {
     });
   });
 
+  it('sends only the field that was edited', async () => {
+    mockResponse('PATCH /photos/photo-1', createTestPhoto());
+    await openViewer();
+    await pressControl('Edit');
+    await enterText('Caption', 'Second swim');
+
+    await pressControl('Save');
+
+    expect(getRequests('PATCH /photos/photo-1')[0]?.body).toEqual({ caption: 'Second swim' });
+  });
+
+  it('closes an unchanged edit without a request', async () => {
+    await openViewer();
+    await pressControl('Edit');
+
+    await pressControl('Save');
+
+    expect(screen.queryByText('Edit photo')).toBeNull();
+    expect(getRequests('PATCH /photos/photo-1')).toEqual([]);
+  });
+
   it('asks before the screen reader’s escape gesture discards a caption', async () => {
     await openViewer();
     await pressControl('Edit');
@@ -238,9 +259,16 @@ describe('a video', () => {
 });
 
 describe('a live photo', () => {
-  it('plays only on request', async () => {
-    await openViewer([createTestPhoto({ mediaType: 'live' })]);
+  const livePhoto = createTestPhoto({ mediaType: 'live' });
+
+  it('does not play automatically', async () => {
+    await openViewer([livePhoto]);
+
     expect(fakeVideoPlayer.play).not.toHaveBeenCalled();
+  });
+
+  it('plays on request', async () => {
+    await openViewer([livePhoto]);
 
     await pressControl('Play live photo');
 

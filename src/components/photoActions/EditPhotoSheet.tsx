@@ -33,10 +33,24 @@ export function EditPhotoSheet({ pet, photo, onClose }: EditPhotoSheetProps): Re
   });
   const { field: takenDate } = useController({ control, name: 'takenDate' });
   const { field: galleryId } = useController({ control, name: 'galleryId' });
-  const submitForm = handleSubmit((values) => updatePhoto.mutate(values, { onSuccess: onClose }));
+  const { isDirty, dirtyFields } = formState;
+
+  const submitForm = handleSubmit((values) => {
+    if (!isDirty) {
+      onClose();
+      return;
+    }
+    // The owner and the uploader can both edit, so an unchanged field must not overwrite the other's.
+    const update = {
+      caption: dirtyFields.caption ? values.caption : undefined,
+      takenDate: dirtyFields.takenDate ? values.takenDate : undefined,
+      galleryId: dirtyFields.galleryId ? values.galleryId : undefined,
+    };
+    updatePhoto.mutate(update, { onSuccess: onClose });
+  });
 
   return (
-    <Sheet title={t('viewer.editTitle')} hasUnsavedChanges={formState.isDirty} onClose={onClose}>
+    <Sheet title={t('viewer.editTitle')} hasUnsavedChanges={isDirty} onClose={onClose}>
       <FormTextField
         control={control}
         name="caption"
