@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../support/fakeServices';
-import { getRequests, mockError, mockResponse } from '../support/mockApi';
+import { getRequests, mockError, mockResponse, onRoute } from '../support/mockApi';
 import { advanceTime, enterText, pressControl, renderApp, TEST_TOKENS } from '../support/renderApp';
 
 async function openCodeScreen() {
@@ -65,6 +65,19 @@ describe('Sign in', () => {
 
     await screen.findByText(/That code isn’t right/);
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+  });
+
+  it('submits the same code on retry after a network error', async () => {
+    onRoute('POST /auth/code/verify').networkError();
+    await openCodeScreen();
+    await enterText('6-digit code', '123456');
+
+    await pressControl('Try again');
+
+    expect(getRequests('POST /auth/code/verify')).toMatchObject([
+      { body: { code: '123456' } },
+      { body: { code: '123456' } },
+    ]);
   });
 
   it('counts down the time left of a lockout', async () => {

@@ -11,7 +11,7 @@ import { Spinner } from '@/components/common/Spinner';
 import { VStack } from '@/components/common/stacks';
 import { useRequestCode, useVerifyCode } from '@/hooks/auth';
 import { useCountdown } from '@/hooks/useCountdown';
-import { getErrorBody, getErrorCode } from '@/network/errors';
+import { getErrorBody, getErrorCode, isTransientError } from '@/network/errors';
 import { showToast } from '@/services/toasts';
 
 import { CODE_LENGTH, CodeInput } from './CodeInput';
@@ -34,10 +34,15 @@ export function CodeForm({ email, displayName, onAccountMissing }: CodeFormProps
   const lockout = useCountdown(0);
   const isLocked = lockout.remainingSeconds > 0;
   const canResend = resendDelay.remainingSeconds === 0;
+  const canRetry = isTransientError(verifyCode.error) && code.length === CODE_LENGTH;
   const verificationError =
     getErrorCode(verifyCode.error) === 'email_locked' ? null : verifyCode.error;
 
   function handleVerificationError(error: Error, submittedCode: string): void {
+    // The server has not checked the code, so it stays in the input for a retry.
+    if (isTransientError(error)) {
+      return;
+    }
     const body = getErrorBody(error);
     setCode('');
     if (body?.code === 'email_locked') {
@@ -47,13 +52,17 @@ export function CodeForm({ email, displayName, onAccountMissing }: CodeFormProps
     }
   }
 
+  function submitCode(submittedCode: string): void {
+    verifyCode.mutate(
+      { email, code: submittedCode, displayName },
+      { onError: (error) => handleVerificationError(error, submittedCode) },
+    );
+  }
+
   function handleCodeChange(newCode: string): void {
     setCode(newCode);
     if (newCode.length === CODE_LENGTH && !verifyCode.isPending) {
-      verifyCode.mutate(
-        { email, code: newCode, displayName },
-        { onError: (error) => handleVerificationError(error, newCode) },
-      );
+      submitCode(newCode);
     }
   }
 
@@ -61,6 +70,7 @@ export function CodeForm({ email, displayName, onAccountMissing }: CodeFormProps
     verifyCode.reset();
     requestCode.mutate(email, {
       onSuccess() {
+        setCode('');
         resendDelay.restart(RESEND_DELAY_SECONDS);
         showToast(t('auth.resent'));
       },
@@ -91,6 +101,7 @@ export function CodeForm({ email, displayName, onAccountMissing }: CodeFormProps
         />
       )}
       <ErrorNotice error={verificationError ?? requestCode.error} />
+      {canRetry && <Button label={t('common.retry')} onPress={() => submitCode(code)} />}
       {!isLocked && canResend && (
         <Button
           label={t('auth.resend')}
