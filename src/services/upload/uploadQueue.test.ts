@@ -196,4 +196,17 @@ describe('upload queue', () => {
 
     expect(showToastSpy.mock.calls).toMatchObject([[{ text1: expectedText }]]);
   });
+
+  it('omits the failure of an earlier batch from the toast of a later one', async () => {
+    fileTransfer.upload.mockResolvedValueOnce(createUploadError(422, 'invalid_media'));
+    await enqueuePhotos(1);
+
+    enqueueUploads(fileTransfer, [{ pet: createTestPet(), media: createTestMedia('later') }]);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(showToastSpy.mock.calls).toMatchObject([
+      [{ text1: '1 photo wasn’t added' }],
+      [{ text1: '1 photo added' }],
+    ]);
+  });
 });

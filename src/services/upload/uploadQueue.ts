@@ -31,6 +31,8 @@ interface UploadTask {
   abortController: AbortController;
   retryCount: number;
   retryTimer?: ReturnType<typeof setTimeout>;
+  /** A failed upload stays listed, and must not count in the toast of a later batch. */
+  isAnnounced: boolean;
 }
 
 const tasksById = new Map<string, UploadTask>();
@@ -74,7 +76,11 @@ function showBatchToast(pet: Pet, uploads: Upload[]): void {
 function finishBatchIfIdle(pet: Pet): void {
   const uploads = filterByPet(getUploads(), pet.id);
   if (!uploads.some(isUploadActive)) {
-    showBatchToast(pet, uploads);
+    const batch = uploads.filter(({ id }) => !getTask(id).isAnnounced);
+    for (const { id } of batch) {
+      getTask(id).isAnnounced = true;
+    }
+    showBatchToast(pet, batch);
     discardUploads(filterByStatus(uploads, 'done'));
     refreshAlbum(pet.id);
   }
@@ -134,6 +140,7 @@ export function enqueueUploads(fileTransfer: FileTransfer, inputs: UploadInput[]
       deleteFiles: () => deleteTemporaryFiles(fileTransfer, input.media.temporaryUris),
       abortController: new AbortController(),
       retryCount: 0,
+      isAnnounced: false,
     });
   }
   const newUploads = inputs.map((input): Upload => ({
@@ -152,6 +159,7 @@ export function retryUploads(uploads: Upload[]): void {
     const task = getTask(id);
     clearTimeout(task.retryTimer);
     task.retryCount = 0;
+    task.isAnnounced = false;
     requeueUpload(id);
   }
 }
