@@ -9,5 +9,6 @@ export function describeError(error: unknown): string {
     return i18n.t(isNetworkError(error) ? 'errors.offline' : 'errors.unknown');
   }
   const minuteCount = Math.ceil((body.details?.retryAfterSeconds ?? 0) / 60);
-  return i18n.t(`errors.${body.code}`, { count: minuteCount });
+  // A newer server can send a code that this version of the app lacks.
+  return i18n.t([`errors.${body.code}`, 'errors.unknown'], { count: minuteCount });
 }
