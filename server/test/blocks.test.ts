@@ -11,6 +11,7 @@ import {
   createTestUser,
   listPhotoIds,
 } from './support/factories.ts';
+import { listInbox } from './support/inbox.ts';
 
 /** Two users who each hold a seat on the other's pet, after one of them has blocked the other. */
 async function createBlockedPair(blockerRole: 'owner' | 'holder') {
@@ -60,6 +61,16 @@ describe('POST /blocks', () => {
     expect(await listPhotoIds(owner, pet, { status: 'pending' })).toEqual([]);
   });
 
+  it('tells the blocked holder about each ended seat', async () => {
+    const { owner, holder, seat } = await createSharedAlbum({ plan: 'member' });
+    await createTestSeat(owner, await createTestPet(owner, { name: 'Miso' }), { holder });
+
+    await owner.post('/blocks').send({ seatId: seat.id }).expect(201);
+
+    const notifications = await listInbox(holder, 'seat_revoked');
+    expect(notifications.map(({ petName }) => petName).sort()).toEqual(['Biscuit', 'Miso']);
+  });
+
   it('leaves the seats of other holders active', async () => {
     const { owner, pet, seat } = await createSharedAlbum();
     const { holder: otherHolder } = await createTestSeat(owner, pet);
@@ -82,10 +93,15 @@ describe('POST /blocks', () => {
     await owner.post('/blocks').send({ seatId: invite.id }).expect(400);
   });
 
-  it('returns 403 when the target is the caller', async () => {
-    const { owner, holder, pet, seat } = await createSharedAlbum();
+  it('returns 403 for the owner’s own pet', async () => {
+    const { owner, pet } = await createSharedAlbum();
 
     await owner.post('/blocks').send({ petId: pet.id }).expect(403);
+  });
+
+  it('returns 403 for the holder’s own seat', async () => {
+    const { holder, seat } = await createSharedAlbum();
+
     await holder.post('/blocks').send({ seatId: seat.id }).expect(403);
   });
 

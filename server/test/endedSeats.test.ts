@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import {
   createApprovedContribution,
   createSharedAlbum,
+  createTestPet,
   createTestPhoto,
   createTestSeat,
   getSignedUrl,
@@ -45,6 +46,30 @@ describe('DELETE /seats/:id', () => {
     await Promise.all([revokeSeat(album), revokeSeat(album)]);
 
     expect(await listInbox(album.holder, 'seat_revoked')).toHaveLength(1);
+  });
+
+  it('keeps the contributions of a later seat when it is repeated', async () => {
+    const album = await createSharedAlbum();
+    const { owner, holder, pet } = album;
+    await revokeSeat(album);
+    await createTestSeat(owner, pet, { holder });
+    const contribution = await createTestPhoto(holder, pet);
+
+    await revokeSeat(album);
+
+    expect(await listPhotoIds(owner, pet, { status: 'pending' })).toEqual([contribution.id]);
+  });
+
+  it('keeps the holder’s pending contribution to another pet', async () => {
+    const album = await createSharedAlbum({ plan: 'member' });
+    const { owner, holder } = album;
+    const otherPet = await createTestPet(owner);
+    await createTestSeat(owner, otherPet, { holder });
+    const contribution = await createTestPhoto(holder, otherPet);
+
+    await revokeSeat(album);
+
+    expect(await listPhotoIds(owner, otherPet, { status: 'pending' })).toEqual([contribution.id]);
   });
 
   it('lets the former holder accept a new invite', async () => {

@@ -8,6 +8,7 @@ import {
   createTestPet,
   createTestPhoto,
   createTestSeat,
+  createTestUser,
 } from './support/factories.ts';
 import { createTestReport } from './support/reports.ts';
 
@@ -38,17 +39,17 @@ async function createFilledAccount(rowCount: number) {
   const { owner, pet } = await createFilledAlbum(rowCount);
   for (let index = 0; index < rowCount; index++) {
     await createTestPet(owner);
-    const other = await createOwnedAlbum();
-    await createTestSeat(other.owner, other.pet, { holder: owner });
-    await createTestReport(owner, await createTestPhoto(other.owner, other.pet));
-    await owner.post('/blocks').send({ petId: other.pet.id }).expect(201);
+    const otherAlbum = await createOwnedAlbum();
+    await createTestSeat(otherAlbum.owner, otherAlbum.pet, { holder: owner });
+    await createTestReport(owner, await createTestPhoto(otherAlbum.owner, otherAlbum.pet));
+    await owner.post('/blocks').send({ petId: otherAlbum.pet.id }).expect(201);
   }
   return { owner, pet };
 }
 
 describe('a list', async () => {
-  const small = await createFilledAccount(2);
-  const large = await createFilledAccount(4);
+  const smallAccount = await createFilledAccount(2);
+  const largeAccount = await createFilledAccount(4);
 
   it.each([
     '/pets',
@@ -63,9 +64,13 @@ describe('a list', async () => {
     '/reports',
     '/blocks',
   ])('from GET %s takes as many queries for 4 rows as for 2', async (path) => {
-    const expectedCount = await countQueries(small.owner.get(path.replace(':id', small.pet.id)));
+    const expectedCount = await countQueries(
+      smallAccount.owner.get(path.replace(':id', smallAccount.pet.id)),
+    );
 
-    const actualCount = await countQueries(large.owner.get(path.replace(':id', large.pet.id)));
+    const actualCount = await countQueries(
+      largeAccount.owner.get(path.replace(':id', largeAccount.pet.id)),
+    );
 
     expect(actualCount).toBe(expectedCount);
   });
@@ -87,6 +92,29 @@ describe('a bulk action', () => {
     const expectedCount = await countBulkQueries(method, path, 2);
 
     const actualCount = await countBulkQueries(method, path, 4);
+
+    expect(actualCount).toBe(expectedCount);
+  });
+});
+
+describe('a block', () => {
+  async function countBlockQueries(seatCount: number) {
+    const owner = await createTestUser({ plan: 'member' });
+    const holder = await createTestUser();
+    const seatIds: string[] = [];
+    for (let index = 0; index < seatCount; index++) {
+      const pet = await createTestPet(owner);
+      const { seat } = await createTestSeat(owner, pet, { holder });
+      await createTestPhoto(holder, pet);
+      seatIds.push(seat.id);
+    }
+    return countQueries(owner.post('/blocks').send({ seatId: seatIds[0] }));
+  }
+
+  it('takes as many queries to end 3 seats as to end 1', async () => {
+    const expectedCount = await countBlockQueries(1);
+
+    const actualCount = await countBlockQueries(3);
 
     expect(actualCount).toBe(expectedCount);
   });

@@ -9,7 +9,8 @@ import { seats } from '../../db/schema/seats.ts';
 import { users } from '../../db/schema/users.ts';
 import { ApiError, createNotFoundError } from '../../http/errors.ts';
 import { getPetAccess } from '../access/petAccess.ts';
-import { endSeat } from '../seats/endSeat.ts';
+import { endSeats } from '../seats/endSeats.ts';
+import { getOwnedSeat } from '../seats/service.ts';
 import type { Block, BlockTarget } from './schemas.ts';
 
 async function getTargetUserId(
@@ -21,11 +22,7 @@ async function getTargetUserId(
     const { pet } = await getPetAccess(context, blockerId, target.petId, 'leave');
     return pet.ownerId;
   }
-  const [seat] = await context.db.select().from(seats).where(eq(seats.id, target.seatId));
-  if (!seat) {
-    throw createNotFoundError();
-  }
-  await getPetAccess(context, blockerId, seat.petId, 'manage');
+  const { seat } = await getOwnedSeat(context, blockerId, target.seatId);
   if (seat.holderUserId === null) {
     throw new ApiError('invalid_request', `seat ${seat.id} has no holder`);
   }
@@ -44,9 +41,8 @@ async function endHeldSeats(
     .where(
       and(eq(pets.ownerId, ownerId), eq(seats.holderUserId, holderId), eq(seats.status, 'active')),
     );
-  for (const seat of heldSeats) {
-    await endSeat(tx, seat.id, status);
-  }
+  const seatIds = heldSeats.map(({ id }) => id);
+  await endSeats(tx, seatIds, status);
 }
 
 export async function listBlocks(

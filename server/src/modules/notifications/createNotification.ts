@@ -40,7 +40,7 @@ async function closeExpiredBatches(tx: Transaction, userIds: string[]): Promise<
     );
 }
 
-/** Stores and pushes one notification for each distinct user, in a constant number of queries. */
+/** Stores and pushes in a constant number of queries. A batched type takes one item per user. */
 export async function createNotifications(
   tx: Transaction,
   newNotifications: NewNotification[],

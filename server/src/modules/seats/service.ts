@@ -9,7 +9,7 @@ import { getPetAccess, type PetAccess } from '../access/petAccess.ts';
 import { generateInvite } from '../invites/inviteCodes.ts';
 import { PLAN_LIMITS } from '../plans/limits.ts';
 import { lockPlanLimits } from '../plans/plan.ts';
-import { endSeat } from './endSeat.ts';
+import { endSeats } from './endSeats.ts';
 import { DEFAULT_PERMISSIONS, grantsNewPermission } from './permissions.ts';
 import { countGivenSeats, findSeats, isSeatOccupied } from './repository.ts';
 import type { Seat, SeatInput, SeatList, SeatUpdate } from './schemas.ts';
@@ -22,7 +22,7 @@ async function getSeat(context: AppContext, seatId: string): Promise<Seat> {
   return seat;
 }
 
-async function getOwnedSeat(
+export async function getOwnedSeat(
   context: AppContext,
   userId: string,
   seatId: string,
@@ -148,7 +148,7 @@ export async function revokeSeat(
   seatId: string,
 ): Promise<void> {
   await getOwnedSeat(context, userId, seatId);
-  await context.db.transaction((tx) => endSeat(tx, seatId, 'revoked'));
+  await context.db.transaction((tx) => endSeats(tx, [seatId], 'revoked'));
 }
 
 export async function leaveAlbum(
@@ -160,5 +160,5 @@ export async function leaveAlbum(
   if (!seat) {
     throw new ApiError('forbidden', `caller holds no seat on pet ${petId}`);
   }
-  await context.db.transaction((tx) => endSeat(tx, seat.id, 'declined'));
+  await context.db.transaction((tx) => endSeats(tx, [seat.id], 'declined'));
 }
