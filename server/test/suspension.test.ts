@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { apiRoutes } from '../src/apiRoutes.ts';
 import { accountActions } from '../src/db/schema/accountActions.ts';
 import { listAccountActions } from '../src/modules/moderation/accounts.ts';
 import { createTestModerator } from './support/consoleClient.ts';
@@ -12,6 +13,7 @@ import {
   listPhotoIds,
   postPhoto,
 } from './support/factories.ts';
+import { createOpenInvite } from './support/invites.ts';
 import { testContext } from './support/testServer.ts';
 
 const moderator = await createTestModerator();
@@ -63,6 +65,38 @@ describe('a suspended account', () => {
     ]);
 
     expect(responses.map(({ body }) => body.code)).toEqual(Array(3).fill('account_suspended'));
+  });
+
+  it('can write only to export, delete, sign out and receive notifications', () => {
+    const writeRoutes = apiRoutes.filter(({ method }) => method !== 'get');
+
+    const allowedRoutes = writeRoutes.filter(({ allowsSuspended }) => allowsSuspended);
+
+    expect(allowedRoutes.map(({ operationId }) => operationId).sort()).toEqual([
+      'createExport',
+      'deleteAccount',
+      'deleteAllSessions',
+      'deleteGallery',
+      'deletePasskey',
+      'deletePet',
+      'deletePhoto',
+      'deletePhotos',
+      'deleteSession',
+      'dismissMemory',
+      'markAllNotificationsRead',
+      'markNotificationRead',
+      'revokeSeat',
+      'savePushToken',
+    ]);
+  });
+
+  it('cannot look up an invite', async () => {
+    const { invitee, code } = await createOpenInvite();
+    await moderator.applyAccountAction(invitee, 'suspended');
+
+    const response = await invitee.get(`/invites/${code}`);
+
+    expect(response.body.code).toBe('account_suspended');
   });
 
   it('cannot open an album on which it holds a seat', async () => {

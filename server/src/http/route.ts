@@ -19,7 +19,7 @@ interface RouteDeclaration<Params = unknown, Query = unknown, Body = unknown, Re
   multipartBody?: z.ZodObject;
   status: 200 | 201 | 204;
   response?: z.ZodType<Result>;
-  /** Opens a route other than GET to suspended accounts. */
+  /** Whether a suspended account can call the route. By default it can call only GET routes. */
   allowsSuspended?: boolean;
 }
 
@@ -74,12 +74,14 @@ export function defineRoute<Params = undefined, Query = undefined, Body = undefi
     handle: (input: RouteInput<Params, Query, Body> & Caller) => Promise<NoInfer<Result>>;
   },
 ): Route {
+  const { allowsSuspended = definition.method === 'get' } = definition;
   return {
     ...definition,
+    allowsSuspended,
     isPublic: false,
     async execute(context, request, response) {
       const caller = await authenticateRequest(context, request.headers.authorization);
-      if (caller.isSuspended && definition.method !== 'get' && !definition.allowsSuspended) {
+      if (caller.isSuspended && !allowsSuspended) {
         throw new ApiError(
           'account_suspended',
           `${definition.operationId} is not allowed for a suspended account`,

@@ -10,6 +10,7 @@ export const inviteRoutes = [
     method: 'get',
     path: '/invites/:code',
     params: inviteParamsSchema,
+    allowsSuspended: false,
     status: 200,
     response: inviteSchema,
     handle: ({ context, userId, params }) => getInvite(context, userId, params.code),
