@@ -1,9 +1,14 @@
-import { describe, expect, it, vi } from 'vitest';
+import { createServer } from 'node:http';
+import type { Socket } from 'node:net';
 
-import { createJpeg, createOwnedAlbum, postPhoto } from './support/factories.ts';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+
+import { createApp } from '../src/createApp.ts';
+import { createJpeg, createOwnedAlbum, createUserClient, postPhoto } from './support/factories.ts';
 import { createSolidImage } from './support/jpegFixtures.ts';
+import { listenOnLoopback } from './support/loopback.ts';
 import { listStoredFiles, testContext } from './support/testServer.ts';
-import { startUpload, waitForStoredFileCount } from './support/uploads.ts';
+import { runBeforeNextCommit, startUpload, waitForStoredFileCount } from './support/uploads.ts';
 import { createBox, createVideo } from './support/videoFixtures.ts';
 
 const jpeg = await createJpeg(200, 200);
@@ -97,6 +102,25 @@ describe('an aborted upload', () => {
     upload.abort();
 
     await expect.poll(listStoredFiles, { timeout: 10_000 }).toEqual(filesBefore);
+  });
+});
+
+describe('a slow storage write', () => {
+  it('runs without the idle timeout of the socket', async () => {
+    const { owner, pet } = await createOwnedAlbum();
+    const sockets: Socket[] = [];
+    const server = createServer(createApp(testContext)).setTimeout(120_000);
+    server.on('connection', (socket) => sockets.push(socket));
+    onTestFinished(() => server.close().closeAllConnections());
+    const client = createUserClient(`http://127.0.0.1:${await listenOnLoopback(server)}`, owner);
+    let timeoutMsDuringWrite;
+    runBeforeNextCommit(async () => {
+      timeoutMsDuringWrite = sockets[0]?.timeout;
+    });
+
+    await postPhoto(client, pet, jpeg).expect(201);
+
+    expect(timeoutMsDuringWrite).toBe(0);
   });
 });
 

@@ -64,12 +64,12 @@ function throwMultipartError(error: NodeJS.ErrnoException): never {
   throw new ApiError('invalid_request', `multipart body is invalid: ${error.message}`);
 }
 
-/** Streams the request's `file` part to a temporary file that exists while `use` runs. */
+/** Streams the request's `file` part to a temporary file that exists while `callback` runs. */
 export async function withUploadedFile<Result>(
   { config }: AppContext,
   request: Request,
   response: Response,
-  use: (filePath: string) => Promise<Result>,
+  callback: (filePath: string) => Promise<Result>,
 ): Promise<Result> {
   const bodyBytes = Number(request.headers['content-length'] ?? 0);
   assertFileSize(bodyBytes - MAX_MULTIPART_OVERHEAD_BYTES, MAX_FILE_BYTES.video);
@@ -79,6 +79,8 @@ export async function withUploadedFile<Result>(
     if (!request.file) {
       throw new ApiError('invalid_request', 'multipart body has no file part');
     }
-    return use(filePath);
+    // The socket is idle while a large video is stored. Node restores the timeout after the response.
+    request.setTimeout(0);
+    return callback(filePath);
   });
 }

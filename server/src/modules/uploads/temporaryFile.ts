@@ -8,15 +8,15 @@ import { throwStorageError } from './storeFiles.ts';
 /** The directory under MEDIA_DIRECTORY for files in progress, with either storage driver. */
 export const TEMPORARY_PREFIX = 'tmp';
 
-/** Gives `use` a path to write to, and deletes that file afterwards. */
+/** Gives `callback` a path to write to, and deletes that file afterwards. */
 export async function withTemporaryFile<Result>(
   config: Config,
-  use: (filePath: string) => Promise<Result>,
+  callback: (filePath: string) => Promise<Result>,
 ): Promise<Result> {
   const directory = path.join(config.MEDIA_DIRECTORY, TEMPORARY_PREFIX, randomUUID());
   await mkdir(directory, { recursive: true, mode: 0o700 }).catch(throwStorageError);
   try {
-    return await use(path.join(directory, 'file'));
+    return await callback(path.join(directory, 'file'));
   } finally {
     // After an aborted upload the file can still be opening, which makes the first attempt fail.
     await rm(directory, { recursive: true, force: true, maxRetries: 1 });
