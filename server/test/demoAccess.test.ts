@@ -11,6 +11,7 @@ import {
   createTestInvite,
   createTestUser,
   getSignedUrl,
+  listPhotoIds,
   postPhoto,
 } from './support/factories.ts';
 import { createHeldSeats } from './support/invites.ts';
@@ -44,6 +45,63 @@ describe('viewing a demo album', () => {
   });
 });
 
+describe('the language of a demo album', () => {
+  const LOCALIZED_ALBUM = {
+    galleries: [{ name: { en: 'Walks', es: 'Paseos' }, palette: 'green' }],
+    photos: [
+      {
+        file: 'park.jpg',
+        takenDate: '2026-03-01',
+        gallery: 'Walks',
+        caption: { en: 'Muddy paws', es: 'Patas con barro' },
+      },
+    ],
+  };
+
+  it.each([
+    ['en', 'Walks'],
+    ['es', 'Paseos'],
+  ] as const)('for locale %s names the gallery %s', async (locale, expectedName) => {
+    const { viewer, pet } = await createDemoAlbum(LOCALIZED_ALBUM, locale);
+
+    const response = await viewer.get(`/pets/${pet.id}/galleries`);
+
+    expect(response.body.items).toMatchObject([{ name: expectedName, photoCount: 1 }]);
+  });
+
+  it('applies to search', async () => {
+    const { viewer, pet, photoId } = await createDemoAlbum(LOCALIZED_ALBUM, 'es');
+
+    expect(await listPhotoIds(viewer, pet, { search: 'barro' })).toEqual([photoId]);
+  });
+
+  it('follows a change of the account’s locale', async () => {
+    const pet = { name: 'Olive', species: 'cat', breed: { en: 'Calico', es: 'Calicó' } };
+    const { viewer } = await createDemoAlbum({ pet });
+
+    await viewer.patch('/me').send({ locale: 'es' }).expect(200);
+
+    expect(await listDemoPets(viewer)).toMatchObject([{ breed: 'Calicó' }]);
+  });
+
+  it('does not close an album that is on screen during that change', async () => {
+    const { viewer, pet, photoId } = await createDemoAlbum();
+
+    await viewer.patch('/me').send({ locale: 'es' }).expect(200);
+
+    expect(await listPhotoIds(viewer, pet)).toEqual([photoId]);
+  });
+
+  it('does not affect a text that has no translation', async () => {
+    const { pet } = await createDemoAlbum(
+      { pet: { name: 'Olive', species: 'dog', breed: 'Corgi' } },
+      'es',
+    );
+
+    expect(pet.breed).toBe('Corgi');
+  });
+});
+
 describe('changing a demo album', () => {
   it.each([
     ['patch', '/pets/:petId', { name: 'Olive' }],
@@ -70,8 +128,8 @@ describe('changing a demo album', () => {
     expect(response).toMatchObject(READ_ONLY_RESPONSE);
   });
 
-  it('refuses a sign-in code for its owner', async () => {
-    const { pet } = await createDemoAlbum();
+  it.each(['en', 'es'] as const)('refuses a sign-in code for its %s owner', async (locale) => {
+    const { pet } = await createDemoAlbum({}, locale);
     const { email } = await testContext.db
       .select({ email: users.email })
       .from(pets)

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { onTestFinished } from 'vitest';
 
 import { getSingleRow } from '../../src/db/database.ts';
+import type { Locale } from '../../src/locale.ts';
 import { loadDemoAlbums } from '../../src/modules/demo/service.ts';
 import type { Pet } from '../../src/modules/pets/schemas.ts';
 import { createJpeg, createTestUser, listPhotoIds, type TestUser } from './factories.ts';
@@ -43,10 +44,10 @@ export async function listDemoPets(viewer: TestUser): Promise<Pet[]> {
 }
 
 /** Loads one demo album and returns it as a new user sees it. */
-export async function createDemoAlbum(album: object = {}) {
+export async function createDemoAlbum(album: object = {}, viewerLocale: Locale = 'en') {
   const directory = await createDemoDirectory([album]);
   await loadDemoDirectory(directory);
-  const viewer = await createTestUser();
+  const viewer = await createTestUser({ locale: viewerLocale });
   const pet = getSingleRow(await listDemoPets(viewer));
   const photoId = getSingleRow(await listPhotoIds(viewer, pet));
   return { directory, viewer, pet, photoId };

@@ -6,6 +6,7 @@ import { definePreparedQuery, type Executor } from '../../db/database.ts';
 import { pets, type PetRow } from '../../db/schema/pets.ts';
 import { seats, type SeatRow } from '../../db/schema/seats.ts';
 import { ApiError, createNotFoundError } from '../../http/errors.ts';
+import type { Locale } from '../../locale.ts';
 import { isExcessGivenSeat, isExcessHeldSeat, isExcessPet } from '../plans/excess.ts';
 import type { Plan } from '../plans/limits.ts';
 import { selectPlan } from '../plans/plan.ts';
@@ -24,6 +25,7 @@ export interface PetAccess {
   capabilities: PetCapabilities;
   readOnlyReason: ReadOnlyReason | null;
   ownerName: string;
+  ownerLocale: Locale;
   ownerPlan: Plan;
 }
 
@@ -47,6 +49,7 @@ const getAccessQuery = definePreparedQuery((db) => {
       seat: seats,
       scope: joinedScope,
       ownerName: owners.displayName,
+      ownerLocale: owners.locale,
       ownerPlan: selectPlan(owners.id, now),
       restrictions: {
         isSuspended: viewers.isSuspended,

@@ -12,11 +12,13 @@ import { photoImageSchema } from '../media/schemas.ts';
 
 export const speciesSchema = z.enum(speciesEnum.enumValues).meta({ id: 'Species' });
 
+export const breedSchema = createNullableTextSchema(60);
+
 export const petInputSchema = z
   .object({
     name: nameSchema,
     species: speciesSchema,
-    breed: createNullableTextSchema(60).optional(),
+    breed: breedSchema.optional(),
     birthday: calendarDateSchema.nullish(),
     joinedDate: calendarDateSchema.nullish(),
   })

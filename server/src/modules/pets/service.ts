@@ -76,12 +76,15 @@ async function assertCoverPhoto(
   }
 }
 
+/** Each demo album exists once per locale. Only the account's is listed, but all can be opened. */
 export async function listPets(context: AppContext, userId: string): Promise<Pet[]> {
-  const [{ hideDemos }, accesses] = await Promise.all([
+  const [{ hideDemos, locale }, accesses] = await Promise.all([
     getAccount(context, userId),
     listPetAccesses(context, userId),
   ]);
-  const listedAccesses = accesses.filter(({ pet }) => !(pet.isDemo && hideDemos));
+  const listedAccesses = accesses.filter(
+    ({ pet, ownerLocale }) => !pet.isDemo || (!hideDemos && ownerLocale === locale),
+  );
   return serializePets(context, userId, listedAccesses);
 }
 
