@@ -6,6 +6,7 @@ import type { AppContext } from './context.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import { startJobRunner } from './jobs/runner.ts';
 import { loadDemoAlbums } from './modules/demo/service.ts';
+import { prepareTemporaryDirectory } from './modules/uploads/temporaryFile.ts';
 
 // Node's default of 5 minutes would abort a 2 GB video on a slow uplink.
 const REQUEST_TIMEOUT_MS = 4 * 60 * 60 * 1000;
@@ -24,6 +25,7 @@ export async function startServer(
   app: RequestListener,
 ): Promise<() => Promise<void>> {
   const { config, db, logger } = context;
+  await prepareTemporaryDirectory(config);
   await migrateDatabase(db);
   await loadDemoAlbums(context);
 

@@ -1,6 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { TEST_LOGIN_CODE, TEST_LOGINS } from '../dev/testLogins.ts';
+import { startServer } from '../src/startServer.ts';
 import {
   holdRowLock,
   POLL_OPTIONS,
@@ -26,6 +27,14 @@ describe('start-up', () => {
         /^Invalid configuration.*AUTH_SECRET.*URL_SIGNING_SECRET/s,
       ),
     });
+  });
+
+  it('fails if MEDIA_DIRECTORY is not a writable directory', async () => {
+    const config = { ...testContext.config, MEDIA_DIRECTORY: import.meta.filename };
+
+    const result = startServer({ ...testContext, config }, () => {});
+
+    await expect(result).rejects.toThrow(/^Cannot write to MEDIA_DIRECTORY .*ENOTDIR/);
   });
 
   it('fails with one line if the database is unreachable', async () => {
