@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-import { createConnectionError } from '../src/db/migrate.ts';
+import { createConnectionError } from '../src/db/errors.ts';
 
 export const DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/lapful';

@@ -1,6 +1,6 @@
 import type { webcrypto } from 'node:crypto';
 
-import { type Logger } from 'pino';
+import type { Logger } from 'pino';
 
 import type { Config } from './config.ts';
 import { createDatabase, type Database } from './db/database.ts';

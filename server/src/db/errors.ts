@@ -20,6 +20,11 @@ export class MissingRowError extends Error {
   override readonly name = 'MissingRowError';
 }
 
+export function createConnectionError(cause: NodeJS.ErrnoException): Error {
+  const reason = cause.message || cause.code;
+  return new Error(`Cannot connect to PostgreSQL (${reason}). Start it or correct DATABASE_URL.`);
+}
+
 function getDriverError(error: unknown): Partial<NodeJS.ErrnoException> {
   const driverError = error instanceof DrizzleQueryError ? error.cause : error;
   return driverError instanceof Error ? driverError : {};

@@ -4,13 +4,9 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
 
 import type { Database } from './database.ts';
+import { createConnectionError } from './errors.ts';
 
 const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../../migrations');
-
-export function createConnectionError(cause: NodeJS.ErrnoException): Error {
-  const reason = cause.message || cause.code;
-  return new Error(`Cannot connect to PostgreSQL (${reason}). Start it or correct DATABASE_URL.`);
-}
 
 export async function migrateDatabase(db: Database): Promise<void> {
   const lockClient = await db.$client.connect().catch((error: Error) => {

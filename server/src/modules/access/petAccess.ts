@@ -92,7 +92,7 @@ async function findPetAccesses(
   });
 }
 
-/** A former holder learns why the album is closed. To anyone else the pet does not exist. */
+/** A revoked or suspended seat gets its own error code. Any other caller gets not_found. */
 async function createNoAccessError(db: Executor, userId: string, petId: string): Promise<ApiError> {
   const [latestSeat] = await db
     .select({ status: seats.status })

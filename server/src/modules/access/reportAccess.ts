@@ -26,13 +26,13 @@ export async function getReportablePhoto(
     throw createNotFoundError();
   }
   const access = await getPetAccess(context, userId, photo.petId);
-  const [unhidden] = await db
+  const [unhiddenState] = await db
     .select({ status: unhiddenStatus, isVisible: isPhotoVisible(access.scope, unhiddenStatus) })
     .from(photos)
     .where(eq(photos.id, photoId));
-  if (!unhidden?.isVisible) {
+  if (!unhiddenState?.isVisible) {
     throw createNotFoundError();
   }
-  assertPhotoCapability(access, { ...photo, status: unhidden.status }, 'report');
+  assertPhotoCapability(access, { ...photo, status: unhiddenState.status }, 'report');
   return { photo, access };
 }

@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+
 import type { Executor } from '../../db/database.ts';
 import { users, type UserRow } from '../../db/schema/users.ts';
 import { createNotFoundError } from '../../http/errors.ts';

@@ -1,4 +1,5 @@
 import { lt } from 'drizzle-orm';
+
 import { passkeyChallenges } from '../../db/schema/passkeys.ts';
 import type { Job } from '../../jobs/job.ts';
 

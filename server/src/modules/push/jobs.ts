@@ -31,7 +31,7 @@ const PUSH_KINDS: Record<NotificationType, keyof PushPreferences> = {
 };
 
 /** Returns null if the notification is read, has left the inbox or is of a kind switched off. */
-async function findDueMessage(
+async function findDeliverableMessage(
   context: AppContext,
   user: Pick<UserRow, 'id' | 'locale'>,
   notificationId: string,
@@ -62,7 +62,7 @@ export const sendPushJob: Job<{ notificationId: string; sessionId: string }> = {
       .innerJoin(sessions, eq(sessions.id, pushTokens.sessionId))
       .innerJoin(users, eq(users.id, sessions.userId))
       .where(isSessionToken);
-    const message = device && (await findDueMessage(context, device.user, notificationId));
+    const message = device && (await findDeliverableMessage(context, device.user, notificationId));
     if (!message) {
       return;
     }
