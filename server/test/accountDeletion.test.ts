@@ -202,13 +202,16 @@ describe('DELETE /me', () => {
   });
 
   it('deletes two users at once who contributed to each other', async () => {
-    const [first, second] = [await createOwnedAlbum(), await createOwnedAlbum()];
-    await createTestSeat(first.owner, first.pet, { holder: second.owner });
-    await createTestSeat(second.owner, second.pet, { holder: first.owner });
-    await createTestPhoto(first.owner, second.pet);
-    await createTestPhoto(second.owner, first.pet);
+    const [firstAlbum, secondAlbum] = [await createOwnedAlbum(), await createOwnedAlbum()];
+    await createTestSeat(firstAlbum.owner, firstAlbum.pet, { holder: secondAlbum.owner });
+    await createTestSeat(secondAlbum.owner, secondAlbum.pet, { holder: firstAlbum.owner });
+    await createTestPhoto(firstAlbum.owner, secondAlbum.pet);
+    await createTestPhoto(secondAlbum.owner, firstAlbum.pet);
 
-    const responses = await Promise.all([first.owner.delete('/me'), second.owner.delete('/me')]);
+    const responses = await Promise.all([
+      firstAlbum.owner.delete('/me'),
+      secondAlbum.owner.delete('/me'),
+    ]);
 
     expect(responses.map(({ status }) => status)).toEqual([204, 204]);
   });

@@ -26,11 +26,23 @@ async function createPageReader() {
 describe('album order', () => {
   it('sorts one day by time, with photos that have none last', async () => {
     const { owner, pet } = await createOwnedAlbum();
-    const evening = await createTestPhoto(owner, pet, { takenTime: '19:55:33' });
-    const untimed = await createTestPhoto(owner, pet);
-    const morning = await createTestPhoto(owner, pet, { takenTime: '08:00:00' });
+    const eveningPhoto = await createTestPhoto(owner, pet, { takenTime: '19:55:33' });
+    const untimedPhoto = await createTestPhoto(owner, pet);
+    const morningPhoto = await createTestPhoto(owner, pet, { takenTime: '08:00:00' });
 
-    expect(await listPhotoIds(owner, pet)).toEqual([evening.id, morning.id, untimed.id]);
+    expect(await listPhotoIds(owner, pet)).toEqual([
+      eveningPhoto.id,
+      morningPhoto.id,
+      untimedPhoto.id,
+    ]);
+  });
+
+  it('sorts photos of the same date and time by upload, newest first', async () => {
+    const { owner, pet } = await createOwnedAlbum();
+    const firstPhoto = await createTestPhoto(owner, pet);
+    const secondPhoto = await createTestPhoto(owner, pet);
+
+    expect(await listPhotoIds(owner, pet)).toEqual([secondPhoto.id, firstPhoto.id]);
   });
 });
 

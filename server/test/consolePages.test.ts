@@ -186,10 +186,15 @@ describe('reported media', () => {
     await moderator.get(`/console/reports/${report.id}/media/display`).expect(404);
   });
 
-  it('is the only media that a moderator gets', async () => {
+  it('does not include a photo without a report', async () => {
     const { photo } = await createSharedAlbum();
 
     await moderator.get(`/console/reports/${photo.id}/media/display`).expect(404);
+  });
+
+  it('is not served to a moderator’s app token', async () => {
+    const { photo } = await createReportedAlbum();
+
     await moderator.user.get(`/photos/${photo.id}/url`).expect(404);
   });
 });

@@ -134,6 +134,14 @@ describe('buildExportJob', () => {
     await runExport(user);
 
     expect(await listArchiveFiles(previousExport.id)).toEqual([]);
+  });
+
+  it('closes the previous URL once the new archive is ready', async () => {
+    const user = await createTestUser();
+    const previousExport = await runExport(user);
+
+    await runExport(user);
+
     expect((await fetch(previousExport.url)).status).toBe(403);
   });
 

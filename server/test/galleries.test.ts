@@ -74,11 +74,11 @@ describe('PATCH /galleries/:id', () => {
 describe('PUT /pets/:id/gallery-order', () => {
   it('sets the order of the list', async () => {
     const { owner, pet } = await createOwnedAlbum();
-    const walks = await createTestGallery(owner, pet, { name: 'Walks' });
-    const naps = await createTestGallery(owner, pet, { name: 'Naps' });
+    const firstGallery = await createTestGallery(owner, pet, { name: 'Walks' });
+    const secondGallery = await createTestGallery(owner, pet, { name: 'Naps' });
     await owner
       .put(`/pets/${pet.id}/gallery-order`)
-      .send({ galleryIds: [naps.id, walks.id] })
+      .send({ galleryIds: [secondGallery.id, firstGallery.id] })
       .expect(204);
 
     const response = await owner.get(`/pets/${pet.id}/galleries`);

@@ -87,6 +87,14 @@ describe('before the user chooses', () => {
     expect(await listUploadCapabilities(holder)).toEqual([true, true, true, true, true, false]);
   });
 
+  it('lets a Family seat beyond the limit become a Friends seat', async () => {
+    const { owner, seatIds } = await createOwnerWithSeats('family');
+
+    const response = await owner.patch(`/seats/${seatIds[2]}`).send({ level: 'friends' });
+
+    expect(response.body).toMatchObject({ level: 'friends', isReadOnly: false });
+  });
+
   it('refuses a new permission for a seat beyond the limit', async () => {
     const { owner, seatIds } = await createOwnerWithSeats('friends');
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import {
   createOwnedAlbum,
@@ -8,7 +8,7 @@ import {
   createTestPhoto,
   createTestUser,
 } from './support/factories.ts';
-import { listStoredFiles, runQueuedJobs } from './support/testServer.ts';
+import { listStoredFiles, runQueuedJobs, testContext } from './support/testServer.ts';
 import { getStorageUsedBytes } from './support/uploads.ts';
 
 describe('POST /pets', () => {
@@ -48,6 +48,27 @@ describe('POST /pets', () => {
     const response = await owner.post('/pets').send({ name: 'Biscuit', species: 'dog', ...input });
 
     expect(response.status).toBe(400);
+  });
+
+  it.each([
+    ['2025-01-02', 201],
+    ['2025-01-03', 400],
+  ])('at noon UTC on 2025-01-01 gives birthday %s status %i', async (birthday, expectedStatus) => {
+    vi.spyOn(testContext.clock, 'now').mockReturnValue(new Date('2025-01-01T12:00:00Z'));
+    const owner = await createTestUser();
+
+    const response = await owner.post('/pets').send({ name: 'Biscuit', species: 'dog', birthday });
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
+  it('refuses a member’s eleventh pet', async () => {
+    const owner = await createTestUser({ plan: 'member' });
+    await Promise.all(Array.from({ length: 10 }, () => createTestPet(owner)));
+
+    const response = await owner.post('/pets').send({ name: 'Biscuit', species: 'dog' });
+
+    expect(response.body.code).toBe('pet_limit_reached');
   });
 
   it('creates one pet when a free user sends three requests at once', async () => {
@@ -100,6 +121,22 @@ describe('GET /pets/:id', () => {
     const response = await holder.get(`/pets/${pet.id}`);
 
     expect(response.body).toMatchObject({ coverPhotoId: null, cover: { id: photo.id } });
+  });
+
+  it('has no cover for a viewer who can see no photo', async () => {
+    const { holder, pet } = await createSharedAlbum({ permissions: { viewAll: false } });
+
+    const response = await holder.get(`/pets/${pet.id}`);
+
+    expect(response.body.cover).toBeNull();
+  });
+
+  it('gives a holder nothing about the owner’s email, plan or usage', async () => {
+    const { holder, pet } = await createSharedAlbum({ plan: 'member', level: 'family' });
+
+    const response = await holder.get(`/pets/${pet.id}`).expect(200);
+
+    expect(response.text).not.toMatch(/@example\.com|"member"|"\w*(plan|storage)\w*":/i);
   });
 
   it('counts as new only the visible photos added since the last visit', async () => {

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 
+import { createSession } from '../src/modules/auth/sessions.ts';
 import {
   createSharedAlbum,
   createTestPhoto,
@@ -9,7 +10,6 @@ import {
 } from './support/factories.ts';
 import { createTestNotification, listInbox, registerDevice } from './support/inbox.ts';
 import { runQueuedJobs, testContext } from './support/testServer.ts';
-import { createSession } from '../src/modules/auth/sessions.ts';
 
 const { db, fakePushSender } = testContext;
 

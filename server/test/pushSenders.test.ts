@@ -56,8 +56,8 @@ describe('APNs sender', () => {
   it.each([
     { status: 410, reason: 'Unregistered', expectedStatus: 'unregistered' },
     { status: 400, reason: 'BadTopic', expectedStatus: 'rejected' },
-  ])('reports $reason as $expectedStatus', async ({ expectedStatus, ...reply }) => {
-    const { sender } = await startMockApns(reply);
+  ])('reports $reason as $expectedStatus', async ({ expectedStatus, ...mockResponse }) => {
+    const { sender } = await startMockApns(mockResponse);
 
     expect(await sender.send('abc123', MESSAGE)).toMatchObject({ status: expectedStatus });
   });
@@ -65,10 +65,10 @@ describe('APNs sender', () => {
   it.each([
     { status: 429, reason: 'TooManyRequests' },
     { status: 503, reason: 'ServiceUnavailable' },
-  ])('throws for $reason', async (reply) => {
-    const { sender } = await startMockApns(reply);
+  ])('throws for $reason', async (mockResponse) => {
+    const { sender } = await startMockApns(mockResponse);
 
-    await expect(sender.send('abc123', MESSAGE)).rejects.toThrow(reply.reason);
+    await expect(sender.send('abc123', MESSAGE)).rejects.toThrow(mockResponse.reason);
   });
 
   it('throws when the connection drops', async () => {

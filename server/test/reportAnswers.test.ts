@@ -154,7 +154,15 @@ describe('dismissing', () => {
     const response = await holder.post(`/photos/${photo.id}/reports`).send({ reason: 'other' });
 
     expect(response.body.code).toBe('already_reported');
-    await holder.get(`/photos/${photo.id}`).expect(200);
+  });
+
+  it('keeps the photo visible when the same user tries to report it again', async () => {
+    const { holder, pet, photo, report } = await createReportedAlbum();
+    await moderator.answerReport(report, 'dismissed');
+
+    await holder.post(`/photos/${photo.id}/reports`).send({ reason: 'other' }).expect(409);
+
+    expect(await listPhotoIds(holder, pet)).toEqual([photo.id]);
   });
 });
 

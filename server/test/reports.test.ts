@@ -38,6 +38,14 @@ describe('POST /photos/:id/reports', () => {
     }
   });
 
+  it('removes the photo from the cover and the count', async () => {
+    const { owner, pet } = await createReportedAlbum();
+
+    const response = await owner.get(`/pets/${pet.id}`);
+
+    expect(response.body).toMatchObject({ cover: null, photoCount: 0 });
+  });
+
   it('invalidates a signed URL that was issued before the report', async () => {
     const { owner, holder, photo } = await createSharedAlbum();
     const signedUrl = await getSignedUrl(owner, photo.id);
@@ -96,6 +104,12 @@ describe('POST /photos/:id/reports', () => {
     const { owner, photo } = await createSharedAlbum();
 
     await postReport(owner, photo).expect(403);
+  });
+
+  it('returns 403 to the owner for an approved contribution', async () => {
+    const { owner, holder, pet } = await createSharedAlbum();
+
+    await postReport(owner, await createApprovedContribution(owner, holder, pet)).expect(403);
   });
 
   it('returns 404 to a user without a seat', async () => {

@@ -11,7 +11,7 @@ const CALLER_NAMES = [
   'friends',
   'revoked',
   'otherPetHolder',
-  'stranger',
+  'unrelatedUser',
   'anonymous',
 ] as const;
 
@@ -115,19 +115,19 @@ const ACCESS_CHANGING_OPERATION_IDS = [
 async function createAlbumWithCallers() {
   const album = await createSampleAlbum();
   const { owner, pet } = album;
-  const [friends, revoked, otherPet] = await Promise.all([
+  const [friendsAccess, revokedAccess, otherPetAccess] = await Promise.all([
     createTestSeat(owner, pet),
     createTestSeat(owner, pet, { level: 'family' }),
     createTestSeat(owner, await createTestPet(owner), { level: 'family' }),
   ]);
-  await owner.delete(`/seats/${revoked.seat.id}`).expect(204);
+  await owner.delete(`/seats/${revokedAccess.seat.id}`).expect(204);
   const callers = {
     owner,
     family: album.holder,
-    friends: friends.holder,
-    revoked: revoked.holder,
-    otherPetHolder: otherPet.holder,
-    stranger: await createTestUser(),
+    friends: friendsAccess.holder,
+    revoked: revokedAccess.holder,
+    otherPetHolder: otherPetAccess.holder,
+    unrelatedUser: await createTestUser(),
     anonymous,
   };
   return { album, callers };

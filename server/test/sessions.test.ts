@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { sessions } from '../src/db/schema/sessions.ts';
 import { createSession } from '../src/modules/auth/sessions.ts';
 import { advanceClock, createTestUser } from './support/factories.ts';
 import { anonymous, testContext } from './support/testServer.ts';
@@ -37,6 +38,16 @@ describe('POST /auth/refresh', () => {
     const response = await anonymous.get('/me').auth(tokens.accessToken, { type: 'bearer' });
 
     expect(response.body.id).toBe(user.id);
+  });
+
+  it('stores neither the presented nor the new token in plain text', async () => {
+    const user = await createTestUser();
+
+    const { body: tokens } = await refreshTokens(user.refreshToken).expect(200);
+
+    const storedText = JSON.stringify(await testContext.db.select().from(sessions));
+    expect(storedText).not.toContain(user.refreshToken);
+    expect(storedText).not.toContain(tokens.refreshToken);
   });
 
   it('accepts a token again while its successor is unused', async () => {

@@ -34,10 +34,15 @@ describe('POST /auth/code/request', () => {
   it('responds identically for a known and an unknown email', async () => {
     const { email } = await createTestUser();
 
-    const known = await anonymous.post('/auth/code/request').send({ email });
-    const unknown = await anonymous.post('/auth/code/request').send({ email: createEmail() });
+    const knownResponse = await anonymous.post('/auth/code/request').send({ email });
+    const unknownResponse = await anonymous
+      .post('/auth/code/request')
+      .send({ email: createEmail() });
 
-    expect([known.status, known.text]).toEqual([unknown.status, unknown.text]);
+    expect([knownResponse.status, knownResponse.text]).toEqual([
+      unknownResponse.status,
+      unknownResponse.text,
+    ]);
   });
 
   it('writes the mail in the requested language', async () => {
@@ -94,6 +99,15 @@ describe('POST /auth/code/verify', () => {
     const response = await verifyCode(email, code, 'Ana');
 
     expect(response.status).toBe(200);
+  });
+
+  it('returns account_not_found after the account was deleted', async () => {
+    const user = await createTestUser();
+    await user.delete('/me').expect(204);
+
+    const response = await verifyCode(user.email, await requestCode(user.email));
+
+    expect(response.body.code).toBe('account_not_found');
   });
 
   it('accepts the correct code after a wrong one', async () => {

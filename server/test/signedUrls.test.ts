@@ -6,6 +6,7 @@ import {
   createSharedAlbum,
   createTestGallery,
   createTestPhoto,
+  createTestSeat,
   createTestUser,
   getSignedUrl,
   postPhoto,
@@ -35,6 +36,20 @@ describe('GET /photos/:id/url', () => {
     const response = await holder.get(`/photos/${photo.id}/url?variant=download`);
 
     expect(response.status).toBe(403);
+  });
+
+  it('still gives a download to another seat after one seat loses it', async () => {
+    const permissions = { download: true };
+    const { owner, pet, photo, seat } = await createSharedAlbum({ permissions });
+    const { holder: otherHolder } = await createTestSeat(owner, pet, { permissions });
+    await owner
+      .patch(`/seats/${seat.id}`)
+      .send({ permissions: { download: false } })
+      .expect(200);
+
+    const response = await otherHolder.get(`/photos/${photo.id}/url?variant=download`);
+
+    expect(response.status).toBe(200);
   });
 
   it('returns 404 for the video variant of a JPEG', async () => {

@@ -54,9 +54,12 @@ describe('stripJpegMetadata', () => {
         const jpeg = await image.toBuffer();
         const withLateSegments = insertSegments(jpeg, segments, jpeg.lastIndexOf(START_OF_SCAN));
 
-        const stripped = await stripJpeg(insertSegments(withLateSegments, segments), chunkBytes);
+        const strippedJpeg = await stripJpeg(
+          insertSegments(withLateSegments, segments),
+          chunkBytes,
+        );
 
-        expect(stripped).toEqual(jpeg);
+        expect(strippedJpeg).toEqual(jpeg);
       },
     );
 
@@ -79,17 +82,17 @@ describe('stripJpegMetadata', () => {
     const jpeg = await createSolidImage().toBuffer();
     const trailers = [await createJpegWithLocation(), createVideoWithLocation()];
 
-    const stripped = await stripJpeg(Buffer.concat([jpeg, ...trailers]));
+    const strippedJpeg = await stripJpeg(Buffer.concat([jpeg, ...trailers]));
 
-    expect(stripped).toEqual(jpeg);
+    expect(strippedJpeg).toEqual(jpeg);
   });
 
   it('gives the same bytes for a photo with and without GPS tags', async () => {
     const jpegWithoutLocation = await createSolidImage().withExif({}).toBuffer();
 
-    const stripped = await stripJpeg(await createJpegWithLocation());
+    const strippedJpeg = await stripJpeg(await createJpegWithLocation());
 
-    expect(stripped).toEqual(await stripJpeg(jpegWithoutLocation));
+    expect(strippedJpeg).toEqual(await stripJpeg(jpegWithoutLocation));
   });
 
   it.each([2, 3, 4, 5, 6, 7, 8])('keeps orientation %i', async (orientation) => {

@@ -66,9 +66,9 @@ describe.each(LAYOUTS)('stripVideoMetadata for %s', (_layout, createFile) => {
           : chunks.map((samples) => samples.map(({ length }) => Buffer.alloc(length))),
       }));
 
-      const stripped = await stripVideo(createFile({ tracks }));
+      const strippedVideo = await stripVideo(createFile({ tracks }));
 
-      expect(stripped).toEqual(createFile({ tracks: expectedTracks }));
+      expect(strippedVideo).toEqual(createFile({ tracks: expectedTracks }));
     });
 
     await fc.assert(property, PROPERTY_OPTIONS);
@@ -84,9 +84,9 @@ describe.each(LAYOUTS)('stripVideoMetadata for %s', (_layout, createFile) => {
         const video = createFile({ tracks, extraBytes: { [container]: createBox(type, body) } });
         const freeBox = createBox('free', Buffer.alloc(body.length));
 
-        const stripped = await stripVideo(video);
+        const strippedVideo = await stripVideo(video);
 
-        expect(stripped).toEqual(createFile({ tracks, extraBytes: { [container]: freeBox } }));
+        expect(strippedVideo).toEqual(createFile({ tracks, extraBytes: { [container]: freeBox } }));
       },
     );
 
@@ -136,9 +136,9 @@ describe('stripVideoMetadata', () => {
   ])('erases %s', async (_description, trailer) => {
     const freeBox = createBox('free', Buffer.alloc(trailer.length - 8));
 
-    const stripped = await stripVideo(createVideo({ tracks, extraBytes: { file: trailer } }));
+    const strippedVideo = await stripVideo(createVideo({ tracks, extraBytes: { file: trailer } }));
 
-    expect(stripped).toEqual(createVideo({ tracks, extraBytes: { file: freeBox } }));
+    expect(strippedVideo).toEqual(createVideo({ tracks, extraBytes: { file: freeBox } }));
   });
 
   it('erases a box with a 64-bit size', async () => {
@@ -150,9 +150,9 @@ describe('stripVideoMetadata', () => {
     const userData = createLargeBox('udta', Buffer.from(VIDEO_LOCATION));
     const freeBox = createLargeBox('free', Buffer.alloc(VIDEO_LOCATION.length));
 
-    const stripped = await stripVideo(createVideo({ tracks, extraBytes: { file: userData } }));
+    const strippedVideo = await stripVideo(createVideo({ tracks, extraBytes: { file: userData } }));
 
-    expect(stripped).toEqual(createVideo({ tracks, extraBytes: { file: freeBox } }));
+    expect(strippedVideo).toEqual(createVideo({ tracks, extraBytes: { file: freeBox } }));
   });
 
   it('erases fragment samples whose size only the movie’s defaults give', async () => {
@@ -167,11 +167,13 @@ describe('stripVideoMetadata', () => {
       );
     const fragment = createFragment(createFragment(0).length + 8);
 
-    const stripped = await stripVideo(
+    const strippedVideo = await stripVideo(
       Buffer.concat([movie, fragment, createBox('mdat', VIDEO_LOCATION)]),
     );
 
-    expect(stripped.subarray(-VIDEO_LOCATION.length)).toEqual(Buffer.alloc(VIDEO_LOCATION.length));
+    expect(strippedVideo.subarray(-VIDEO_LOCATION.length)).toEqual(
+      Buffer.alloc(VIDEO_LOCATION.length),
+    );
   });
 
   it('refuses a moov box above 32 MB', async () => {

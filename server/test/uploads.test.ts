@@ -14,6 +14,7 @@ import {
 import { listInbox } from './support/inbox.ts';
 import { listStoredFiles } from './support/testServer.ts';
 import { createJpegOfSize, getStorageUsedBytes, runBeforeNextCommit } from './support/uploads.ts';
+import { createVideo } from './support/videoFixtures.ts';
 
 describe('POST /photos', () => {
   it('adds an owner’s photo as approved, with its fields and dimensions', async () => {
@@ -34,6 +35,15 @@ describe('POST /photos', () => {
       width: 48,
       height: 32,
     });
+  });
+
+  it('accepts an Android motion photo as a JPEG on the free plan', async () => {
+    const { owner, pet } = await createOwnedAlbum();
+    const motionPhoto = Buffer.concat([await createJpeg(), createVideo()]);
+
+    const response = await postPhoto(owner, pet, motionPhoto);
+
+    expect(response.body.mediaType).toBe('jpg');
   });
 
   it('gives the photo the audience of its gallery', async () => {
@@ -177,11 +187,15 @@ describe('a retry with the same Idempotency-Key', () => {
   it('returns the same photo at full quota', async () => {
     const { owner, pet } = await createOwnedAlbum({ storageUsedBytes: 49_995_000 });
     const file = await createJpegOfSize(5000);
-    const first = await postPhoto(owner, pet, file).set('Idempotency-Key', 'key').expect(201);
+    const firstResponse = await postPhoto(owner, pet, file)
+      .set('Idempotency-Key', 'key')
+      .expect(201);
 
-    const retry = await postPhoto(owner, pet, file).set('Idempotency-Key', 'key').expect(201);
+    const retryResponse = await postPhoto(owner, pet, file)
+      .set('Idempotency-Key', 'key')
+      .expect(201);
 
-    expect(retry.body.id).toBe(first.body.id);
+    expect(retryResponse.body.id).toBe(firstResponse.body.id);
   });
 
   it('returns one photo to parallel attempts that each fill the quota', async () => {

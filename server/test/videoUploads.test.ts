@@ -90,11 +90,11 @@ describe('a live photo', () => {
     const clip = createVideo();
     const postAttempt = () =>
       postLivePhoto(owner, pet, stillUploadId, clip).set('Idempotency-Key', 'key').expect(201);
-    const first = await postAttempt();
+    const firstResponse = await postAttempt();
 
-    const retry = await postAttempt();
+    const retryResponse = await postAttempt();
 
-    expect(retry.body.id).toBe(first.body.id);
+    expect(retryResponse.body.id).toBe(firstResponse.body.id);
   });
 });
 

@@ -117,9 +117,9 @@ describe('asSeatId', () => {
 
   it('returns 403 to a holder', async () => {
     const { owner, holder, pet } = await createSharedAlbum();
-    const family = await createTestSeat(owner, pet, { level: 'family' });
+    const { seat: familySeat } = await createTestSeat(owner, pet, { level: 'family' });
 
-    const response = await holder.get(`/pets/${pet.id}/photos`).query({ asSeatId: family.seat.id });
+    const response = await holder.get(`/pets/${pet.id}/photos`).query({ asSeatId: familySeat.id });
 
     expect(response.status).toBe(403);
   });
@@ -139,13 +139,13 @@ describe('asSeatId', () => {
 describe('GET /pets/:id/viewers', () => {
   it('lists only Family seats for a Family gallery', async () => {
     const { owner, pet, familyGallery } = await createMixedAlbum();
-    const family = await createTestSeat(owner, pet, { level: 'family' });
+    const { seat: familySeat } = await createTestSeat(owner, pet, { level: 'family' });
 
     const response = await owner
       .get(`/pets/${pet.id}/viewers`)
       .query({ galleryId: familyGallery.id });
 
-    expect(response.body.items).toMatchObject([{ id: family.seat.id }]);
+    expect(response.body.items).toMatchObject([{ id: familySeat.id }]);
   });
 
   it('omits a seat without viewAll for a photo in no gallery', async () => {

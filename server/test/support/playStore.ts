@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 
 import express from 'express';
 import { exportJWK, generateKeyPair, SignJWT } from 'jose';
+
 import { createMockServiceAccount } from './googleOAuth.ts';
 import { listenOnLoopback } from './loopback.ts';
 

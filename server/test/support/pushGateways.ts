@@ -1,4 +1,4 @@
-/** APNs and FCM on loopback. Each records its requests and responds with `reply`. */
+/** APNs and FCM on loopback. Each records its requests and responds with `mockResponse`. */
 import 'reflect-metadata';
 
 import { createServer, type IncomingHttpHeaders } from 'node:http';
@@ -32,7 +32,9 @@ async function listenDuringTest(server: Server) {
   return listenOnLoopback(server);
 }
 
-export async function startMockApns(reply: { status: number; reason?: string } | 'disconnect') {
+export async function startMockApns(
+  mockResponse: { status: number; reason?: string } | 'disconnect',
+) {
   const keys = await generateKeyPair('ES256', { extractable: true });
   const key = await exportPKCS8(keys.privateKey);
   const certificate = await X509CertificateGenerator.createSelfSigned({
@@ -44,12 +46,12 @@ export async function startMockApns(reply: { status: number; reason?: string } |
   const requests: GatewayRequest[] = [];
   const server = createSecureServer({ key, cert }, async (request, response) => {
     requests.push({ path: request.url, headers: request.headers, body: await json(request) });
-    if (reply === 'disconnect') {
+    if (mockResponse === 'disconnect') {
       request.stream.session?.destroy();
     } else {
       response
-        .writeHead(reply.status)
-        .end(reply.reason ? JSON.stringify({ reason: reply.reason }) : '');
+        .writeHead(mockResponse.status)
+        .end(mockResponse.reason ? JSON.stringify({ reason: mockResponse.reason }) : '');
     }
   });
   const port = await listenDuringTest(server);
@@ -63,7 +65,7 @@ export async function startMockApns(reply: { status: number; reason?: string } |
   return { sender, requests, publicKey: keys.publicKey };
 }
 
-export async function startMockFcm(reply: { status: number; body: object }) {
+export async function startMockFcm(mockResponse: { status: number; body: object }) {
   const requests: GatewayRequest[] = [];
   const app = express();
   const origin = `http://127.0.0.1:${await listenDuringTest(createServer(app))}`;
@@ -74,7 +76,7 @@ export async function startMockFcm(reply: { status: number; body: object }) {
   });
   app.use(express.json(), ({ path, headers, body }, response) => {
     requests.push({ path, headers, body });
-    response.status(reply.status).send(reply.body);
+    response.status(mockResponse.status).send(mockResponse.body);
   });
   return { sender: createFcmSender(origin, serviceAccount), requests };
 }

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type Socket } from 'node:net';
+
 import { listenOnLoopback } from './loopback.ts';
 
 const POSTGRESQL_PORT = 5432;
