@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
+import { fixedColors } from '../src/design/themes';
+
 interface Illustration {
   source: string;
   output: string;
@@ -18,8 +20,7 @@ interface LogoImage {
   background?: string;
 }
 
-const TEAL = '#0C5666';
-const MINT = '#7FE8C9';
+const { brand: TEAL, highlight: MINT } = fixedColors;
 
 const SPOT_SCENES = [
   'cat/box',

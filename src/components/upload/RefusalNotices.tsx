@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/common/Notice';
 import { useAccountQuery } from '@/hooks/account';
+import { useUpgradeAction } from '@/hooks/useUpgradeAction';
 import type { Pet } from '@/network/generated';
 
 import { describeRefusal } from './describeRefusal';
@@ -18,12 +18,12 @@ interface RefusalNoticesProps {
 export function RefusalNotices({ pet, drafts }: RefusalNoticesProps): ReactElement {
   const { t } = useTranslation();
   const { data: account } = useAccountQuery();
+  const upgradeAction = useUpgradeAction();
   const refusals = drafts
     .filter(({ refusal }) => refusal)
     .map(({ refusal }) => describeRefusal(refusal, pet, account));
   const messages = [...new Set(refusals.map(({ message }) => message))];
   const upgradeMessage = refusals.find(({ canUpgrade }) => canUpgrade)?.message;
-  const upgradeAction = { label: t('common.upgrade'), onPress: () => router.push('/paywall') };
 
   return (
     <>
