@@ -67,7 +67,7 @@ export function useMediaSelection(): MediaSelection {
       }
       // The document picker of older Android versions ignores the selection limit.
       if (assets.length > request.maxCount) {
-        showToast(t('upload.tooMany', { max: request.maxCount }), 'error');
+        showToast(t('upload.tooMany', { count: request.maxCount }), 'error');
       }
       setUnreadableCount(0);
       // One at a time, because each conversion holds a full-resolution bitmap in memory.

@@ -165,7 +165,7 @@ describe('Paywall for a member', () => {
   it.each([
     ['renewing', /renews on 9 February 2027/],
     ['cancelled', /ends on 9 February 2027/],
-    ['grace', /Update it in the store by 9 February 2027/],
+    ['grace', /Update your payment method in the store by 9 February 2027/],
   ])('describes the status %s', async (status, expectedMessage) => {
     mockResponse('GET /me/entitlement', { entitlement: { ...ENTITLEMENT, status } });
 

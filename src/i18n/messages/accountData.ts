@@ -94,7 +94,7 @@ export const accountData = defineMessages({
       dialog: {
         title: 'Delete your account?',
         message:
-          'Your pets, photos, seats and exports go for good, so download your export first. A subscription must be cancelled in the store.',
+          'Your pets, photos, seats and exports go for good, so download your export first. If you have a subscription, cancel it in the store.',
         field: 'Type {{word}} to confirm',
         confirm: 'Delete for good',
       },
@@ -124,14 +124,15 @@ export const accountData = defineMessages({
           action: 'Exportar de nuevo',
         },
         failed: {
-          title: 'La exportación no terminó',
-          message: 'Algo falló por nuestra parte. Tus fotos están a salvo.',
-          summary: 'La última no terminó',
+          title: 'La exportación ha fallado',
+          message: 'Algo ha fallado por nuestra parte. Tus fotos están a salvo.',
+          summary: 'La última ha fallado',
           action: 'Reintentar',
         },
         expired: {
           title: 'Tu exportación ha caducado',
-          message: 'Eliminamos cada exportación a las 24 horas. Puedes crear otra cuando quieras.',
+          message:
+            'Eliminamos cada exportación pasadas 24 horas. Puedes crear otra cuando quieras.',
           summary: 'El último enlace ha caducado',
           action: 'Exportar de nuevo',
         },
@@ -166,7 +167,8 @@ export const accountData = defineMessages({
         start: 'Descargar',
         share: 'Guardar o compartir',
         progress: 'Descargando {{downloaded}} de {{total}}',
-        failed: 'La descarga se detuvo. Revisa la conexión y el espacio libre, y prueba otra vez.',
+        failed:
+          'La descarga se ha detenido. Revisa la conexión y el espacio libre, y vuelve a intentarlo.',
       },
     },
     deletion: {
@@ -179,7 +181,7 @@ export const accountData = defineMessages({
         contributions: 'Tus fotos en otros álbumes',
         contributionsDetail: 'También desaparecen de ahí',
         seats: 'Todas las plazas',
-        seatsDetail: 'Las que diste y las que tienes',
+        seatsDetail: 'Las que has dado y las que tienes',
         profile: 'Tu perfil',
         profileDetail: 'Nombre, correo, llaves de acceso y exportaciones',
       },
@@ -195,7 +197,7 @@ export const accountData = defineMessages({
       dialog: {
         title: '¿Eliminar tu cuenta?',
         message:
-          'Tus mascotas, fotos, plazas y exportaciones se eliminan para siempre, así que descarga antes tu exportación. La suscripción se cancela en la tienda.',
+          'Tus mascotas, fotos, plazas y exportaciones se eliminan para siempre, así que descarga antes tu exportación. Si tienes una suscripción, cancélala en la tienda.',
         field: 'Escribe {{word}} para confirmar',
         confirm: 'Eliminar para siempre',
       },

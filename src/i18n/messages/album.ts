@@ -68,7 +68,7 @@ export const album = defineMessages({
     all: 'Todas',
     empty: {
       ownTitle: 'Aún no hay fotos',
-      ownMessage: 'Todo álbum empieza por una. Añade tu foto favorita de {{name}}.',
+      ownMessage: 'Todo álbum empieza con una. Añade tu foto favorita de {{name}}.',
       sharedTitle: 'Aún no hay nada',
       sharedMessage: 'Las fotos de {{name}} aparecerán aquí cuando {{ownerName}} las comparta.',
       galleryTitle: 'Esta galería está vacía',
@@ -81,7 +81,7 @@ export const album = defineMessages({
       offline: 'Sin conexión',
       selected: 'Seleccionada',
     },
-    jump: { title: 'Ir a un mes', latest: 'Lo último' },
+    jump: { title: 'Ir a un mes', latest: 'Recientes' },
     preview: { title: 'Vista de {{name}}', message: 'Esto es exactamente lo que ve' },
     memory: {
       birthday_one: '{{name}} cumple hoy {{count}} año',

@@ -32,7 +32,7 @@ export const auth = defineMessages({
     requestCode: 'Enviarme un código',
     newHere: '¿Primera vez?',
     createAccount: 'Crear una cuenta',
-    signUpHeading: 'Cada buen día, guardado',
+    signUpHeading: 'Guarda cada buen momento',
     signUpMessage: 'Sin muro, sin anuncios y sin contraseñas que recordar.',
     consent: 'Al crear una cuenta aceptas nuestras condiciones.',
     name: 'Tu nombre',

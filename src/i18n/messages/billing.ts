@@ -21,7 +21,7 @@ export const billing = defineMessages({
       title: 'Choose what to keep',
       heading: 'Nothing gets deleted',
       explanation:
-        'Pick what stays active on the free plan. The rest is read-only: the photos stay, but nobody can add more. You can change this any time.',
+        'Pick what stays active on the free plan. The rest is read-only: the photos stay, but nobody can add more. You can change this at any time.',
       upgradeTitle: 'Upgrade to keep it all active',
       upgradeSubtitle: 'Everything unlocks at once',
       groups: {
@@ -96,7 +96,8 @@ export const billing = defineMessages({
     statuses: {
       renewing: 'Your plan renews on {{date}}.',
       cancelled: 'Your plan ends on {{date}}. Nothing gets deleted when it does.',
-      grace: 'Your last payment failed. Update it in the store by {{date}} to stay a Member.',
+      grace:
+        'Your last payment failed. Update your payment method in the store by {{date}} to stay a Member.',
     },
   },
   es: {
@@ -126,7 +127,7 @@ export const billing = defineMessages({
         pets: 'Tus mascotas',
         familySeats: 'Plazas de Familia',
         friendsSeats: 'Plazas de Amigos',
-        heldSeats: 'Álbumes de otros',
+        heldSeats: 'Álbumes compartidos',
       },
       complete: 'Mantienes {{count}}',
       missing: 'Elige {{count}} más',
@@ -142,7 +143,7 @@ export const billing = defineMessages({
     plans: { free: 'Gratis', member: 'Miembro' },
     features: {
       ownPets: 'Tus mascotas',
-      heldSeats: 'Álbumes de otros',
+      heldSeats: 'Álbumes compartidos',
       familySeats: 'Plazas de Familia',
       friendsSeats: 'Plazas de Amigos',
       storage: 'Espacio',
@@ -179,7 +180,7 @@ export const billing = defineMessages({
     },
     outcomes: {
       purchased: '¡Te damos la bienvenida! Ya eres Miembro.',
-      restored: 'Has recuperado tu suscripción.',
+      restored: 'Tu suscripción se ha restaurado.',
       cancelled: 'Compra cancelada. No se te ha cobrado nada.',
       pending:
         'Tu compra está pendiente de aprobación o de pago. Serás Miembro cuando se complete.',
@@ -189,9 +190,9 @@ export const billing = defineMessages({
         'No hay nada que restaurar. Esta cuenta de la tienda no tiene una suscripción activa a Lapful.',
     },
     storeFailures: {
-      purchase: 'La compra no se ha completado. Revisa tu método de pago e inténtalo de nuevo.',
+      purchase: 'La compra no se ha completado. Revisa tu método de pago y vuelve a intentarlo.',
       restore:
-        'No hemos podido conectar con la tienda para restaurar tu compra. Inténtalo en un momento.',
+        'No hemos podido conectar con la tienda para restaurar tu compra. Vuelve a intentarlo en un momento.',
     },
     statuses: {
       renewing: 'Tu plan se renueva el {{date}}.',

@@ -41,7 +41,7 @@ export const galleries = defineMessages({
     none: 'Sin galería',
     noneHint: 'Solo aparece en Todas',
     audience: 'Quién puede verla',
-    audiences: { everyone: 'Todos los invitados', family: 'Solo Familia' },
+    audiences: { everyone: 'Familia y Amigos', family: 'Solo Familia' },
     create: 'Nueva galería',
     reorderHint: 'Mantén pulsada una galería para moverla',
     edit: 'Editar galería',

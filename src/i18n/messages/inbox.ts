@@ -31,7 +31,7 @@ export const inbox = defineMessages({
       photo_under_review: 'A photo in {{petName}}’s album was hidden for us to review',
       report_upheld: 'We removed the photo you reported. Thank you for telling us',
       report_dismissed: 'We looked at the photo you reported, and it doesn’t break our rules',
-      export_ready: 'Your export is ready to download for 24 hours',
+      export_ready: 'Your export is ready. You have 24 hours to download it',
     },
     turnOn: 'Turn on',
     permission: {
@@ -86,16 +86,16 @@ export const inbox = defineMessages({
       invite_accepted: '{{actorName}} aceptó tu invitación al álbum de {{petName}}',
       invite_declined: '{{actorName}} rechazó tu invitación al álbum de {{petName}}',
       seat_revoked: 'Ya no tienes plaza en el álbum de {{petName}}',
-      photo_under_review: 'Ocultamos una foto del álbum de {{petName}} para revisarla',
-      report_upheld: 'Eliminamos la foto que denunciaste. Gracias por avisarnos',
-      report_dismissed: 'Revisamos la foto que denunciaste y no incumple nuestras normas',
-      export_ready: 'Tu exportación está lista para descargar durante 24 horas',
+      photo_under_review: 'Hemos ocultado una foto del álbum de {{petName}} para revisarla',
+      report_upheld: 'Hemos eliminado la foto que denunciaste. Gracias por avisarnos',
+      report_dismissed: 'Hemos revisado la foto que denunciaste y no incumple nuestras normas',
+      export_ready: 'Tu exportación está lista. Tienes 24 horas para descargarla',
     },
     turnOn: 'Activar',
     permission: {
       undetermined: {
         title: 'No te pierdas nada',
-        message: 'Recibe una notificación cuando haya una foto nueva o algo que te espere.',
+        message: 'Recibe una notificación cuando haya una foto nueva o algo pendiente.',
       },
       granted: { title: 'Notificaciones activadas', message: 'Elige abajo qué quieres recibir.' },
       denied: {

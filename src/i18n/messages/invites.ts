@@ -104,7 +104,7 @@ export const invites = defineMessages({
       code: 'Código de invitación',
       placeholder: 'ABCD 1234',
       paste: 'Pegar',
-      invalidCode: 'El código tiene 8 letras y números.',
+      invalidCode: 'El código tiene 8 caracteres, entre letras y números.',
       submit: 'Continuar',
     },
     offer: {
@@ -120,7 +120,7 @@ export const invites = defineMessages({
     },
     refusals: {
       invite_not_found: 'Ninguna invitación tiene ese código',
-      invite_expired: 'Se pasó el plazo',
+      invite_expired: 'El plazo ha terminado',
       invite_used: 'Este código ya no funciona',
       own_invite: 'Ese álbum es tuyo',
       already_holder: 'Ya estás dentro',

@@ -49,7 +49,7 @@ export const passkeys = defineMessages({
     add: 'Añadir una llave de acceso',
     added: 'Llave de acceso añadida',
     addFailed:
-      'Este teléfono no pudo guardar la llave. Puede que necesite un bloqueo de pantalla o que ya tenga una para Lapful.',
+      'Este teléfono no ha podido guardar la llave. Puede que necesite un bloqueo de pantalla o que ya tenga una para Lapful.',
     remove: {
       label: 'Quitar {{name}}',
       title: '¿Quitar esta llave de acceso?',
@@ -59,7 +59,8 @@ export const passkeys = defineMessages({
     },
     or: 'o',
     signIn: 'Entrar con llave de acceso',
-    signInCancelled: '¿No tienes llave de acceso? Escribe tu correo y te enviamos un código.',
-    signInFailed: 'Este teléfono no pudo usar la llave de acceso. Entra con un código por correo.',
+    signInCancelled: '¿No tienes llave de acceso? Escribe tu correo y te enviaremos un código.',
+    signInFailed:
+      'Este teléfono no ha podido usar la llave de acceso. Entra con un código por correo.',
   },
 });

@@ -28,8 +28,7 @@ export const petForm = defineMessages({
       action: 'Delete pet',
       title: 'Delete {{name}}?',
       photos_zero: 'The profile, its galleries and its invites will be deleted.',
-      photos_one:
-        'The album will be deleted, with its {{count, number}} photo, galleries and invites.',
+      photos_one: 'The album will be deleted, with its photo, galleries and invites.',
       photos_other:
         'The album will be deleted, with all {{count, number}} photos, its galleries and invites.',
       holders_one: '{{count}} person will lose their seat.',
@@ -58,20 +57,20 @@ export const petForm = defineMessages({
     joinedDate: 'Llegó a casa',
     futureDate: 'Elige hoy o un día anterior.',
     joinedBeforeBirthday: 'No puede ser antes de su nacimiento.',
-    deniedTitle: 'Solo su dueño puede editar esta mascota',
+    deniedTitle: 'Solo quien creó el álbum puede editarlo',
     readOnlyTitle: 'La edición está en pausa',
     readOnlyMessage: 'Aún puedes ver, exportar o eliminar el álbum de {{name}}.',
     delete: {
       action: 'Eliminar mascota',
       title: '¿Eliminar a {{name}}?',
       photos_zero: 'Se eliminarán el perfil, sus galerías y sus invitaciones.',
-      photos_one: 'Se eliminará el álbum, con {{count, number}} foto, sus galerías e invitaciones.',
+      photos_one: 'Se eliminará el álbum, con su foto, sus galerías y sus invitaciones.',
       photos_other:
         'Se eliminará el álbum, con sus {{count, number}} fotos, galerías e invitaciones.',
       holders_one: '{{count}} persona perderá su plaza.',
       holders_other: '{{count}} personas perderán su plaza.',
       permanent: 'No se puede deshacer.',
-      done: 'Se eliminó el álbum de {{name}}',
+      done: 'Se ha eliminado el álbum de {{name}}',
     },
   },
 });

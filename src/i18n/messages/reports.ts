@@ -79,11 +79,12 @@ export const reports = defineMessages({
     },
     noteLabel: 'Detalles (opcional)',
     notePlaceholder: 'Lo que nos ayude a decidir',
-    privacyHint: 'La foto se oculta al instante para todos. Nunca decimos quién la denunció.',
+    privacyHint:
+      'La foto se oculta al instante para todo el mundo. Nunca decimos quién la denunció.',
     submit: 'Enviar denuncia',
     sentTitle: 'Gracias por avisarnos',
     sentMessage:
-      'La foto ya está oculta para todos. Tendrás nuestra respuesta en Avisos en menos de 24 horas.',
+      'La foto ya está oculta para todo el mundo. Tendrás nuestra respuesta en Avisos en menos de 24 horas.',
     deadline: 'Responderemos antes del {{date}} a las {{time}}.',
     overdue:
       'Lo sentimos, debíamos responder el {{date}} a las {{time}}. La foto sigue oculta mientras tanto.',
@@ -95,24 +96,25 @@ export const reports = defineMessages({
     contactSupport: 'Contactar con soporte',
     deletedAlbum: 'Álbum eliminado',
     statuses: { open: 'Abierta', upheld: 'Aceptada', dismissed: 'Descartada' },
-    ownNote: 'Escribiste',
+    ownNote: 'Tu nota',
     answeredOn: 'Nuestra respuesta · {{date}}',
     answers: {
       upheld: 'La foto incumplía nuestras normas y se ha eliminado para siempre.',
-      dismissed: 'La revisamos con atención y no vimos nada que incumpla nuestras normas.',
+      dismissed:
+        'La hemos revisado con atención y no hemos visto nada que incumpla nuestras normas.',
     },
 
     block: {
       title: '¿Bloquear a {{name}}?',
       message:
-        'Se retiran tus plazas en sus álbumes y las suyas en los tuyos, y se eliminan las fotos pendientes de aprobación. Las invitaciones entre ambos dejan de funcionar. No le diremos por qué.',
+        'Se retiran tus plazas en sus álbumes y las suyas en los tuyos, y se eliminan las fotos pendientes de aprobación. Las invitaciones dejan de funcionar en ambos sentidos. No le diremos por qué.',
       confirm: 'Bloquear',
       done: 'Has bloqueado a {{name}}',
     },
     unblock: {
       title: '¿Desbloquear a {{name}}?',
       message:
-        'Las invitaciones entre ambos volverán a funcionar. Las plazas anteriores no se recuperan.',
+        'Las invitaciones volverán a funcionar en ambos sentidos. Las plazas anteriores no se recuperan.',
       confirm: 'Desbloquear',
       done: 'Has desbloqueado a {{name}}',
     },

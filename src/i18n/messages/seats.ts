@@ -104,7 +104,7 @@ export const seats = defineMessages({
     invite: 'Invitar',
     acknowledge: 'Entendido',
     emptyTitle: 'Solo tú puedes ver a {{petName}}',
-    emptyMessage: 'Dale una plaza a quien disfrutaría de estas fotos. Tú decides qué ve.',
+    emptyMessage: 'Dale una plaza a quien vaya a disfrutar de estas fotos. Tú decides qué ve.',
     levelSeat: { family: 'Plaza de Familia', friends: 'Plaza de Amigos' },
     levelSeats: { family: 'Plazas de Familia', friends: 'Plazas de Amigos' },
     usage: '{{usedCount}} de {{maxCount}}',

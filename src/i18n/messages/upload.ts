@@ -9,11 +9,12 @@ export const upload = defineMessages({
     denied: {
       library: {
         title: 'Allow photo access',
-        message: 'Lapful can’t open the photos you pick. Allow photo access in Settings.',
+        message: 'Lapful can’t open the photos you pick. Allow access in your phone’s settings.',
       },
       camera: {
         title: 'Allow camera access',
-        message: 'Lapful needs the camera to take a photo of your pet. Allow it in Settings.',
+        message:
+          'Lapful needs the camera to take a photo of your pet. Allow it in your phone’s settings.',
       },
     },
     unavailableTitle: 'You can’t add photos here',
@@ -22,7 +23,8 @@ export const upload = defineMessages({
     unreadable_one: '{{count}} file was left out: it isn’t a photo or video Lapful can read.',
     unreadable_other:
       '{{count}} files were left out: they aren’t photos or videos Lapful can read.',
-    tooMany: 'Only the first {{max}} fit in one go. Add the rest afterwards.',
+    tooMany_one: 'Only the first one fits this time. Add the rest afterwards.',
+    tooMany_other: 'Only the first {{count}} fit this time. Add the rest afterwards.',
     position: '{{number}} of {{total}}',
     remove: 'Remove this one',
     refused: 'Won’t be added',
@@ -77,7 +79,7 @@ export const upload = defineMessages({
       stop: {
         title: 'Stop uploading?',
         message:
-          'Photos that have arrived stay in the album. The rest, and their captions, won’t be added.',
+          'Photos already uploaded stay in the album. The rest, and their captions, won’t be added.',
         confirm: 'Stop uploading',
         cancel: 'Keep going',
       },
@@ -91,21 +93,24 @@ export const upload = defineMessages({
     denied: {
       library: {
         title: 'Permite el acceso a tus fotos',
-        message: 'Lapful no puede abrir las fotos que eliges. Permite el acceso en Ajustes.',
+        message:
+          'Lapful no puede abrir las fotos que eliges. Permítelo en los ajustes del teléfono.',
       },
       camera: {
         title: 'Permite el acceso a la cámara',
-        message: 'Lapful necesita la cámara para fotografiar a tu mascota. Permítelo en Ajustes.',
+        message:
+          'Lapful necesita la cámara para fotografiar a tu mascota. Permítelo en los ajustes del teléfono.',
       },
     },
     unavailableTitle: 'No puedes añadir fotos aquí',
     preparing_one: 'Preparando {{count}} foto',
     preparing_other: 'Preparando {{count}} fotos',
     unreadable_one:
-      'Se omitió {{count}} archivo: no es una foto ni un vídeo que Lapful pueda leer.',
+      'Se ha omitido {{count}} archivo: no es una foto ni un vídeo que Lapful pueda leer.',
     unreadable_other:
-      'Se omitieron {{count}} archivos: no son fotos ni vídeos que Lapful pueda leer.',
-    tooMany: 'Solo caben las primeras {{max}} de una vez. Añade el resto después.',
+      'Se han omitido {{count}} archivos: no son fotos ni vídeos que Lapful pueda leer.',
+    tooMany_one: 'Esta vez solo cabe la primera. Añade el resto después.',
+    tooMany_other: 'Esta vez solo caben las {{count}} primeras. Añade el resto después.',
     position: '{{number}} de {{total}}',
     remove: 'Quitar de la selección',
     refused: 'No se añadirá',
@@ -143,10 +148,10 @@ export const upload = defineMessages({
         queued: 'Esperando su turno',
         sending: 'Subiendo',
         delayed: 'Se reintentará en un momento',
-        done: 'Subida',
+        done: 'Completada',
       },
-      failed_one: 'No se añadió {{count}} foto',
-      failed_other: 'No se añadieron {{count}} fotos',
+      failed_one: '{{count}} foto no se ha añadido',
+      failed_other: '{{count}} fotos no se han añadido',
       added_one: '{{count}} foto añadida',
       added_other: '{{count}} fotos añadidas',
       sent_one: '{{count}} foto enviada a {{name}} para que la apruebe',
@@ -160,7 +165,7 @@ export const upload = defineMessages({
       stop: {
         title: '¿Detener la subida?',
         message:
-          'Las fotos que ya llegaron se quedan en el álbum. El resto, y sus pies de foto, no se añadirán.',
+          'Las fotos ya subidas se quedan en el álbum. Las demás no se añadirán, ni tampoco sus pies de foto.',
         confirm: 'Detener',
         cancel: 'Seguir subiendo',
       },
