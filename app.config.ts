@@ -31,6 +31,7 @@ const SPANISH_PERMISSION_TEXTS: typeof ENGLISH_PERMISSION_TEXTS = {
 // Declared by the template or by libraries, for features that the app does not use. The system
 // picker reads the library, and the system camera records sound, under their own permissions.
 const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
   'android.permission.RECEIVE_BOOT_COMPLETED',
@@ -38,6 +39,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
 ];
 
 // Both systems verify a domain over HTTPS only, so a build for a local server is linked to none.
