@@ -1,5 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,11 +7,11 @@ import { useTheme } from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
+import { LightStatusBar } from '@/components/common/LightStatusBar';
 import { HeaderAction } from '@/components/navigation/HeaderAction';
 import { HeaderBar } from '@/components/navigation/HeaderBar';
 import { HolderMenuSheet } from '@/components/seats/HolderMenuSheet';
 import { COMPACT_FONT_SCALE } from '@/design/tokens';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Pet } from '@/network/generated';
 import { goBack } from '@/services/navigation';
 
@@ -32,15 +31,12 @@ export function AlbumHeader({
 }: AlbumHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isFocused = useIsFocused();
-  const isOnline = useIsOnline();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: collapseProgress.get() }));
-  const isStatusBarOverCover = isFocused && isOnline && !isCollapsed;
 
   return (
     <View>
-      {isStatusBarOverCover && <StatusBar style="light" />}
+      {!isCollapsed && <LightStatusBar />}
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.surface }, fadeStyle]}
       />

@@ -1,10 +1,10 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import { IconButton } from '@/components/common/IconButton';
+import { LightStatusBar } from '@/components/common/LightStatusBar';
 import { radii, spacing } from '@/design/tokens';
 import { goBack } from '@/services/navigation';
 
@@ -14,7 +14,7 @@ export function PaywallHeader(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <>
-      {insets.top > 0 && <StatusBar style="light" />}
+      <LightStatusBar />
       <BrandFill style={{ height: insets.top }} />
       <CloseSlot style={{ top: insets.top + spacing.sm }}>
         <IconButton icon="close" label={t('common.close')} variant="onMedia" onPress={goBack} />

@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ThemeProvider } from 'styled-components/native';
 
 import { IconButton } from '@/components/common/IconButton';
+import { LightStatusBar } from '@/components/common/LightStatusBar';
 import { MessageState } from '@/components/common/MessageState';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
@@ -29,7 +29,7 @@ export function ViewerBoundary<Data>({ query, children }: ViewerBoundaryProps<Da
   }
   return (
     <ThemeProvider theme={darkTheme}>
-      <StatusBar style="light" />
+      <LightStatusBar />
       <Screen>
         <HeaderBar isTransparent>
           <IconButton icon="close" label={t('common.close')} variant="onMedia" onPress={goBack} />

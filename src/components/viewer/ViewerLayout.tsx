@@ -1,10 +1,10 @@
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
+import { LightStatusBar } from '@/components/common/LightStatusBar';
 import { VStack } from '@/components/common/stacks';
 import { fixedColors } from '@/design/themes';
 import { spacing } from '@/design/tokens';
@@ -64,7 +64,7 @@ export function ViewerLayout({
 
   return (
     <VStack $fill onAccessibilityEscape={goBack}>
-      <StatusBar style="light" hidden={!areControlsVisible} />
+      <LightStatusBar isHidden={!areControlsVisible} />
       <Animated.View style={[layers.backdrop, backdropFade]} />
       <PhotoPager
         photos={photos}
