@@ -250,7 +250,7 @@ describe('a video', () => {
   it('seeks with a screen reader’s adjust gesture', async () => {
     await openViewer([video]);
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 

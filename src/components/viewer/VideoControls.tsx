@@ -42,7 +42,8 @@ export function VideoControls({ clip }: VideoControlsProps): ReactElement {
       />
       <Slider
         accessible
-        role="slider"
+        // iOS maps no trait to the `slider` role, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label={t('viewer.position')}
         aria-valuemin={0}
         aria-valuemax={Math.round(duration)}
