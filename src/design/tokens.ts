@@ -32,6 +32,9 @@ export const typography = {
   smallStrong: { fontFamily: strongFont, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
+/** Text grows this far with the system text size, which reaches 3.5 on iOS. */
+export const MAX_FONT_SCALE = 2;
+
 /** Text inside bars and badges of fixed height grows this far with the system text size. */
 export const COMPACT_FONT_SCALE = 1.3;
 

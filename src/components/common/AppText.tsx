@@ -3,9 +3,7 @@ import { Text, type TextProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import type { ColorName } from '@/design/themes';
-import { typography, type TextVariant } from '@/design/tokens';
-
-const MAX_FONT_SCALE = 2;
+import { MAX_FONT_SCALE, typography, type TextVariant } from '@/design/tokens';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

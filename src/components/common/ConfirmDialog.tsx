@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import { radii, spacing } from '@/design/tokens';
@@ -19,7 +20,7 @@ const CENTERED_CONTENT: ViewStyle = {
   flexGrow: 1,
   alignItems: 'center',
   justifyContent: 'center',
-  padding: spacing.lg,
+  paddingHorizontal: spacing.lg,
 };
 
 interface ConfirmDialogProps {
@@ -53,6 +54,7 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const tone = isDestructive ? 'danger' : 'primary';
 
   // Unmounting during the request would skip the callbacks that were passed to `mutate`.
@@ -66,7 +68,10 @@ export function ConfirmDialog({
     <DialogOverlay label={title} onRequestClose={requestClose}>
       <Backdrop behavior="padding">
         <ScrollView
-          contentContainerStyle={CENTERED_CONTENT}
+          contentContainerStyle={[
+            CENTERED_CONTENT,
+            { paddingTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.lg },
+          ]}
           keyboardShouldPersistTaps="handled"
           bounces={false}
         >

@@ -3,7 +3,7 @@ import { use, useState, type ReactElement } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
-import { spacing, typography } from '@/design/tokens';
+import { MAX_FONT_SCALE, spacing, typography } from '@/design/tokens';
 import { countCharacters } from '@/domain/text';
 
 import { Field, fieldFrame, type FieldFrameProps } from './Field';
@@ -44,6 +44,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.primary}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           keyboardAppearance={scheme}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           // iOS brings the caret above the keyboard only if the field itself does not scroll.
