@@ -41,7 +41,6 @@ export function CodeInput({ value, hasError, isEditable, onChange }: CodeInputPr
         value={value}
         readOnly={!isEditable}
         autoFocus
-        caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
         onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
@@ -60,7 +59,8 @@ const DigitBox = styled.View<FieldFrameProps>`
   justify-content: center;
 `;
 
-// iOS delivers no touches to a view whose opacity is 0.01 or less.
+// iOS delivers no touches to a view whose opacity is 0.01 or less. The opacity also hides the
+// caret, because `caretHidden` would remove the Paste menu.
 const InvisibleInput = styled.TextInput`
   opacity: 0.02;
   color: transparent;

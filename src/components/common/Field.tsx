@@ -3,6 +3,7 @@ import { css } from 'styled-components/native';
 
 import type { ColorName } from '@/design/themes';
 import { radii, sizes } from '@/design/tokens';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 import { HStack, VStack } from './stacks';
@@ -16,6 +17,7 @@ interface FieldProps {
 
 /** A label and a counter above a control, and its error below. */
 export function Field({ label, counter, error, children }: FieldProps): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <VStack $gap="xs">
       <HStack $justify="space-between" $gap="xs">
@@ -26,7 +28,7 @@ export function Field({ label, counter, error, children }: FieldProps): ReactEle
       </HStack>
       {children}
       {error !== undefined && (
-        <AppText variant="caption" color="danger" role="alert" aria-live="polite">
+        <AppText variant="caption" color="danger" role="alert">
           {error}
         </AppText>
       )}

@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 
 import type { Tone } from '@/design/themes';
 import { radii } from '@/design/tokens';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -17,16 +18,13 @@ interface NoticeProps {
 }
 
 export function Notice({ icon, message, tone = 'primary', action }: NoticeProps): ReactElement {
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? message : undefined);
   return (
     <Container $tone={tone} $gap="sm" $padding="sm">
       <HStack $gap="sm">
         <Icon name={icon} color={tone} />
-        <AppText
-          variant="caption"
-          color={tone}
-          role={tone === 'danger' ? 'alert' : undefined}
-          aria-live="polite"
-        >
+        <AppText variant="caption" color={tone} role={isAlert ? 'alert' : undefined}>
           {message}
         </AppText>
       </HStack>

@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { BannerFrame } from '@/components/common/BannerFrame';
 import { Icon } from '@/components/common/Icon';
 import { HStack } from '@/components/common/stacks';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 interface OfflineFrameProps {
@@ -13,11 +14,13 @@ interface OfflineFrameProps {
 
 export function OfflineFrame({ children }: OfflineFrameProps): ReactElement {
   const { t } = useTranslation();
-  const banner = !useIsOnline() && (
-    <HStack role="alert" aria-live="polite" $gap="xs" $justify="center">
+  const message = useIsOnline() ? undefined : t('common.offlineBanner');
+  useAnnouncement(message);
+  const banner = message && (
+    <HStack role="alert" $gap="xs" $justify="center">
       <Icon name="cloud-offline" size={16} color="warning" />
       <AppText variant="captionStrong" color="warning">
-        {t('common.offlineBanner')}
+        {message}
       </AppText>
     </HStack>
   );

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { usePetQuery } from '@/hooks/pets';
 import type { Photo } from '@/network/generated';
@@ -30,6 +31,8 @@ export function PhotoViewer({
   const isEmpty = photos.length === 0;
   const reportIndex = useEffectEvent((index: number) => onIndexChange?.(index));
 
+  // The screen below stays mounted, so its focused field would keep the keyboard over the photo.
+  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => reportIndex(position.index), [position.index]);
   useEffect(() => {
     if (isEmpty) {
