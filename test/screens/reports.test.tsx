@@ -1,12 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import type { Report } from '@/network/generated';
 
 import { mockAlbum } from '../support/albumApi';
 import { createTestPhoto } from '../support/factories';
-import { getRequests, mockError, mockResponse } from '../support/mockApi';
-import { enterText, pressControl, renderApp } from '../support/renderApp';
+import { getRequests, mockError, mockResponse, onRoute } from '../support/mockApi';
+import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp';
+
+const RESPONSE_DELAY_MS = 1000;
 
 const reportablePhoto = createTestPhoto({
   capabilities: { edit: false, delete: false, download: false, report: true },
@@ -40,6 +42,15 @@ async function submitReport(note = '') {
   await pressControl(/Harassment/, 'radio');
   await enterText('Details (optional)', note);
   await pressControl('Send report');
+}
+
+async function closeSheetDuringRequest(response: [number, object]) {
+  onRoute('POST /photos/photo-1/reports').reply(
+    () => new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS, response)),
+  );
+  await submitReport();
+  fireEvent(screen.getByLabelText('Report this photo'), 'accessibilityEscape');
+  await pressControl('Discard');
 }
 
 async function openReportList(...reports: Report[]) {
@@ -84,6 +95,24 @@ describe('Report sheet', () => {
 
     expect(await screen.findByText('Muddy paws')).toBeOnTheScreen();
     expect(screen.queryByText('First swim')).toBeNull();
+  });
+
+  it('removes the photo from the viewer when the report succeeds after the sheet closed', async () => {
+    await closeSheetDuringRequest([201, createTestReport()]);
+    mockAlbum({ photos: [otherPhoto] });
+
+    await advanceTime(RESPONSE_DELAY_MS);
+
+    expect(await screen.findByText('Muddy paws')).toBeOnTheScreen();
+    expect(screen.queryByText('First swim')).toBeNull();
+  });
+
+  it('shows a refusal that arrives after the sheet closed', async () => {
+    await closeSheetDuringRequest([409, { code: 'already_reported' }]);
+
+    await advanceTime(RESPONSE_DELAY_MS);
+
+    expect(await screen.findByText(/already reported this photo/)).toBeOnTheScreen();
   });
 
   it('keeps the note when the server refuses the report', async () => {

@@ -25,7 +25,7 @@ interface ReportSheetProps {
 
 export function ReportSheet({ photo, onClose }: ReportSheetProps): ReactElement {
   const { t } = useTranslation();
-  const createReport = useCreateReport(photo.id);
+  const createReport = useCreateReport(photo);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(reportFormSchema),
     defaultValues: { note: '' },
