@@ -4,7 +4,9 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
+import { getSeatState } from '@/domain/seats';
 import {
   createSeat,
   leaveAlbum,
@@ -23,14 +25,25 @@ import { queryClient } from '@/query/queryClient';
 
 import type { Mutation } from './mutation';
 
+const INVITE_POLL_INTERVAL_MS = 5000;
+
 interface PermissionEditor {
   permissions: SeatPermissions;
   updatePermissions: (update: Partial<SeatPermissions>) => void;
 }
 
 export function useSeatListQuery(petId: string): UseQueryResult<SeatList> {
-  // Seats change when other people accept or leave, so every visit refetches them.
-  return useQuery({ ...listSeatsOptions({ path: { id: petId } }), staleTime: 0 });
+  return useQuery({
+    ...listSeatsOptions({ path: { id: petId } }),
+    // Seats change when other people accept or leave, so every visit and return refetches them.
+    staleTime: 0,
+    subscribed: useIsFocused(),
+    // Without push, nothing else tells an owner who is waiting that the invite was answered.
+    refetchInterval: ({ state }) =>
+      state.data?.items.some((seat) => getSeatState(seat) === 'invited')
+        ? INVITE_POLL_INTERVAL_MS
+        : false,
+  });
 }
 
 /** Puts a created or changed seat into the cached list, then refetches in the background. */

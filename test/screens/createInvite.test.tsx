@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import Svg from 'react-native-svg';
 
 import { getRequests, mockError, mockResponse } from '../support/mockApi';
-import { enterText, pressControl, renderApp } from '../support/renderApp';
+import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp';
 import { createActiveSeat, createInvitedSeat, mockSeats } from '../support/seatApi';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -118,6 +118,17 @@ describe('invite result', () => {
     await pressControl('Copy code');
 
     expect(setStringAsync).toHaveBeenCalledWith('K7QM 4XPD');
+  });
+
+  it('shows within 5 seconds that the open invite was accepted', async () => {
+    mockSeats([createInvitedSeat()]);
+    await renderApp(RESULT_PATH);
+    await screen.findByText('K7QM 4XPD');
+    mockSeats([createActiveSeat()]);
+
+    await advanceTime(5000);
+
+    expect(await screen.findByText('Accepted by Priya')).toBeOnTheScreen();
   });
 
   it.each([

@@ -76,6 +76,26 @@ describe('Manage Seats', () => {
     expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
   });
 
+  it('shows within 5 seconds that an open invite was accepted', async () => {
+    mockSeats([createInvitedSeat()]);
+    await renderApp('/pets/biscuit/seats');
+    await screen.findByText('Invited');
+    mockSeats([createActiveSeat()]);
+
+    await advanceTime(5000);
+
+    expect(await screen.findByText('Active')).toBeOnTheScreen();
+  });
+
+  it('does not poll while no invite is open', async () => {
+    mockSeats([createActiveSeat()]);
+    await renderApp('/pets/biscuit/seats');
+
+    await advanceTime(30_000);
+
+    expect(getRequests('GET /pets/biscuit/seats')).toHaveLength(1);
+  });
+
   it('offers no Invite without the edit capability', async () => {
     mockSeats([], { pet: createReadOnlyPet() });
 

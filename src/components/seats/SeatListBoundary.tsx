@@ -4,7 +4,6 @@ import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { VStack } from '@/components/common/stacks';
 import { usePetQuery } from '@/hooks/pets';
 import { useSeatListQuery } from '@/hooks/seats';
-import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import type { Pet, SeatList } from '@/network/generated';
 
 interface SeatListBoundaryProps {
@@ -13,11 +12,9 @@ interface SeatListBoundaryProps {
   children: (pet: Pet, seatList: SeatList) => ReactNode;
 }
 
-/** Loads a pet and its seats, and refetches the seats on return, such as from the paywall. */
 export function SeatListBoundary({ petId, skeleton, children }: SeatListBoundaryProps): ReactNode {
   const petQuery = usePetQuery(petId);
   const seatListQuery = useSeatListQuery(petId);
-  useRefetchOnFocus(seatListQuery.refetch);
 
   const paddedSkeleton = (
     <VStack $padding="md" $gap="md">
