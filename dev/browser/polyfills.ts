@@ -1,7 +1,17 @@
 /** The parts of React Native that react-native-web lacks. */
 import { BackHandler, Linking, TextInput } from 'react-native';
 
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
+});
+// In place of findNodeHandle, which throws here, a sheet identifies its text inputs by this method.
+for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+  Object.assign(prototype, {
+    getScrollableNode(this: HTMLElement): HTMLElement {
+      return this;
+    },
+  });
+}
 Object.assign(BackHandler, { addEventListener: () => ({ remove: () => undefined }) });
 Object.assign(Linking, {
   openSettings: async () => window.alert('A phone opens its settings here.'),

@@ -17,6 +17,19 @@ test('a purchase unlocks a second pet and keeps what was typed', async ({ page }
   await expect(page.getByRole('heading', { name: 'Miso' }).first()).toBeVisible();
 });
 
+test('a locked palette opens the paywall without a console warning', async ({ page }) => {
+  const { owner, pet } = await createOwnedAlbum();
+  await openApp(page, owner, `/pets/${pet.id}/galleries`);
+  await getButton(page, 'New gallery').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Naps');
+
+  await page.getByRole('radio', { name: /^Purple/ }).click();
+  await getButton(page, PURCHASE_LABEL).waitFor();
+
+  const warnings = (await page.consoleMessages()).filter((message) => message.type() === 'warning');
+  expect(warnings.map((warning) => warning.text())).toEqual([]);
+});
+
 test('a failed purchase is explained and leaves the free plan', async ({ page }) => {
   const { owner } = await createOwnedAlbum();
   await configureFakeStore(owner, { nextOutcome: 'failed' });
