@@ -22,9 +22,12 @@ import {
   getMemoryOptions,
   listMonthsOptions,
   listPhotosInfiniteOptions,
+  listPhotosInfiniteQueryKey,
   listUploadersOptions,
   listViewersOptions,
 } from '@/network/generated/@tanstack/react-query.gen';
+import { invalidatePet } from '@/query/invalidation';
+import { truncateToFirstPage } from '@/query/pagination';
 import { queryClient } from '@/query/queryClient';
 
 import type { Mutation } from './mutation';
@@ -51,6 +54,12 @@ export function usePhotoListQuery(
     // An album that was opened since launch stays available offline.
     gcTime: Infinity,
   });
+}
+
+/** For pull to refresh. */
+export function refreshPhotoList(petId: string, filter: PhotoFilter): Promise<void> {
+  truncateToFirstPage(listPhotosInfiniteQueryKey({ path: { id: petId }, query: filter }));
+  return invalidatePet(petId);
 }
 
 export function useMonthListQuery(

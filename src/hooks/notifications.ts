@@ -21,8 +21,10 @@ import {
 import {
   getUnreadCountOptions,
   listNotificationsInfiniteOptions,
+  listNotificationsInfiniteQueryKey,
 } from '@/network/generated/@tanstack/react-query.gen';
 import { invalidateInbox } from '@/query/invalidation';
+import { truncateToFirstPage } from '@/query/pagination';
 
 import type { Mutation } from './mutation';
 
@@ -44,6 +46,12 @@ export function useNotificationDaysQuery(): UseInfiniteQueryResult<NotificationD
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: selectDays,
   });
+}
+
+/** For pull to refresh. */
+export function refreshInbox(): Promise<void> {
+  truncateToFirstPage(listNotificationsInfiniteQueryKey());
+  return invalidateInbox();
 }
 
 export function useUnreadCountQuery(): UseQueryResult<number> {

@@ -1,10 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { mockAlbum } from '../support/albumApi';
 import { createTestGallery } from '../support/factories';
 import { getRequests, mockError, mockResponse } from '../support/mockApi';
-import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  pullToRefresh,
+  renderApp,
+} from '../support/renderApp';
 
 const familyGallery = createTestGallery({ id: 'home', name: 'At home', audience: 'family' });
 
@@ -91,7 +96,7 @@ describe('Galleries', () => {
     await screen.findByText('Walks');
     mockAlbum({ galleries: [createTestGallery({ name: 'Hikes' })] });
 
-    await act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1)?.props.onRefresh());
+    await pullToRefresh();
 
     expect(await screen.findByText('Hikes')).toBeOnTheScreen();
   });

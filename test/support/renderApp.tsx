@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { RefreshControl } from 'react-native';
 
 import { PlatformServicesContext } from '@/platform/PlatformServices';
 
@@ -38,5 +39,11 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 
 export async function enterText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(0);
+}
+
+export async function pullToRefresh() {
+  // The screen in front renders last.
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1)!, 'refresh');
   await advanceTime(0);
 }

@@ -10,9 +10,8 @@ import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { VStack } from '@/components/common/stacks';
 import { sizes } from '@/design/tokens';
 import { buildGridItems, type GridItem } from '@/domain/gridLayout';
-import type { PhotoFilter } from '@/hooks/album';
+import { refreshPhotoList, type PhotoFilter } from '@/hooks/album';
 import type { Pet, Photo } from '@/network/generated';
-import { invalidatePet } from '@/query/invalidation';
 import { loadNextPage } from '@/query/pagination';
 import type { SelectionStore } from '@/stores/selectionStore';
 
@@ -99,7 +98,10 @@ export function PhotoGrid({
         }
         contentContainerStyle={{ paddingBottom: insets.bottom + sizes.tabBar }}
         refreshControl={
-          <PullToRefresh onRefresh={() => invalidatePet(pet.id)} progressViewOffset={insets.top} />
+          <PullToRefresh
+            onRefresh={() => refreshPhotoList(pet.id, filter)}
+            progressViewOffset={insets.top}
+          />
         }
         maintainVisibleContentPosition={{ disabled: filter.month === undefined }}
         keyboardDismissMode="on-drag"

@@ -10,8 +10,8 @@ import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { SpotIllustration } from '@/components/common/SpotIllustration';
 import { sizes, spacing } from '@/design/tokens';
 import type { NotificationDay } from '@/domain/notifications';
+import { refreshInbox } from '@/hooks/notifications';
 import { useIsPushPromptDue } from '@/hooks/push';
-import { invalidateInbox } from '@/query/invalidation';
 import { loadNextPage } from '@/query/pagination';
 
 import { NotificationDayGroup } from './NotificationDayGroup';
@@ -52,7 +52,7 @@ export function NotificationList({ query }: NotificationListProps): ReactElement
         ) : null
       }
       onEndReached={() => loadNextPage(query)}
-      refreshControl={<PullToRefresh onRefresh={invalidateInbox} />}
+      refreshControl={<PullToRefresh onRefresh={refreshInbox} />}
       contentContainerStyle={{
         flexGrow: 1,
         gap: spacing.md,

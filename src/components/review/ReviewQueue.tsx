@@ -11,9 +11,8 @@ import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { SpotIllustration } from '@/components/common/SpotIllustration';
 import { ReportSheet } from '@/components/reports/ReportSheet';
 import { spacing } from '@/design/tokens';
-import { usePhotoListQuery } from '@/hooks/album';
+import { refreshPhotoList, usePhotoListQuery } from '@/hooks/album';
 import type { Pet, Photo } from '@/network/generated';
-import { invalidatePet } from '@/query/invalidation';
 import { loadNextPage } from '@/query/pagination';
 
 import { ApproveAllDialog } from './ApproveAllDialog';
@@ -21,6 +20,8 @@ import { ContributionCard } from './ContributionCard';
 import { QueueHeader } from './QueueHeader';
 import { QueueSkeleton } from './QueueSkeleton';
 import { RejectDialog } from './RejectDialog';
+
+const PENDING_FILTER = { status: 'pending' } as const;
 
 /** A dialog keeps the ids that were listed when it opened, so a later arrival is not included. */
 type Overlay =
@@ -33,7 +34,7 @@ interface ReviewQueueProps {
 export function ReviewQueue({ pet }: ReviewQueueProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const query = usePhotoListQuery(pet.id, { status: 'pending' });
+  const query = usePhotoListQuery(pet.id, PENDING_FILTER);
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const photos = query.data ?? [];
   const photoIds = photos.map(({ id }) => id);
@@ -79,7 +80,9 @@ export function ReviewQueue({ pet }: ReviewQueueProps): ReactElement {
         ListFooterComponent={<NextPageStatus query={query} />}
         initialNumToRender={3}
         onEndReached={() => loadNextPage(query)}
-        refreshControl={<PullToRefresh onRefresh={() => invalidatePet(pet.id)} />}
+        refreshControl={
+          <PullToRefresh onRefresh={() => refreshPhotoList(pet.id, PENDING_FILTER)} />
+        }
         contentContainerStyle={{
           flexGrow: 1,
           gap: spacing.sm,

@@ -16,7 +16,7 @@ export default function ViewerScreen(): ReactElement {
 
   function loadNearbyPage(index: number, photoCount: number): void {
     if (photosQuery.hasNextPage && index >= photoCount - PREFETCH_PHOTO_COUNT) {
-      loadNextPage(photosQuery);
+      void loadNextPage(photosQuery);
     } else if (photosQuery.hasPreviousPage && index < PREFETCH_PHOTO_COUNT) {
       void photosQuery.fetchPreviousPage({ cancelRefetch: false });
     }
