@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { getPhotoUrl, type Variant } from '@/network/generated';
 import { MEDIA_URL_QUERY_KEY } from '@/query/invalidation';
@@ -22,13 +22,14 @@ export function hasMediaUrl(photoId: string, variant: Variant): boolean {
  * refetched list reloads no image and the image cache still hits offline.
  */
 export function useMediaUrl(photoId: string, variant: Variant, listedUrl?: string): MediaUrl {
+  const queryKey = [MEDIA_URL_QUERY_KEY, photoId, variant];
   const {
     data: url,
     isError,
     isFetchedAfterMount,
     refetch,
   } = useQuery({
-    queryKey: [MEDIA_URL_QUERY_KEY, photoId, variant],
+    queryKey,
     queryFn: async () =>
       (await getPhotoUrl({ path: { id: photoId }, query: { variant } })).data.url,
     initialData: listedUrl,
@@ -39,6 +40,14 @@ export function useMediaUrl(photoId: string, variant: Variant, listedUrl?: strin
   const imageKey = `${photoId}/${variant}`;
   const [failure, setFailure] = useState<{ imageKey: string; count: number } | null>(null);
   const failureCount = failure?.imageKey === imageKey ? failure.count : 0;
+
+  // An image that failed to load takes the URL of the next list response, so a refresh recovers it.
+  const replaceFailedUrl = useEffectEvent((newUrl?: string) => {
+    if (failureCount > 0) {
+      queryClient.setQueryData(queryKey, newUrl);
+    }
+  });
+  useEffect(() => replaceFailedUrl(listedUrl), [listedUrl]);
 
   return {
     url,

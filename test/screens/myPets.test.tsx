@@ -1,8 +1,24 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
-import { createSharedPet, createTestAccount, createTestPet } from '../support/factories';
-import { getRequests, mockError, mockResponse } from '../support/mockApi';
-import { pressControl, renderApp } from '../support/renderApp';
+import { invalidateOverview } from '@/query/invalidation';
+
+import {
+  createSharedPet,
+  createTestAccount,
+  createTestPet,
+  createTestPhoto,
+} from '../support/factories';
+import { getRequests, mockError, mockResponse, onRoute } from '../support/mockApi';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+
+function mockPetWithCover(previewUrl: string) {
+  mockResponse('GET /pets', { items: [createTestPet({ cover: createTestPhoto({ previewUrl }) })] });
+}
+
+function getCoverImage() {
+  return screen.UNSAFE_getAllByType(Image).find(({ props }) => props.recyclingKey === 'photo-1')!;
+}
 
 describe('My Pets', () => {
   it('shows the empty state to a user without pets', async () => {
@@ -27,6 +43,22 @@ describe('My Pets', () => {
     await renderApp('/');
 
     expect(await screen.findByText('3 new')).toBeOnTheScreen();
+  });
+
+  it('loads a cover again on refresh after its URL renewal failed', async () => {
+    mockPetWithCover('http://localhost/media/first');
+    onRoute('GET /photos/photo-1/url').networkError();
+    await renderApp('/');
+    await screen.findByText('Biscuit');
+    fireEvent(getCoverImage(), 'error');
+    await advanceTime(0);
+    mockPetWithCover('http://localhost/media/second');
+
+    await act(invalidateOverview);
+
+    await waitFor(() =>
+      expect(getCoverImage().props.source.uri).toBe('http://localhost/media/second'),
+    );
   });
 
   it('saves the choice to hide demos', async () => {
