@@ -26,7 +26,7 @@ test('acceptance check 1: a free account adds a pet and then gets the upgrade pr
   await expect(getButton(page, 'Add pet')).toBeHidden();
 });
 
-test('a picture picked in the Pet Form becomes the cover', async ({ page }) => {
+test('an image picked in the Pet Form becomes the cover', async ({ page }) => {
   const user = await createTestUser();
   await fillPetForm(page, user);
   await getButton(page, 'Add a cover photo').click();

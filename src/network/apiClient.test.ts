@@ -66,7 +66,7 @@ describe('the end of a session', () => {
       return [401, { code: 'unauthenticated' }];
     });
 
-    await expect(deleteAccount()).rejects.toThrow();
+    await expect(deleteAccount()).rejects.toThrow('canceled');
 
     expect(getRequests('DELETE /me')).toHaveLength(1);
   });

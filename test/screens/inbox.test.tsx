@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 import { router } from 'expo-router';
 
@@ -107,9 +107,8 @@ describe('Inbox', () => {
     mockInbox([{ isRead: true }]);
 
     await pressControl('Mark all read');
-    await advanceTime(100);
 
-    expect(screen.queryByLabelText('Unread')).toBeNull();
+    await waitFor(() => expect(screen.queryByLabelText('Unread')).toBeNull());
   });
 
   it('appends older notifications', async () => {

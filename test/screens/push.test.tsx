@@ -191,8 +191,10 @@ describe('Notification settings', () => {
     await renderApp('/settings/notifications');
 
     await pressControl(/New photos/, 'switch');
-    await advanceTime(100);
 
-    expect(screen.getByRole('switch', { name: /New photos/ })).toBeChecked();
+    await screen.findByText(/went wrong on our side/);
+    expect(
+      await screen.findByRole('switch', { name: /New photos/, checked: true }),
+    ).toBeOnTheScreen();
   });
 });

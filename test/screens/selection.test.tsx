@@ -73,6 +73,7 @@ describe('selecting many photos', () => {
     await pressControl('Move');
     await pressControl(/^Walks/, 'radio');
 
+    await screen.findByText(/went wrong on our side/);
     expect(screen.getByText('2 selected')).toBeOnTheScreen();
   });
 

@@ -37,9 +37,9 @@ export function AlbumView({ pet, asSeatId }: AlbumViewProps): ReactElement {
   const isSelectable = !pet.isDemo && !asSeatId && pet.photoCount + pet.pendingPhotoCount > 0;
 
   const { data: galleries = [] } = useGalleryListQuery(pet.id, asSeatId);
-  const [chosenGalleryId, setChosenGalleryId] = useState<string>();
+  const [selectedGalleryId, setSelectedGalleryId] = useState<string>();
   const defaultGallery = pet.capabilities.viewAll ? undefined : galleries[0];
-  const gallery = galleries.find(({ id }) => id === chosenGalleryId) ?? defaultGallery;
+  const gallery = galleries.find(({ id }) => id === selectedGalleryId) ?? defaultGallery;
   const galleryId = gallery?.id;
   const [month, setMonth] = useState<string>();
   const filter = useMemo(() => ({ galleryId, month, asSeatId }), [galleryId, month, asSeatId]);
@@ -53,7 +53,7 @@ export function AlbumView({ pet, asSeatId }: AlbumViewProps): ReactElement {
 
   function selectGallery(newGalleryId: string | undefined): void {
     selection.getState().endSelection();
-    setChosenGalleryId(newGalleryId);
+    setSelectedGalleryId(newGalleryId);
     if (month) {
       jumpToMonth(undefined);
     } else if (cover.areTabsPinned) {

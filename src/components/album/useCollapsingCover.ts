@@ -20,7 +20,7 @@ interface CollapsingCover {
   handleScroll: (offset: number) => void;
 }
 
-/** Follows the scroll offset as the cover gives way to a compact header with pinned tabs. */
+/** Derives from the scroll offset how far the cover has collapsed and whether tabs are pinned. */
 export function useCollapsingCover(): CollapsingCover {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();

@@ -8,7 +8,7 @@ interface ScreenStackProps {
   children?: ReactNode;
 }
 
-/** Each screen hosts its own sheets, so an open sheet waits under a screen pushed over it. */
+/** Each screen hosts its own sheets, so a pushed screen covers an open sheet. */
 export function ScreenStack({ children }: ScreenStackProps): ReactElement {
   const { colors } = useTheme();
   return (

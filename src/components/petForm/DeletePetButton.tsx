@@ -18,7 +18,7 @@ export function DeletePetButton({ pet, onDeleted }: DeletePetButtonProps): React
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const deletePet = useDeletePet(pet.id);
-  const consequences = [
+  const messageParts = [
     t('petForm.delete.photos', { count: pet.photoCount + pet.pendingPhotoCount }),
     pet.holderCount && t('petForm.delete.holders', { count: pet.holderCount }),
     t('petForm.delete.permanent'),
@@ -48,7 +48,7 @@ export function DeletePetButton({ pet, onDeleted }: DeletePetButtonProps): React
         <ConfirmDialog
           icon="trash-outline"
           title={t('petForm.delete.title', { name: pet.name })}
-          message={consequences.filter(Boolean).join(' ')}
+          message={messageParts.filter(Boolean).join(' ')}
           confirmLabel={t('common.delete')}
           isDestructive
           isBusy={deletePet.isPending}

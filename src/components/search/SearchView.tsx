@@ -28,25 +28,28 @@ export function SearchView({ pet, asSeatId }: SearchViewProps): ReactElement {
   const isSelecting = useStore(selection, (state) => state.isSelecting);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const [text, setText] = useState('');
-  const [choices, setChoices] = useState<PhotoFilter>({});
+  const [filterOptions, setFilterOptions] = useState<PhotoFilter>({});
   const search = useDebouncedValue(text.trim(), DEBOUNCE_DELAY_MS) || undefined;
-  const filter = useMemo(() => ({ ...choices, search, asSeatId }), [choices, search, asSeatId]);
+  const filter = useMemo(
+    () => ({ ...filterOptions, search, asSeatId }),
+    [filterOptions, search, asSeatId],
+  );
 
   /** A changed search starts at its newest match, not at the month of an earlier jump. */
-  function updateChoices(change: PhotoFilter): void {
-    setChoices({ ...choices, month: undefined, ...change });
+  function updateFilterOptions(change: PhotoFilter): void {
+    setFilterOptions({ ...filterOptions, month: undefined, ...change });
   }
 
   function updateText(newText: string): void {
     setText(newText);
-    if (choices.month) {
-      updateChoices({ month: undefined });
+    if (filterOptions.month) {
+      updateFilterOptions({ month: undefined });
     }
   }
 
   function clearSearch(): void {
     setText('');
-    setChoices({});
+    setFilterOptions({});
   }
 
   return (
@@ -56,7 +59,7 @@ export function SearchView({ pet, asSeatId }: SearchViewProps): ReactElement {
       ) : (
         <SearchHeader
           text={text}
-          hasFilters={Boolean(choices.mediaType ?? choices.uploaderId)}
+          hasFilters={Boolean(filterOptions.mediaType ?? filterOptions.uploaderId)}
           onChangeText={updateText}
           onOpenFilters={() => setIsFilterSheetOpen(true)}
         />
@@ -75,13 +78,13 @@ export function SearchView({ pet, asSeatId }: SearchViewProps): ReactElement {
             action={{ label: t('album.search.clear'), onPress: clearSearch }}
           />
         }
-        onJumpToMonth={(month) => updateChoices({ month })}
+        onJumpToMonth={(month) => updateFilterOptions({ month })}
       />
       {isFilterSheetOpen && (
         <FilterSheet
           petId={pet.id}
           filter={filter}
-          onChange={updateChoices}
+          onChange={updateFilterOptions}
           onClose={() => setIsFilterSheetOpen(false)}
         />
       )}

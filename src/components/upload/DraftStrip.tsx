@@ -51,7 +51,7 @@ export function DraftStrip({
     const errorText = refusal ? t('upload.refused') : captionError;
     const position = t('upload.position', { number: index + 1, total: drafts.length });
     return (
-      <Ring
+      <SelectionRing
         role="radio"
         aria-checked={media.id === selectedId}
         aria-label={joinDetails(
@@ -67,7 +67,7 @@ export function DraftStrip({
           {errorText !== undefined && <Badge tone="danger" icon="alert-circle" />}
           {!errorText && media.mediaType === 'video' && <Badge tone="scrim" icon="play" />}
         </Tile>
-      </Ring>
+      </SelectionRing>
     );
   }
 
@@ -108,7 +108,7 @@ const Container = styled(HStack)`
   margin: -${RING_INSET}px;
 `;
 
-const Ring = styled(Touchable)<{ $isSelected: boolean }>`
+const SelectionRing = styled(Touchable)<{ $isSelected: boolean }>`
   padding: ${RING_INSET / 2}px;
   border-width: ${RING_INSET / 2}px;
   border-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'primary' : 'transparent']};

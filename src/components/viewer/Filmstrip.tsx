@@ -30,7 +30,7 @@ export function Filmstrip({ photos, currentIndex, onSelect }: FilmstripProps): R
           return <View key={offset} style={{ width: sizes.touchTarget }} />;
         }
         return (
-          <Target
+          <TouchTarget
             key={photo.id}
             aria-label={describePhoto(photo)}
             disabled={offset === 0}
@@ -39,14 +39,14 @@ export function Filmstrip({ photos, currentIndex, onSelect }: FilmstripProps): R
             <Frame $isCurrent={offset === 0}>
               <PhotoThumbnail image={photo} variant="thumbnail" />
             </Frame>
-          </Target>
+          </TouchTarget>
         );
       })}
     </HStack>
   );
 }
 
-const Target = styled(Touchable)`
+const TouchTarget = styled(Touchable)`
   padding: 2px;
 `;
 

@@ -15,7 +15,7 @@ const SIGNATURES: { format: FileFormat; pattern: RegExp }[] = [
   { format: 'movie', pattern: /^.{4}(ftyp|moov|mdat|wide|free)/s },
 ];
 
-/** Goes by content, because Android can put HEIC bytes in a file named `.jpeg`. */
+/** Reads the signature, because Android can put HEIC bytes in a file named `.jpeg`. */
 export async function detectFileFormat(source: ByteSource): Promise<FileFormat | undefined> {
   const signature = decodeAscii(await source.readBytes(0, SIGNATURE_LENGTH));
   return SIGNATURES.find(({ pattern }) => pattern.test(signature))?.format;

@@ -110,7 +110,7 @@ describe('upload queue', () => {
     expect(listStatuses()).toEqual(['sending']);
   });
 
-  it('restarts a file that has used up its attempts on reconnection', async () => {
+  it('restarts a file that has exhausted its retries on reconnection', async () => {
     fileTransfer.upload.mockRejectedValue(new Error('connection reset'));
     await enqueuePhotos(1);
     await jest.advanceTimersByTimeAsync(600_000);
@@ -189,9 +189,9 @@ describe('upload queue', () => {
   });
 
   it.each([
-    [createTestPet(), '2 photos added'],
-    [createSharedPet(), '2 photos sent to Sam for approval'],
-  ])('announces a finished batch once (%#)', async (pet, expectedText) => {
+    ['2 photos added', createTestPet()],
+    ['2 photos sent to Sam for approval', createSharedPet()],
+  ])('announces a finished batch once, as "%s"', async (expectedText, pet) => {
     await enqueuePhotos(2, pet);
 
     expect(showToastSpy.mock.calls).toMatchObject([[{ text1: expectedText }]]);
