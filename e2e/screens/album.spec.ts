@@ -3,7 +3,7 @@ import { listSeats } from '@/network/generated';
 import { expectImageLoaded, getTiles, openSeededAlbum, scrollAlbum } from '../support/album';
 import { createTestPet, createTestUser, getSeededAlbum, LONG_PET_NAME } from '../support/api';
 import { failRequests, getButton, openApp, setOffline, stallRequests } from '../support/app';
-import { defineScreen, defineState } from '../support/scenes';
+import { defineRequestStates, defineScreen, defineState } from '../support/scenes';
 
 defineScreen('album', (page) => openSeededAlbum(page));
 
@@ -119,3 +119,5 @@ defineState('search-empty', async (page) => {
   await page.getByRole('searchbox').fill('giraffe');
   await page.getByText('No photos match').waitFor();
 });
+
+defineRequestStates('search', '/pets/:petId/search', '/pets/:petId/photos');

@@ -76,6 +76,12 @@ defineState('join-invalid-code', async (page) => {
 
 defineScreen('accept-invite', async (page) => openNewInvite(page, await createTestUser()));
 
+defineState('accept-invite-decline', async (page) => {
+  await openNewInvite(page, await createTestUser());
+  await getButton(page, 'Decline').click();
+  await page.getByText('Decline this invite?').waitFor();
+});
+
 defineState('accept-invite-quota-full', async (page) => {
   const invitee = await createTestUser();
   for (let index = 0; index < 5; index += 1) {

@@ -1,5 +1,5 @@
 import { createSharedAlbum, createTestUser, getSeededAlbum } from '../support/api';
-import { openApp } from '../support/app';
+import { openApp, setOffline } from '../support/app';
 import { defineRequestStates, defineScreen, defineState } from '../support/scenes';
 
 defineScreen('my-pets', async (page) => {
@@ -23,6 +23,15 @@ defineState('my-pets-limit-reached', async (page) => {
   const { owner } = await createSharedAlbum();
   await openApp(page, owner);
   await page.getByText('Upgrade to add another pet').waitFor();
+});
+
+defineState('my-pets-offline', async (page) => {
+  const { user } = await getSeededAlbum();
+  await openApp(page, user);
+  await page.getByText('Shared with you').waitFor();
+  await page.waitForLoadState('networkidle');
+  await setOffline(page, true);
+  await page.getByText('You’re offline').waitFor();
 });
 
 defineRequestStates('my-pets', '/', '/pets');

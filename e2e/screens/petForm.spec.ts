@@ -50,6 +50,14 @@ defineState('pet-form-delete', async (page) => {
   await page.getByText('Delete Biscuit?').waitFor();
 });
 
+defineState('pet-form-discard', async (page) => {
+  await openApp(page, await createTestUser());
+  await getButton(page, 'Add a pet').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Biscuit');
+  await getButton(page, 'Close').click();
+  await page.getByRole('dialog').waitFor();
+});
+
 defineState('pet-form-read-only', async (page) => {
   const { owner } = await createOwnedAlbum({ isMember: true });
   const pet = await createTestPet(owner, { name: LONG_PET_NAME });

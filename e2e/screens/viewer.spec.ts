@@ -4,7 +4,13 @@ import type { Page } from '@playwright/test';
 
 import { getTiles, openSeededAlbum, openSeededPetScreen } from '../support/album';
 import { createTestUser } from '../support/api';
-import { denyMediaPermission, failRequests, getButton, openApp } from '../support/app';
+import {
+  denyMediaPermission,
+  failRequests,
+  getButton,
+  openApp,
+  stallRequests,
+} from '../support/app';
 import { defineScreen, defineState } from '../support/scenes';
 
 async function openViewer(page: Page, tileName: RegExp, email?: string) {
@@ -50,6 +56,13 @@ for (const action of ['Details', 'Edit', 'Delete']) {
 defineState('viewer-gone', async (page) => {
   await openApp(page, await createTestUser(), `/photos/${randomUUID()}`);
   await page.getByText('This photo is gone').waitFor();
+});
+
+defineState('viewer-loading', async (page) => {
+  const path = `/photos/${randomUUID()}`;
+  await stallRequests(page, path);
+  await openApp(page, await createTestUser(), path);
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
 });
 
 defineState('viewer-error', async (page) => {
