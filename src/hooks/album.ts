@@ -20,6 +20,7 @@ import {
 } from '@/network/generated';
 import {
   getMemoryOptions,
+  getPetQueryKey,
   listMonthsOptions,
   listPhotosInfiniteOptions,
   listPhotosInfiniteQueryKey,
@@ -108,6 +109,9 @@ export function useDismissMemory(petId: string, date: string): Mutation {
 export function useRecordVisit(petId: string): Mutation {
   return useMutation({
     mutationFn: () => recordVisit({ path: { id: petId } }),
+    // The cached `newPhotoCount` must return to 0, so that the next new photo changes it.
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: getPetQueryKey({ path: { id: petId } }) }),
     // After a failure the pet's card still counts those photos as new, which needs no message.
     meta: { skipsErrorToast: true },
   });

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { invalidatePet } from '@/query/invalidation';
@@ -127,6 +127,21 @@ describe('Pet Album', () => {
     await openAlbum();
 
     expect(getRequests('POST /pets/biscuit/visits')).toHaveLength(1);
+  });
+
+  it('records another visit when a photo arrives while the album is open', async () => {
+    mockAlbum({ pet: createSharedPet({ newPhotoCount: 1 }) });
+    onRoute('POST /pets/biscuit/visits').reply(() => {
+      mockResponse('GET /pets/biscuit', createSharedPet({ newPhotoCount: 0 }));
+      return [204];
+    });
+    await openAlbum();
+    await advanceTime(0);
+    mockResponse('GET /pets/biscuit', createSharedPet({ newPhotoCount: 1 }));
+
+    await act(() => invalidatePet('biscuit'));
+
+    await waitFor(() => expect(getRequests('POST /pets/biscuit/visits')).toHaveLength(2));
   });
 });
 
