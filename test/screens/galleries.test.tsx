@@ -44,6 +44,7 @@ describe('Galleries', () => {
 
     await pressControl('Save');
 
+    await screen.findByText(/went wrong on our side/);
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hikes');
   });
 

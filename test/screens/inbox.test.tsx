@@ -108,7 +108,7 @@ describe('Inbox', () => {
 
     await pressControl('Mark all read');
 
-    await waitFor(() => expect(screen.queryByLabelText('Unread')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Unread')).not.toBeOnTheScreen());
   });
 
   it('appends older notifications', async () => {

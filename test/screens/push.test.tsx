@@ -70,7 +70,7 @@ describe('push registration', () => {
 
     await pressControl('Not now');
 
-    await waitFor(() => expect(screen.queryByText('Don’t miss a moment')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Don’t miss a moment')).not.toBeOnTheScreen());
     expect(await services.secureStorage.getItem('pushPromptDismissed')).toBe('true');
   });
 
@@ -114,7 +114,7 @@ describe('push messages', () => {
 
     act(() => handleMessage(REVOCATION));
 
-    await waitFor(() => expect(screen.queryByText('Biscuit')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Biscuit')).not.toBeOnTheScreen());
   });
 
   it('opens the screen of the message that launched the app', async () => {

@@ -85,7 +85,7 @@ describe('selecting many photos', () => {
     await pressControl('Move');
     await pressControl(/^Walks/, 'radio');
 
-    await waitFor(() => expect(screen.queryByLabelText(/, one/)).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText(/, one/)).not.toBeOnTheScreen());
   });
 
   it('offers no action that a selected photo does not allow', async () => {

@@ -29,8 +29,8 @@ export function CoverField({ pet, choice }: CoverFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const albumImage = choice.albumPhoto ?? pet?.cover;
-  const albumPicture = albumImage && <SignedImage image={albumImage} variant="preview" />;
-  const picture = choice.newMedia ? <MediaPreview media={choice.newMedia} /> : albumPicture;
+  const albumPreview = albumImage && <SignedImage image={albumImage} variant="preview" />;
+  const preview = choice.newMedia ? <MediaPreview media={choice.newMedia} /> : albumPreview;
 
   function openSheet(): void {
     Keyboard.dismiss();
@@ -41,10 +41,10 @@ export function CoverField({ pet, choice }: CoverFieldProps): ReactElement {
     if (choice.selection.isPicking) {
       return <Skeleton height={COVER_HEIGHT} borderRadius={radii.card} />;
     }
-    if (picture) {
+    if (preview) {
       return (
         <FilledCover onPress={openSheet}>
-          {picture}
+          {preview}
           <Badge tone="surface" icon="camera" label={t('petForm.changeCover')} />
         </FilledCover>
       );

@@ -23,8 +23,8 @@ interface ViewerBoundaryProps<Data> {
 /** Like `QueryBoundary`, on the viewer's dark background and with its close button. */
 export function ViewerBoundary<Data>({ query, children }: ViewerBoundaryProps<Data>): ReactNode {
   const { t } = useTranslation();
-  const isGone = getErrorCode(query.error) === 'not_found';
-  if (query.data !== undefined && !isGone) {
+  const isNotFound = getErrorCode(query.error) === 'not_found';
+  if (query.data !== undefined && !isNotFound) {
     return children(query.data);
   }
   return (
@@ -35,7 +35,7 @@ export function ViewerBoundary<Data>({ query, children }: ViewerBoundaryProps<Da
           <IconButton icon="close" label={t('common.close')} variant="onMedia" onPress={goBack} />
         </HeaderBar>
         <VStack $fill $justify="center">
-          {isGone ? (
+          {isNotFound ? (
             <MessageState
               icon="image-outline"
               title={t('viewer.goneTitle')}
