@@ -5,7 +5,7 @@ import { AccessibilityInfo, Keyboard } from 'react-native';
 import { ScreenStack } from 'react-native-screens';
 
 import { mockAlbum } from '../support/albumApi';
-import { mockError } from '../support/mockApi';
+import { mockError, mockResponse } from '../support/mockApi';
 import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp';
 
 const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
@@ -17,6 +17,16 @@ describe('keyboard', () => {
     await renderApp('/pets/biscuit/search');
 
     await pressControl(/First swim/);
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  it('closes when a sheet opens over the search field', async () => {
+    mockAlbum();
+    mockResponse('GET /pets/biscuit/uploaders', { items: [] });
+    await renderApp('/pets/biscuit/search');
+
+    await pressControl('Filters');
 
     expect(dismissKeyboard).toHaveBeenCalled();
   });

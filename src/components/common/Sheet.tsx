@@ -2,9 +2,11 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
@@ -15,6 +17,7 @@ import { AppText } from './AppText';
 import { DiscardDialog } from './DiscardDialog';
 import { IsInSheetContext } from './sheetContext';
 import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './sheetParts';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 interface SheetProps {
   title: string;
@@ -37,10 +40,17 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const modalRef = useRef<BottomSheetModal>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const requestClose = hasUnsavedChanges ? () => setIsConfirmingClose(true) : onClose;
 
-  useEffect(() => modalRef.current?.present(), []);
+  useEffect(() => {
+    // The sheet rises above the keyboard for its own inputs only.
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+  useScrollToFocusedInput(scrollRef, contentRef);
   useBackButton(requestClose);
 
   // iOS's back swipe would close the screen, and the sheet with it, without asking.
@@ -88,8 +98,9 @@ export function Sheet({
         handleComponent={SheetHandle}
         onDismiss={handleDismiss}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
           <Content
+            ref={contentRef}
             role="dialog"
             aria-label={title}
             aria-modal

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import styled from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
@@ -32,10 +31,7 @@ export function CoverField({ pet, choice }: CoverFieldProps): ReactElement {
   const albumPreview = albumImage && <SignedImage image={albumImage} variant="preview" />;
   const preview = choice.newMedia ? <MediaPreview media={choice.newMedia} /> : albumPreview;
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
+  const openSheet = (): void => setIsSheetOpen(true);
 
   function renderCover(): ReactElement {
     if (choice.selection.isPicking) {

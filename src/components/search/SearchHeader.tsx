@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
 import { IconButton } from '@/components/common/IconButton';
@@ -26,11 +25,6 @@ export function SearchHeader({
   const { t } = useTranslation();
   const { colors } = useTheme();
 
-  function openFilters(): void {
-    Keyboard.dismiss();
-    onOpenFilters();
-  }
-
   return (
     <HeaderBar>
       <IconButton icon="chevron-back" label={t('common.back')} variant="primary" onPress={goBack} />
@@ -53,7 +47,7 @@ export function SearchHeader({
         icon="options-outline"
         label={t(hasFilters ? 'album.search.activeFilters' : 'album.search.filters')}
         variant={hasFilters ? 'primary' : 'tinted'}
-        onPress={openFilters}
+        onPress={onOpenFilters}
       />
     </HeaderBar>
   );
