@@ -176,6 +176,17 @@ describe('as the owner', () => {
     expect(getRequests('GET /pets/biscuit/viewers').at(-1)?.query).toEqual({ galleryId: 'walks' });
   });
 
+  it('offers only galleries to a seat without viewAll', async () => {
+    const pet = createSharedPet();
+    mockUploadTarget({ ...pet, capabilities: { ...pet.capabilities, viewAll: false } });
+    await renderPickedFiles();
+
+    await pressControl(/^Gallery:/);
+
+    expect(await screen.findByRole('radio', { name: /Walks/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: /No gallery/ })).toBeNull();
+  });
+
   it('sends the photos of a batch whose video is refused', async () => {
     mockUploadChecks({ allowsVideo: false });
     const { listUploads } = await renderPickedFiles(

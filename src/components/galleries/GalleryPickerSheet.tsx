@@ -41,13 +41,16 @@ export function GalleryPickerSheet({
       <QueryBoundary query={galleriesQuery} skeleton={<RowGroupSkeleton rowCount={3} />}>
         {(galleries) => (
           <RowGroup>
-            <ChoiceRow
-              icon="albums-outline"
-              title={t('galleries.none')}
-              subtitle={t('galleries.noneHint')}
-              isSelected={selectedGalleryId === null}
-              onPress={() => selectGallery(null)}
-            />
+            {/* Only All shows a photo that is in no gallery. */}
+            {(pet.capabilities.viewAll || galleries.length === 0) && (
+              <ChoiceRow
+                icon="albums-outline"
+                title={t('galleries.none')}
+                subtitle={t('galleries.noneHint')}
+                isSelected={selectedGalleryId === null}
+                onPress={() => selectGallery(null)}
+              />
+            )}
             {galleries.map((gallery) => (
               <ChoiceRow
                 key={gallery.id}
