@@ -40,7 +40,8 @@ export function useCollapsingCover(): CollapsingCover {
     areTabsPinned,
     getPinnedOffset,
     handleTabsLayout({ nativeEvent }) {
-      tabsTop.current = nativeEvent.layout.y;
+      // A hidden screen can report an empty layout, but the tabs are never above the cover's edge.
+      tabsTop.current = Math.max(coverHeight, nativeEvent.layout.y);
     },
     handleScroll(offset) {
       const visibleCoverHeight = Math.max(0, coverHeight - headerHeight - offset);
