@@ -20,7 +20,6 @@ import {
 } from '@/network/generated';
 import {
   getMemoryOptions,
-  getPetQueryKey,
   listMonthsOptions,
   listPhotosInfiniteOptions,
   listPhotosInfiniteQueryKey,
@@ -109,9 +108,9 @@ export function useDismissMemory(petId: string, date: string): Mutation {
 export function useRecordVisit(petId: string): Mutation {
   return useMutation({
     mutationFn: () => recordVisit({ path: { id: petId } }),
-    // The cached `newPhotoCount` must return to 0, so that the next new photo changes it.
-    onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: getPetQueryKey({ path: { id: petId } }) }),
+    // The grid must show the photos that now count as seen, and the cached `newPhotoCount` must
+    // return to 0, so that the next new photo changes it.
+    onSuccess: () => invalidatePet(petId),
     // After a failure the pet's card still counts those photos as new, which needs no message.
     meta: { skipsErrorToast: true },
   });

@@ -26,9 +26,10 @@ function findListedPet(petId: string): Pet | undefined {
 export function usePetQuery(petId: string, asSeatId?: string): UseQueryResult<Pet> {
   return useQuery({
     ...getPetOptions({ path: { id: petId }, query: { asSeatId } }),
-    // The entry from My Pets is the initial data, and is then refetched.
+    // The entry from My Pets is the initial data.
     initialData: () => (asSeatId ? undefined : findListedPet(petId)),
-    initialDataUpdatedAt: 0,
+    // A changed seat or plan takes effect at once, so every screen refetches the capabilities.
+    staleTime: 0,
     meta: { resourceType: 'pet' },
   });
 }

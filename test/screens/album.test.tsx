@@ -120,6 +120,20 @@ describe('Pet Album', () => {
     expect(await screen.findByText('December 2026')).toBeOnTheScreen();
   });
 
+  it('drops Contribute when it is reopened right after that permission was switched off', async () => {
+    const pet = createSharedPet();
+    mockAlbum({ pet });
+    mockResponse('GET /pets', { items: [pet] });
+    await openAlbum();
+    await pressControl('Back');
+    mockAlbum({ pet: { ...pet, capabilities: { ...pet.capabilities, upload: false } } });
+
+    await pressControl(/Biscuit/);
+
+    await screen.findByText('December 2026');
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Contribute' })).toBeNull());
+  });
+
   it('records the visit of a holder who has new photos', async () => {
     mockAlbum({ pet: createSharedPet({ newPhotoCount: 2 }) });
     mockResponse('POST /pets/biscuit/visits');
@@ -127,6 +141,21 @@ describe('Pet Album', () => {
     await openAlbum();
 
     expect(getRequests('POST /pets/biscuit/visits')).toHaveLength(1);
+  });
+
+  it('shows the new photos that it counts as seen on return from the viewer', async () => {
+    mockAlbum({ pet: createSharedPet() });
+    mockResponse('POST /pets/biscuit/visits');
+    await openAlbum();
+    await pressControl(/First swim/);
+    mockAlbum({
+      pet: createSharedPet({ newPhotoCount: 1 }),
+      photos: [createTestPhoto({ id: 'photo-2', caption: 'Muddy paws' }), createTestPhoto()],
+    });
+
+    await pressControl('Close');
+
+    expect(await screen.findByLabelText(/Muddy paws/)).toBeOnTheScreen();
   });
 
   it('records another visit when a photo arrives while the album is open', async () => {
