@@ -3,6 +3,7 @@ import {
   useMutation,
   useQuery,
   type InfiniteData,
+  type QueryFilters,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -51,14 +52,26 @@ export function usePhotoListQuery(
     getPreviousPageParam: ({ previousCursor }) =>
       previousCursor ? { path, query: { before: previousCursor } } : null,
     select: flattenPages,
+    // `loadNextPage` reads `isRefetching` in an event handler, so no render tracks it.
+    notifyOnChangeProps: 'all',
     // An album that was opened since launch stays available offline.
     gcTime: Infinity,
   });
 }
 
+export function matchPhotoList(petId: string, filter: PhotoFilter): QueryFilters {
+  const queryKey = listPhotosInfiniteQueryKey({ path: { id: petId }, query: filter });
+  return { queryKey, exact: true };
+}
+
+/** Drops the list's cached pages, so that it loads from its start again. */
+export function resetPhotoList(petId: string, filter: PhotoFilter): void {
+  void queryClient.resetQueries(matchPhotoList(petId, filter));
+}
+
 /** For pull to refresh. */
 export function refreshPhotoList(petId: string, filter: PhotoFilter): Promise<void> {
-  truncateToFirstPage(listPhotosInfiniteQueryKey({ path: { id: petId }, query: filter }));
+  truncateToFirstPage(matchPhotoList(petId, filter));
   return invalidatePet(petId);
 }
 

@@ -50,7 +50,7 @@ export function useNotificationDaysQuery(): UseInfiniteQueryResult<NotificationD
 
 /** For pull to refresh. */
 export function refreshInbox(): Promise<void> {
-  truncateToFirstPage(listNotificationsInfiniteQueryKey());
+  truncateToFirstPage({ queryKey: listNotificationsInfiniteQueryKey() });
   return invalidateInbox();
 }
 

@@ -1,7 +1,7 @@
 import {
   onlineManager,
   type InfiniteData,
-  type QueryKey,
+  type QueryFilters,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
@@ -20,14 +20,20 @@ export async function loadNextPage(query: UseInfiniteQueryResult): Promise<void>
 }
 
 /**
- * Call before refetching a list that is scrolled to its top: a refetch requests every cached page
- * in turn. Offline the pages stay, because they could not be loaded again.
+ * For a list that is scrolled to its top, whose refetch would request every cached page in turn.
+ * Offline the pages stay, because they could not be loaded again.
  */
-export function truncateToFirstPage(queryKey: QueryKey): void {
-  if (onlineManager.isOnline()) {
-    queryClient.setQueryData<InfiniteData<unknown>>(
-      queryKey,
-      (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
-    );
+export function truncateToFirstPage(filters: QueryFilters): void {
+  if (!onlineManager.isOnline()) {
+    return;
   }
+  queryClient.setQueriesData<InfiniteData<unknown>>(
+    filters,
+    (data) =>
+      data && data.pages.length > 1
+        ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+        : undefined,
+    // Setting data would otherwise mark it as fresh.
+    { updatedAt: 0 },
+  );
 }

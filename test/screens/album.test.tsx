@@ -11,7 +11,7 @@ import {
   createTestPet,
   createTestPhoto,
 } from '../support/factories';
-import { getRequests, mockError, mockResponse, onRoute } from '../support/mockApi';
+import { axiosMock, getRequests, mockError, mockResponse, onRoute } from '../support/mockApi';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
 function getLastPhotoQuery() {
@@ -234,6 +234,20 @@ describe('jump to a month', () => {
     await pressControl('April 2018, 1 photo');
 
     expect(await screen.findByText('May 2018')).toBeOnTheScreen();
+  });
+
+  it('starts at that month again when it is chosen a second time', async () => {
+    mockAlbum();
+    mockResponse('GET /pets/biscuit/months', { items: [{ month: '2018-04', photoCount: 83 }] });
+    await openAlbum();
+    await pressControl(/^December 2026/);
+    await pressControl('April 2018, 83 photos');
+    await pressControl(/^December 2026/);
+    axiosMock.resetHistory();
+
+    await pressControl('April 2018, 83 photos');
+
+    expect(getLastPhotoQuery()).toEqual({ month: '2018-04' });
   });
 });
 

@@ -10,7 +10,7 @@ import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { VStack } from '@/components/common/stacks';
 import { sizes } from '@/design/tokens';
 import { buildGridItems, type GridItem } from '@/domain/gridLayout';
-import { refreshPhotoList, type PhotoFilter } from '@/hooks/album';
+import { refreshPhotoList, resetPhotoList, type PhotoFilter } from '@/hooks/album';
 import type { Pet, Photo } from '@/network/generated';
 import { loadNextPage } from '@/query/pagination';
 import type { SelectionStore } from '@/stores/selectionStore';
@@ -51,6 +51,7 @@ export function PhotoGrid({
   const items = useMemo(() => buildGridItems(photos), [photos]);
   const isSelecting = useStore(selection, (state) => state.isSelecting);
   const [isMonthSheetOpen, setIsMonthSheetOpen] = useState(false);
+  const [jumpCount, setJumpCount] = useState(0);
 
   const openViewer = useCallback(
     (photo: Photo) =>
@@ -75,11 +76,18 @@ export function PhotoGrid({
     [pet.birthday, selection, isSelectable, openViewer],
   );
 
+  function jumpToMonth(month: string): void {
+    // The list of an earlier jump to this month has grown upwards since.
+    resetPhotoList(pet.id, { ...filter, month });
+    setJumpCount(jumpCount + 1);
+    onJumpToMonth(month);
+  }
+
   return (
     <>
       <FlashList
         // A jump starts a new list at that month.
-        key={filter.month}
+        key={`${filter.month}-${jumpCount}`}
         ref={ref}
         data={items}
         renderItem={renderItem}
@@ -116,7 +124,7 @@ export function PhotoGrid({
         <MonthSheet
           petId={pet.id}
           filter={filter}
-          onSelect={onJumpToMonth}
+          onSelect={jumpToMonth}
           onClose={() => setIsMonthSheetOpen(false)}
         />
       )}

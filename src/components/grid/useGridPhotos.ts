@@ -1,9 +1,10 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 
 import { omitPartialMonth } from '@/domain/gridLayout';
-import { usePhotoListQuery, type PhotoFilter } from '@/hooks/album';
+import { matchPhotoList, usePhotoListQuery, type PhotoFilter } from '@/hooks/album';
 import type { Photo } from '@/network/generated';
+import { truncateToFirstPage } from '@/query/pagination';
 
 interface GridPhotos {
   query: UseInfiniteQueryResult<Photo[]>;
@@ -26,6 +27,13 @@ export function useGridPhotos(petId: string, filter: PhotoFilter): GridPhotos {
   const photos = useMemo(
     () => getRenderablePhotos(data, hasPreviousPage, filter.month),
     [data, hasPreviousPage, filter.month],
+  );
+
+  // A grid opens at its top. This runs before the query subscribes, so the list is active only if
+  // a screen underneath shows it.
+  useLayoutEffect(
+    () => truncateToFirstPage({ ...matchPhotoList(petId, filter), type: 'inactive' }),
+    [petId, filter],
   );
 
   /** Loads pages until one more month is fully loaded. */
