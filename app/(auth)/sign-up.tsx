@@ -8,12 +8,11 @@ import { DisplayNameField } from '@/components/auth/DisplayNameField';
 import { EmailField } from '@/components/auth/EmailField';
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
+import { FormIntro } from '@/components/common/FormIntro';
 import { LegalLinks } from '@/components/common/LegalLinks';
-import { MessageState } from '@/components/common/MessageState';
 import { PrintStack } from '@/components/common/PrintStack';
 import { Screen } from '@/components/common/Screen';
 import { ScreenBody } from '@/components/common/ScreenBody';
-import { VStack } from '@/components/common/stacks';
 import { StackHeader } from '@/components/navigation/StackHeader';
 import { useRequestCode } from '@/hooks/auth';
 import { registrationFormSchema } from '@/validation/authSchemas';
@@ -43,13 +42,11 @@ export default function SignUpScreen(): ReactElement {
           />
         }
       >
-        <VStack>
-          <MessageState
-            illustration={<PrintStack />}
-            title={t('auth.signUpHeading')}
-            message={t('auth.signUpMessage')}
-          />
-        </VStack>
+        <FormIntro
+          illustration={<PrintStack />}
+          title={t('auth.signUpHeading')}
+          message={t('auth.signUpMessage')}
+        />
         <DisplayNameField control={control} name="displayName" />
         <EmailField control={control} name="email" onSubmitEditing={submitForm} />
         <ErrorNotice error={requestCode.error} />

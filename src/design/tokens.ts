@@ -38,6 +38,9 @@ export const MAX_FONT_SCALE = 2;
 /** Text inside bars and badges of fixed height grows this far with the system text size. */
 export const COMPACT_FONT_SCALE = 1.3;
 
+/** A cropped photo loses more of its bottom than its top, where a pet's head usually is. */
+export const PHOTO_CROP_POSITION = { top: '30%', left: '50%' } as const;
+
 export const shadows = {
   card: { boxShadow: '0 2px 8px rgba(10, 22, 25, 0.05)' },
   button: { boxShadow: '0 3px 8px rgba(12, 86, 102, 0.22)' },

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '@/components/common/Card';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { RowGroupSkeleton } from '@/components/common/RowGroupSkeleton';
 import { Screen } from '@/components/common/Screen';
@@ -11,7 +12,6 @@ import { VStack } from '@/components/common/stacks';
 import { InviteErrorState } from '@/components/invites/InviteErrorState';
 import { InviteOffer } from '@/components/invites/InviteOffer';
 import { StackHeader } from '@/components/navigation/StackHeader';
-import { radii } from '@/design/tokens';
 import { useInviteQuery } from '@/hooks/invites';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 
@@ -34,7 +34,14 @@ export default function AcceptInviteScreen(): ReactElement {
           query={inviteQuery}
           skeleton={
             <VStack $padding="md" $gap="xl">
-              <Skeleton aspectRatio={1.15} borderRadius={radii.card} />
+              <Card>
+                <Skeleton aspectRatio={1.85} borderRadius={0} />
+                <VStack $padding="md" $gap="sm" $align="center">
+                  <Skeleton width="25%" height={22} />
+                  <Skeleton width="70%" height={22} />
+                  <Skeleton width="85%" height={14} />
+                </VStack>
+              </Card>
               <RowGroupSkeleton rowCount={3} />
             </VStack>
           }

@@ -6,11 +6,10 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { MessageState } from '@/components/common/MessageState';
+import { FormIntro } from '@/components/common/FormIntro';
 import { Screen } from '@/components/common/Screen';
 import { ScreenBody } from '@/components/common/ScreenBody';
 import { SpotIllustration } from '@/components/common/SpotIllustration';
-import { VStack } from '@/components/common/stacks';
 import { TextField } from '@/components/common/TextField';
 import { StackHeader } from '@/components/navigation/StackHeader';
 import { formatInviteCode, parseInviteCode } from '@/domain/inviteCodes';
@@ -36,13 +35,11 @@ export default function JoinScreen(): ReactElement {
     <Screen>
       <StackHeader title={t('invites.join.title')} />
       <ScreenBody footer={<Button label={t('invites.join.submit')} onPress={submitForm} />}>
-        <VStack>
-          <MessageState
-            illustration={<SpotIllustration name="roadTrip" />}
-            title={t('invites.join.heading')}
-            message={t('invites.join.message')}
-          />
-        </VStack>
+        <FormIntro
+          illustration={<SpotIllustration name="roadTrip" />}
+          title={t('invites.join.heading')}
+          message={t('invites.join.message')}
+        />
         <TextField
           label={t('invites.join.code')}
           placeholder={t('invites.join.placeholder')}

@@ -5,6 +5,7 @@ import { ArchiveActions } from '@/components/accountData/ArchiveActions';
 import { ExportContents } from '@/components/accountData/ExportContents';
 import { ExportStatusCard } from '@/components/accountData/ExportStatusCard';
 import { StartExportButton } from '@/components/accountData/StartExportButton';
+import { Card } from '@/components/common/Card';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { ScreenBody } from '@/components/common/ScreenBody';
@@ -36,7 +37,14 @@ export default function ExportScreen(): ReactElement {
       >
         <QueryBoundary
           query={exportQuery}
-          skeleton={<Skeleton height={300} borderRadius={radii.card} />}
+          skeleton={
+            <Card $padding="lg" $gap="md" $align="center">
+              <Skeleton width={96} height={96} borderRadius={radii.full} />
+              <Skeleton width="60%" height={22} />
+              <Skeleton width="90%" height={14} />
+              <Skeleton width="50%" height={14} />
+            </Card>
+          }
         >
           {(exportJob) => (
             <ExportStatusCard exportJob={exportJob} fetchedAtMs={exportQuery.dataUpdatedAt} />

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
-import { MessageState } from '@/components/common/MessageState';
+import { FormIntro } from '@/components/common/FormIntro';
+import { IconTile } from '@/components/common/IconTile';
 import { Notice } from '@/components/common/Notice';
 import { ScreenBody } from '@/components/common/ScreenBody';
 import { Spinner } from '@/components/common/Spinner';
-import { VStack } from '@/components/common/stacks';
 import { useRequestCode, useVerifyCode } from '@/hooks/auth';
 import { useCountdown } from '@/hooks/useCountdown';
 import { getErrorBody, getErrorCode, isTransientError } from '@/network/errors';
@@ -79,13 +79,11 @@ export function CodeForm({ email, displayName, onAccountMissing }: CodeFormProps
 
   return (
     <ScreenBody>
-      <VStack>
-        <MessageState
-          icon="mail-unread-outline"
-          title={t('auth.codeHeading')}
-          message={t('auth.codeMessage', { email })}
-        />
-      </VStack>
+      <FormIntro
+        illustration={<IconTile icon="mail-unread-outline" size="screen" />}
+        title={t('auth.codeHeading')}
+        message={t('auth.codeMessage', { email })}
+      />
       <CodeInput
         value={code}
         hasError={isLocked || (verificationError !== null && code === '')}

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
+import { FormIntro } from '@/components/common/FormIntro';
+import { IconTile } from '@/components/common/IconTile';
 import { LegalLinks } from '@/components/common/LegalLinks';
-import { MessageState } from '@/components/common/MessageState';
 import { ScreenBody } from '@/components/common/ScreenBody';
-import { VStack } from '@/components/common/stacks';
 import { useVerifyCode } from '@/hooks/auth';
 import { displayNameFormSchema } from '@/validation/authSchemas';
 
@@ -41,13 +41,11 @@ export function MissingAccountForm({ email, code }: MissingAccountFormProps): Re
         />
       }
     >
-      <VStack>
-        <MessageState
-          icon="person-add-outline"
-          title={t('auth.noAccountHeading')}
-          message={t('auth.noAccountMessage', { email })}
-        />
-      </VStack>
+      <FormIntro
+        illustration={<IconTile icon="person-add-outline" size="screen" />}
+        title={t('auth.noAccountHeading')}
+        message={t('auth.noAccountMessage', { email })}
+      />
       <DisplayNameField control={control} name="displayName" onSubmitEditing={submitForm} />
       <ErrorNotice error={verifyCode.error} />
       <LegalLinks note={t('auth.consent')} />

@@ -3,7 +3,15 @@ import { Text, type TextProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import type { ColorName } from '@/design/themes';
-import { MAX_FONT_SCALE, typography, type TextVariant } from '@/design/tokens';
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE, typography, type TextVariant } from '@/design/tokens';
+
+/** Headings grow less than body text, as in the system's own type scale, so that words stay whole. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: COMPACT_FONT_SCALE,
+  title: COMPACT_FONT_SCALE,
+  heading: 1.6,
+  subheading: 1.8,
+};
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -21,7 +29,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align, flexShrink: 1 },

@@ -46,7 +46,10 @@ export function Badge({ label, icon, tone = 'primary' }: BadgeProps): ReactEleme
 }
 
 const Container = styled(HStack)<{ $color: ColorName; $hasLabel: boolean }>`
-  padding: ${({ $hasLabel }) => ($hasLabel ? `${spacing.xxs}px 10px` : '6px')};
+  min-width: ${spacing.lg}px;
+  min-height: ${spacing.lg}px;
+  justify-content: center;
+  padding: ${spacing.xxs}px ${({ $hasLabel }) => ($hasLabel ? 10 : 0)}px;
   border-radius: ${radii.full}px;
   background-color: ${({ theme, $color }) => theme.colors[$color]};
 `;

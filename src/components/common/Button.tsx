@@ -16,7 +16,7 @@ const SHAPES = {
   compact: {
     minHeight: sizes.touchTarget,
     borderRadius: radii.button,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
   },
   pill: { minHeight: sizes.touchTarget, borderRadius: radii.full, paddingHorizontal: spacing.sm },
   floating: {

@@ -20,7 +20,7 @@ const CENTERED_CONTENT: ViewStyle = {
   flexGrow: 1,
   alignItems: 'center',
   justifyContent: 'center',
-  paddingHorizontal: spacing.lg,
+  paddingHorizontal: spacing.md,
 };
 
 interface ConfirmDialogProps {
@@ -117,7 +117,7 @@ const Backdrop = styled(KeyboardAvoidingView)`
 
 const Panel = styled(VStack)`
   width: 100%;
-  max-width: 360px;
+  max-width: 352px;
   border: 1px solid ${({ theme }) => theme.colors.divider};
   border-radius: ${radii.sheet}px;
   background-color: ${({ theme }) => theme.colors.surface};

@@ -1,33 +1,26 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import styled from 'styled-components/native';
 
-import { HStack, VStack } from './stacks';
-
-const MIN_BUTTON_WIDTH = 130;
+import { spacing } from '@/design/tokens';
 
 interface ControlRowProps {
-  minItemWidth?: number;
   children: ReactNode;
 }
 
-/** Controls of equal width side by side. They stack on a narrow screen or with large text. */
-export function ControlRow({
-  minItemWidth = MIN_BUTTON_WIDTH,
-  children,
-}: ControlRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const cellStyle = { flexBasis: minItemWidth * fontScale, flexShrink: 1 };
-  return (
-    <HStack $gap="sm" $align="flex-start" $wrap>
-      {Children.map(
-        children,
-        (child) =>
-          child && (
-            <VStack $grow style={cellStyle}>
-              {child}
-            </VStack>
-          ),
-      )}
-    </HStack>
-  );
+/** Two buttons of equal width side by side. They stack when a label needs more than its half. */
+export function ControlRow({ children }: ControlRowProps): ReactElement {
+  return <Container>{Children.map(children, (child) => child && <Cell>{child}</Cell>)}</Container>;
 }
+
+// Cell padding replaces a gap, which would not fit beside two cells of 50%.
+const Container = styled.View`
+  flex-flow: row wrap;
+  margin: -${spacing.xxs}px;
+`;
+
+const Cell = styled.View`
+  min-width: 50%;
+  flex-shrink: 1;
+  flex-grow: 1;
+  padding: ${spacing.xxs}px;
+`;

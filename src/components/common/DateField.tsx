@@ -7,8 +7,6 @@ import { DatePrompt } from './DatePrompt';
 import { IconButton } from './IconButton';
 import { SelectField } from './SelectField';
 
-export const MIN_DATE_FIELD_WIDTH = 156;
-
 interface DateFieldProps {
   label: string;
   value: string | null;

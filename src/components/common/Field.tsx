@@ -22,7 +22,11 @@ export function Field({ label, counter, error, children }: FieldProps): ReactEle
     <VStack $gap="xs">
       <HStack $justify="space-between" $gap="xs">
         <AppText variant="captionStrong">{label}</AppText>
-        <AppText variant="caption" color={error ? 'danger' : 'secondaryText'}>
+        <AppText
+          variant="caption"
+          color={error ? 'danger' : 'secondaryText'}
+          style={{ flexShrink: 0 }}
+        >
           {counter}
         </AppText>
       </HStack>

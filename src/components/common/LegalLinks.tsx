@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
@@ -13,12 +13,14 @@ const PAGES = ['terms', 'privacy'] as const;
 
 interface LegalLinksProps {
   note: string;
+  /** A control that shares the row of links. */
+  children?: ReactNode;
 }
 
-export function LegalLinks({ note }: LegalLinksProps): ReactElement {
+export function LegalLinks({ note, children }: LegalLinksProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <VStack $align="center">
+    <VStack>
       <AppText
         variant="caption"
         color="secondaryText"
@@ -27,12 +29,14 @@ export function LegalLinks({ note }: LegalLinksProps): ReactElement {
       >
         {note}
       </AppText>
-      <HStack>
+      <HStack $justify="center" $wrap>
+        {children}
         {PAGES.map((page) => (
           <Link key={page} role="link" onPress={() => openPublicPage(page)}>
             <AppText
-              variant="captionStrong"
-              color="primary"
+              variant="caption"
+              color="secondaryText"
+              style={{ textDecorationLine: 'underline' }}
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               {t(`common.legal.${page}`)}
@@ -47,5 +51,5 @@ export function LegalLinks({ note }: LegalLinksProps): ReactElement {
 const Link = styled(Touchable)`
   min-height: ${sizes.touchTarget}px;
   justify-content: center;
-  padding: 0 ${spacing.sm}px;
+  padding: 0 ${spacing.xs}px;
 `;

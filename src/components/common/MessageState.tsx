@@ -32,14 +32,14 @@ export function MessageState({
   return (
     <Container>
       {icon ? <IconTile icon={icon} tone={tone} size="screen" /> : illustration}
-      <VStack $gap="xs">
+      <Labels $gap="xs">
         <AppText variant="heading" role="heading" align="center">
           {title}
         </AppText>
         <AppText color="secondaryText" align="center">
           {message}
         </AppText>
-      </VStack>
+      </Labels>
       {action && <ActionButton {...action} />}
     </Container>
   );
@@ -51,6 +51,10 @@ const Container = styled.View`
   justify-content: center;
   gap: ${spacing.md}px;
   padding: ${spacing.lg}px;
+`;
+
+const Labels = styled(VStack)`
+  max-width: 320px;
 `;
 
 const ActionButton = styled(Button)`

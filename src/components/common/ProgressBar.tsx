@@ -4,6 +4,8 @@ import styled from 'styled-components/native';
 import type { ColorName } from '@/design/themes';
 import { radii, spacing } from '@/design/tokens';
 
+const BAR_HEIGHT = spacing.xs;
+
 interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
@@ -29,13 +31,16 @@ export function ProgressBar({
       aria-valuemax={100}
       aria-valuenow={percentage}
     >
-      <Bar $color={color} style={{ width: `${percentage}%` }} />
+      <Bar
+        $color={color}
+        style={{ width: `${percentage}%`, minWidth: progress > 0 ? BAR_HEIGHT : 0 }}
+      />
     </Bar>
   );
 }
 
 const Bar = styled.View<{ $color: ColorName }>`
-  height: ${spacing.xs}px;
+  height: ${BAR_HEIGHT}px;
   overflow: hidden;
   border-radius: ${radii.full}px;
   background-color: ${({ theme, $color }) => theme.colors[$color]};

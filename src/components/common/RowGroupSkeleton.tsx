@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { radii, sizes } from '@/design/tokens';
-
 import { RowGroup } from './RowGroup';
-import { Skeleton } from './Skeleton';
-import { HStack, VStack } from './stacks';
+import { RowSkeleton } from './RowSkeleton';
 
 interface RowGroupSkeletonProps {
   rowCount: number;
@@ -14,13 +11,7 @@ export function RowGroupSkeleton({ rowCount }: RowGroupSkeletonProps): ReactElem
   return (
     <RowGroup>
       {Array.from({ length: rowCount }, (_, index) => (
-        <HStack key={index} $gap="sm" $padding="sm">
-          <Skeleton width={sizes.iconTile} height={sizes.iconTile} borderRadius={radii.field} />
-          <VStack $fill $gap="xs">
-            <Skeleton width="45%" height={14} />
-            <Skeleton width="70%" height={10} />
-          </VStack>
-        </HStack>
+        <RowSkeleton key={index} />
       ))}
     </RowGroup>
   );

@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
 
 import { sizes, spacing } from '@/design/tokens';
 
+import { PinnedFooter } from './PinnedFooter';
 import { PullToRefresh } from './PullToRefresh';
 
 interface ScreenBodyProps {
@@ -39,22 +39,9 @@ export function ScreenBody({
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <Footer
-            $bottomInset={insets.bottom}
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          >
-            {footer}
-          </Footer>
+          <PinnedFooter onHeightChange={setFooterHeight}>{footer}</PinnedFooter>
         </KeyboardStickyView>
       ) : null}
     </>
   );
 }
-
-const Footer = styled.View<{ $bottomInset: number }>`
-  gap: ${spacing.xs}px;
-  padding: ${spacing.sm}px ${spacing.md}px ${({ $bottomInset }) => $bottomInset + spacing.sm}px;
-  border-top-width: 1px;
-  border-top-color: ${({ theme }) => theme.colors.divider};
-  background-color: ${({ theme }) => theme.colors.surface};
-`;

@@ -1,28 +1,25 @@
-import {
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-  type BottomSheetScrollViewMethods,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { useNavigation } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, type View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
 
 import { spacing } from '@/design/tokens';
 import { useBackButton } from '@/hooks/useBackButton';
 
 import { AppText } from './AppText';
 import { DiscardDialog } from './DiscardDialog';
+import { SheetBody } from './SheetBody';
 import { IsInSheetContext } from './sheetContext';
 import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './sheetParts';
-import { useScrollToFocusedInput } from './useScrollToFocusedInput';
+import { VStack } from './stacks';
 
 interface SheetProps {
   title: string;
   /** Replaces the visible title. */
   header?: ReactNode;
+  /** A form's main action, pinned above the keyboard and the home indicator. */
+  footer?: ReactNode;
   /** Asks before closing. */
   hasUnsavedChanges?: boolean;
   onClose: () => void;
@@ -33,6 +30,7 @@ interface SheetProps {
 export function Sheet({
   title,
   header,
+  footer,
   hasUnsavedChanges = false,
   onClose,
   children,
@@ -40,8 +38,6 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const modalRef = useRef<BottomSheetModal>(null);
-  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
-  const contentRef = useRef<View>(null);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const requestClose = hasUnsavedChanges ? () => setIsConfirmingClose(true) : onClose;
 
@@ -50,7 +46,6 @@ export function Sheet({
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
-  useScrollToFocusedInput(scrollRef, contentRef);
   useBackButton(requestClose);
 
   // iOS's back swipe would close the screen, and the sheet with it, without asking.
@@ -98,23 +93,16 @@ export function Sheet({
         handleComponent={SheetHandle}
         onDismiss={handleDismiss}
       >
-        <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
-          <Content
-            ref={contentRef}
-            role="dialog"
-            aria-label={title}
-            aria-modal
-            onAccessibilityEscape={requestClose}
-            $bottomInset={insets.bottom}
-          >
+        <VStack $fill role="dialog" aria-label={title} onAccessibilityEscape={requestClose}>
+          <SheetBody footer={footer}>
             {header ?? (
               <AppText variant="heading" role="heading">
                 {title}
               </AppText>
             )}
             <IsInSheetContext value>{children}</IsInSheetContext>
-          </Content>
-        </BottomSheetScrollView>
+          </SheetBody>
+        </VStack>
       </BottomSheetModal>
       {isConfirmingClose && (
         <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingClose(false)} />
@@ -122,8 +110,3 @@ export function Sheet({
     </>
   );
 }
-
-const Content = styled.View<{ $bottomInset: number }>`
-  gap: ${spacing.md}px;
-  padding: 0 ${spacing.md}px ${({ $bottomInset }) => $bottomInset + spacing.md}px;
-`;

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { PHOTO_CROP_POSITION } from '@/design/tokens';
 import { useMediaUrl } from '@/hooks/useMediaUrl';
 import type { PhotoImage } from '@/network/generated';
 
@@ -21,6 +22,7 @@ export function SignedImage({ image, variant }: SignedImageProps): ReactElement 
       source={{ uri: url }}
       placeholder={{ thumbhash: image.thumbhash ?? undefined }}
       placeholderContentFit="cover"
+      contentPosition={PHOTO_CROP_POSITION}
       // The default policy would write the photo to disk.
       cachePolicy="memory"
       recyclingKey={image.id}

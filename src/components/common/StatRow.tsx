@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 
-import { radii } from '@/design/tokens';
+import { COMPACT_FONT_SCALE, radii, spacing } from '@/design/tokens';
 
 import { AppText } from './AppText';
 import { Divider } from './Divider';
@@ -13,7 +13,7 @@ interface StatRowProps {
 
 export function StatRow({ stats }: StatRowProps): ReactElement {
   return (
-    <Container $padding="xs" $gap="xxs" $align="flex-start">
+    <Container $align="flex-start">
       {stats.map(({ label, value }, index) => (
         <Fragment key={label}>
           {index > 0 && <Divider />}
@@ -21,7 +21,12 @@ export function StatRow({ stats }: StatRowProps): ReactElement {
             <AppText variant="bodyStrong" align="center">
               {value}
             </AppText>
-            <AppText variant="small" color="secondaryText" align="center">
+            <AppText
+              variant="small"
+              color="secondaryText"
+              align="center"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {label}
             </AppText>
           </VStack>
@@ -32,6 +37,7 @@ export function StatRow({ stats }: StatRowProps): ReactElement {
 }
 
 const Container = styled(HStack)`
+  padding: ${spacing.xs}px 0;
   border-radius: ${radii.field}px;
   background-color: ${({ theme }) => theme.colors.background};
 `;

@@ -5,13 +5,14 @@ import styled from 'styled-components/native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { PaletteFill } from '@/components/common/PaletteFill';
-import { VStack } from '@/components/common/stacks';
+import { HStack, VStack } from '@/components/common/stacks';
 import { Touchable } from '@/components/common/Touchable';
 import { radii, spacing } from '@/design/tokens';
-import { joinDetails } from '@/domain/text';
 import type { Gallery } from '@/network/generated';
 
 import { GalleryThumbnail } from './GalleryThumbnail';
+
+export const GALLERY_THUMBNAIL_SIZE = 68;
 
 interface GalleryCardProps {
   gallery: Gallery;
@@ -24,17 +25,24 @@ export function GalleryCard({ gallery, onPress, onDragStart }: GalleryCardProps)
   return (
     <Container onPress={onPress} onLongPress={onDragStart} delayLongPress={250}>
       <PaletteFill palette={gallery.palette} />
-      <GalleryThumbnail gallery={gallery} size={68} />
+      <GalleryThumbnail gallery={gallery} size={GALLERY_THUMBNAIL_SIZE} />
       <VStack $fill>
         <AppText variant="subheading" color="onMedia">
           {gallery.name}
         </AppText>
         <AppText variant="caption" color="onMedia">
-          {joinDetails(
-            t('common.photoCount', { count: gallery.photoCount }),
-            t(`galleries.audiences.${gallery.audience}`),
-          )}
+          {t('common.photoCount', { count: gallery.photoCount })}
         </AppText>
+        <HStack $gap="xxs">
+          <Icon
+            name={gallery.audience === 'family' ? 'lock-closed' : 'people'}
+            size={13}
+            color="onMedia"
+          />
+          <AppText variant="caption" color="onMedia">
+            {t(`galleries.audiences.${gallery.audience}`)}
+          </AppText>
+        </HStack>
       </VStack>
       {onDragStart && <Icon name="reorder-three" size={26} color="onMedia" />}
     </Container>

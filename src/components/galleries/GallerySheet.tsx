@@ -69,7 +69,15 @@ export function GallerySheet({
 
   return (
     <>
-      <Sheet title={title} header={header} hasUnsavedChanges={formState.isDirty} onClose={onClose}>
+      <Sheet
+        title={title}
+        header={header}
+        footer={
+          <Button label={t('common.save')} isBusy={saveGallery.isPending} onPress={submitForm} />
+        }
+        hasUnsavedChanges={formState.isDirty}
+        onClose={onClose}
+      >
         <FormTextField
           control={control}
           name="name"
@@ -91,16 +99,16 @@ export function GallerySheet({
             onChange={palette.onChange}
           />
         )}
-        <VStack $gap="xxs">
-          <Button label={t('common.save')} isBusy={saveGallery.isPending} onPress={submitForm} />
-          {gallery && (
-            <Button
-              label={t('galleries.delete')}
-              variant="dangerText"
-              onPress={() => setIsConfirmingDeletion(true)}
-            />
-          )}
-        </VStack>
+
+        {gallery && (
+          <Button
+            label={t('galleries.delete')}
+            icon="trash-outline"
+            variant="dangerText"
+            shape="compact"
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        )}
       </Sheet>
       {gallery && isConfirmingDeletion && (
         <DeleteGalleryDialog

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
@@ -8,13 +7,14 @@ import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { VStack } from '@/components/common/stacks';
 import { PetCover } from '@/components/pets/PetCover';
+import { countCharacters } from '@/domain/text';
 import type { Pet, SeatLevel } from '@/network/generated';
 
-// On a shorter screen the cover would push the invite code out of view.
-const MIN_HEIGHT_FOR_COVER = 720;
+const MAX_SHORT_TITLE_LENGTH = 48;
 
 interface InviteCardProps {
-  pet: Pick<Pet, 'cover' | 'species'>;
+  /** The pet whose cover heads the card. */
+  pet?: Pick<Pet, 'cover' | 'species'>;
   level: SeatLevel;
   title: string;
   children: ReactNode;
@@ -22,19 +22,19 @@ interface InviteCardProps {
 
 export function InviteCard({ pet, level, title, children }: InviteCardProps): ReactElement {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const isTitleLong = countCharacters(title) > MAX_SHORT_TITLE_LENGTH;
   return (
     <Card>
-      {height >= MIN_HEIGHT_FOR_COVER && (
+      {pet && (
         <CoverFrame>
           <PetCover pet={pet} />
         </CoverFrame>
       )}
       <VStack $padding="md" $gap="xs" $align="center">
         <Badge label={t(`seats.levelSeat.${level}`)} />
-        <Title variant="heading" role="heading" align="center">
+        <AppText variant={isTitleLong ? 'subheading' : 'heading'} role="heading" align="center">
           {title}
-        </Title>
+        </AppText>
         {children}
       </VStack>
     </Card>
@@ -43,8 +43,4 @@ export function InviteCard({ pet, level, title, children }: InviteCardProps): Re
 
 const CoverFrame = styled.View`
   aspect-ratio: 1.85;
-`;
-
-const Title = styled(AppText)`
-  max-width: 240px;
 `;

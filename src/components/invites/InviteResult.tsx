@@ -14,6 +14,7 @@ import { lightTheme } from '@/design/themes';
 import { radii, spacing } from '@/design/tokens';
 import { formatInviteCode } from '@/domain/inviteCodes';
 import { useShareQrImage } from '@/hooks/invites';
+import { useLayoutTraits } from '@/hooks/useLayoutTraits';
 import { formatDate } from '@/i18n/formatters';
 import type { Pet, Seat } from '@/network/generated';
 import { usePlatformServices } from '@/platform/PlatformServices';
@@ -33,6 +34,7 @@ export function InviteResult({ pet, seat }: InviteResultProps): ReactElement {
   const { t } = useTranslation();
   const { shareSheet } = usePlatformServices();
   const shareQrImage = useShareQrImage();
+  const { isShort, hasLargeText } = useLayoutTraits();
   const qrCodeRef = useRef<Svg>(null);
   const code = formatInviteCode(seat.inviteCode);
 
@@ -70,7 +72,8 @@ export function InviteResult({ pet, seat }: InviteResultProps): ReactElement {
       }
     >
       <InviteCard
-        pet={pet}
+        // Otherwise the cover would push the invite code out of view.
+        pet={isShort || hasLargeText ? undefined : pet}
         level={seat.level}
         title={t('invites.result.heading', { name: seat.displayName, petName: pet.name })}
       >

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { VStack } from '@/components/common/stacks';
 import { COMPACT_FONT_SCALE, sizes } from '@/design/tokens';
+import { useLayoutTraits } from '@/hooks/useLayoutTraits';
 import { goBack } from '@/services/navigation';
 
 import { HeaderBar } from './HeaderBar';
 
-const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 const EXIT_ICONS = { back: 'chevron-back', close: 'close' } as const;
 
 interface StackHeaderProps {
@@ -26,7 +25,7 @@ export function StackHeader({
   onExit = goBack,
 }: StackHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_TITLE;
+  const { isNarrow, hasLargeText } = useLayoutTraits();
   return (
     <HeaderBar>
       <IconButton
@@ -37,7 +36,7 @@ export function StackHeader({
       />
       <VStack $fill>
         <AppText
-          variant={isNarrow ? 'subheading' : 'heading'}
+          variant={isNarrow || hasLargeText ? 'subheading' : 'heading'}
           role="heading"
           align="center"
           numberOfLines={2}

@@ -1,7 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled, { useTheme } from 'styled-components/native';
 
+import { sizes, spacing } from '@/design/tokens';
 import { useUnreadCountQuery } from '@/hooks/notifications';
 
 import { BarButton } from './BarButton';
@@ -15,24 +19,41 @@ const TABS = [
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const { data: unreadCount } = useUnreadCountQuery();
   const selectedName = state.routes[state.index]?.name;
   return (
-    <FloatingBar role="tablist">
-      {TABS.map(({ name, icon }) => {
-        const isSelected = name === selectedName;
-        return (
-          <BarButton
-            key={name}
-            icon={isSelected ? icon : `${icon}-outline`}
-            label={t(`common.tabs.${name}`)}
-            color={isSelected ? 'primary' : 'secondaryText'}
-            isSelected={isSelected}
-            badgeCount={name === 'inbox' ? unreadCount : 0}
-            onPress={() => navigation.navigate(name)}
-          />
-        );
-      })}
-    </FloatingBar>
+    <>
+      <BottomFade
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.7]}
+        style={{ height: insets.bottom + sizes.tabBar + spacing.xl }}
+      />
+      <FloatingBar role="tablist">
+        {TABS.map(({ name, icon }) => {
+          const isSelected = name === selectedName;
+          return (
+            <BarButton
+              key={name}
+              icon={isSelected ? icon : `${icon}-outline`}
+              label={t(`common.tabs.${name}`)}
+              color={isSelected ? 'primary' : 'secondaryText'}
+              isSelected={isSelected}
+              badgeCount={name === 'inbox' ? unreadCount : 0}
+              onPress={() => navigation.navigate(name)}
+            />
+          );
+        })}
+      </FloatingBar>
+    </>
   );
 }
+
+// Keeps the content that scrolls under the bar from competing with it.
+const BottomFade = styled(LinearGradient)`
+  position: absolute;
+  bottom: 0;
+  width: 100%;
+  pointer-events: none;
+`;

@@ -91,9 +91,9 @@ const Cover = styled.View`
 
 const Summary = styled.View`
   gap: ${spacing.sm}px;
-  padding: ${spacing.sm}px ${spacing.md}px;
+  padding: ${spacing.sm}px;
 `;
 
 const Actions = styled.View`
-  padding: 0 ${spacing.md}px ${spacing.md}px;
+  padding: 0 ${spacing.sm}px ${spacing.sm}px;
 `;

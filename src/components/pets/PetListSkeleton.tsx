@@ -10,7 +10,7 @@ export function PetListSkeleton(): ReactElement {
     <>
       <Card>
         <Skeleton aspectRatio={1.7} borderRadius={0} />
-        <VStack $gap="sm" $padding="md">
+        <VStack $gap="sm" $padding="sm">
           <Skeleton width="40%" height={22} />
           <Skeleton height={sizes.button} borderRadius={radii.field} />
           <Skeleton height={sizes.touchTarget} borderRadius={radii.button} />

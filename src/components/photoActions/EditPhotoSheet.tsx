@@ -4,8 +4,8 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { ControlRow } from '@/components/common/ControlRow';
-import { DateField, MIN_DATE_FIELD_WIDTH } from '@/components/common/DateField';
+import { DateField } from '@/components/common/DateField';
+import { FieldRow } from '@/components/common/FieldRow';
 import { FormTextField } from '@/components/common/FormTextField';
 import { Sheet } from '@/components/common/Sheet';
 import { GalleryField } from '@/components/galleries/GalleryField';
@@ -50,7 +50,14 @@ export function EditPhotoSheet({ pet, photo, onClose }: EditPhotoSheetProps): Re
   });
 
   return (
-    <Sheet title={t('viewer.editTitle')} hasUnsavedChanges={isDirty} onClose={onClose}>
+    <Sheet
+      title={t('viewer.editTitle')}
+      footer={
+        <Button label={t('common.save')} isBusy={updatePhoto.isPending} onPress={submitForm} />
+      }
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
+    >
       <FormTextField
         control={control}
         name="caption"
@@ -58,15 +65,14 @@ export function EditPhotoSheet({ pet, photo, onClose }: EditPhotoSheetProps): Re
         characterLimit={MAX_CAPTION_LENGTH}
         multiline
       />
-      <ControlRow minItemWidth={MIN_DATE_FIELD_WIDTH}>
+      <FieldRow>
         <DateField
           label={t('common.fields.date')}
           value={takenDate.value}
           onChange={takenDate.onChange}
         />
         <GalleryField pet={pet} galleryId={galleryId.value} onChange={galleryId.onChange} />
-      </ControlRow>
-      <Button label={t('common.save')} isBusy={updatePhoto.isPending} onPress={submitForm} />
+      </FieldRow>
     </Sheet>
   );
 }

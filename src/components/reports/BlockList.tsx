@@ -36,7 +36,7 @@ export function BlockList({ blocks, onSelect }: BlockListProps): ReactElement {
             leading={<Avatar name={block.displayName} />}
             title={block.displayName}
             subtitle={t('reports.blocked.since', { date: formatDate(block.createdAt, 'medium') })}
-            accessory={<Badge label={t('reports.unblock.confirm')} />}
+            badge={<Badge label={t('reports.unblock.confirm')} />}
             onPress={() => onSelect(block)}
           />
         ))}

@@ -29,7 +29,7 @@ export function ReportCard({ report }: ReportCardProps): ReactElement {
         icon={REASON_ICONS[reason]}
         title={t(`reports.reasons.${reason}`)}
         subtitle={joinDetails(albumName, formatDate(report.createdAt, 'medium'))}
-        accessory={<Badge label={t(`reports.statuses.${status}`)} tone={STATUS_TONES[status]} />}
+        badge={<Badge label={t(`reports.statuses.${status}`)} tone={STATUS_TONES[status]} />}
       />
       <VStack $gap="sm" $padding="md">
         {note !== null && (

@@ -63,6 +63,16 @@ export function ReportSheet({ photo, onClose }: ReportSheetProps): ReactElement 
   return (
     <Sheet
       title={t('reports.sheetTitle')}
+      footer={
+        <>
+          <ErrorNotice error={createReport.error} />
+          <Button
+            label={t('reports.submit')}
+            isBusy={createReport.isPending}
+            onPress={submitForm}
+          />
+        </>
+      }
       hasUnsavedChanges={formState.dirtyFields.note === true || createReport.isPending}
       onClose={onClose}
     >
@@ -75,12 +85,7 @@ export function ReportSheet({ photo, onClose }: ReportSheetProps): ReactElement 
         characterLimit={MAX_REPORT_NOTE_LENGTH}
         multiline
       />
-      {createReport.isError ? (
-        <ErrorNotice error={createReport.error} />
-      ) : (
-        <Notice icon="shield-checkmark" message={t('reports.privacyHint')} />
-      )}
-      <Button label={t('reports.submit')} isBusy={createReport.isPending} onPress={submitForm} />
+      <Notice icon="shield-checkmark" message={t('reports.privacyHint')} />
     </Sheet>
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
 
 import { Button } from '@/components/common/Button';
-import { HStack } from '@/components/common/stacks';
+import { ControlRow } from '@/components/common/ControlRow';
 import { useApprovePhotos } from '@/hooks/review';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Photo } from '@/network/generated';
@@ -23,15 +22,15 @@ export function DecisionButtons({
   const isOnline = useIsOnline();
   const approvePhotos = useApprovePhotos(photo.petId);
   return (
-    <HStack $gap="sm" $wrap>
-      <DecisionButton
+    <ControlRow>
+      <Button
         label={t('review.reject')}
         variant="outlined"
         shape="compact"
         isDisabled={!isOnline || approvePhotos.isPending}
         onPress={onReject}
       />
-      <DecisionButton
+      <Button
         label={t('review.approve')}
         icon="checkmark"
         shape="compact"
@@ -39,12 +38,6 @@ export function DecisionButtons({
         isBusy={approvePhotos.isPending}
         onPress={() => approvePhotos.mutate([photo.id])}
       />
-    </HStack>
+    </ControlRow>
   );
 }
-
-// Narrower than a ControlRow cell, so that both fit side by side on a 320 pt screen.
-const DecisionButton = styled(Button)`
-  flex-grow: 1;
-  min-width: 45%;
-`;

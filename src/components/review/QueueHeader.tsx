@@ -41,7 +41,6 @@ export function QueueHeader({
           />
           <Button
             label={t('review.approveAll')}
-            icon="checkmark-done"
             variant="tinted"
             shape="compact"
             isDisabled={!isOnline || !pet.capabilities.edit}

@@ -26,7 +26,11 @@ export function FilterSheet({ petId, filter, onChange, onClose }: FilterSheetPro
   const anyone = { id: undefined, displayName: t('album.search.anyone') };
 
   return (
-    <Sheet title={t('album.search.filters')} onClose={onClose}>
+    <Sheet
+      title={t('album.search.filters')}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+      onClose={onClose}
+    >
       <Field label={t('album.search.type')}>
         <HStack role="radiogroup" aria-label={t('album.search.type')} $gap="xs" $wrap>
           {MEDIA_TYPE_OPTIONS.map((mediaType) => (
@@ -55,7 +59,6 @@ export function FilterSheet({ petId, filter, onChange, onClose }: FilterSheetPro
           )}
         </QueryBoundary>
       </Field>
-      <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
 }

@@ -63,7 +63,7 @@ export function SeatDetailSheet({ pet, seat, usage, onClose }: SeatDetailSheetPr
             <PermissionSwitches seat={seat} canGrant={isWritable} />
           </>
         )}
-        <VStack $gap="xxs">
+        <VStack $gap="xs">
           <SeatMainAction seat={seat} isWritable={isWritable} onClose={onClose} />
           <ControlRow>
             {!hasEnded && (

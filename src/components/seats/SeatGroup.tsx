@@ -28,7 +28,7 @@ export function SeatGroup({ label, seats, onSelect }: SeatGroupProps): ReactElem
           subtitle={
             seat.status === 'active' ? describeSeatVisibility(seat) : describeSeatDate(seat)
           }
-          accessory={<SeatStateBadge seat={seat} />}
+          badge={<SeatStateBadge seat={seat} />}
           onPress={() => onSelect(seat.id)}
         />
       ))}

@@ -26,7 +26,14 @@ export function DisplayNameSheet({ displayName, onClose }: DisplayNameSheetProps
   const submitForm = handleSubmit((values) => updateAccount.mutate(values, { onSuccess: onClose }));
 
   return (
-    <Sheet title={t('settings.name.title')} hasUnsavedChanges={formState.isDirty} onClose={onClose}>
+    <Sheet
+      title={t('settings.name.title')}
+      footer={
+        <Button label={t('common.save')} isBusy={updateAccount.isPending} onPress={submitForm} />
+      }
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+    >
       <AppText color="secondaryText">{t('settings.name.message')}</AppText>
       <DisplayNameField
         control={control}
@@ -35,7 +42,6 @@ export function DisplayNameSheet({ displayName, onClose }: DisplayNameSheetProps
         onSubmitEditing={submitForm}
       />
       <ErrorNotice error={updateAccount.error} />
-      <Button label={t('common.save')} isBusy={updateAccount.isPending} onPress={submitForm} />
     </Sheet>
   );
 }

@@ -24,7 +24,7 @@ export function ExportRow(): ReactElement {
       icon="archive-outline"
       title={t('accountData.export.title')}
       subtitle={getSubtitle()}
-      accessory={
+      badge={
         exportJob?.status === 'ready' && (
           <Badge label={t('accountData.export.states.ready.badge')} tone="success" />
         )

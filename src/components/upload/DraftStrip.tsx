@@ -10,16 +10,16 @@ import { HStack } from '@/components/common/stacks';
 import { Touchable } from '@/components/common/Touchable';
 import { radii } from '@/design/tokens';
 import { joinDetails } from '@/domain/text';
+import { useLayoutTraits } from '@/hooks/useLayoutTraits';
 import type { PickSource } from '@/platform/MediaPicker';
 
 import { MediaPreview } from './MediaPreview';
 import { PICK_SOURCE_ICONS, PICK_SOURCES } from './pickSources';
 import type { UploadDraft } from './useUploadDrafts';
 
-const TILE_SIZE = 62;
+const TILE_SIZES = { narrow: 51, regular: 62 };
 /** The selection ring and its gap, which also space the tiles. */
 const RING_INSET = 4;
-const CELL_WIDTH = TILE_SIZE + 2 * RING_INSET;
 // The list takes only the width that it needs, so the add tiles follow it and stay in view.
 const LIST_STYLE = { flexGrow: 0 };
 
@@ -39,12 +39,15 @@ export function DraftStrip({
   onPick,
 }: DraftStripProps): ReactElement {
   const { t } = useTranslation();
+  const tileSize = TILE_SIZES[useLayoutTraits().isNarrow ? 'narrow' : 'regular'];
+  const tileStyle = { width: tileSize, height: tileSize };
+  const cellWidth = tileSize + 2 * RING_INSET;
   const listRef = useRef<FlatList<UploadDraft>>(null);
   const selectedIndex = drafts.findIndex(({ media }) => media.id === selectedId);
 
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: Math.max(selectedIndex - 1, 0) * CELL_WIDTH });
-  }, [selectedIndex]);
+    listRef.current?.scrollToOffset({ offset: Math.max(selectedIndex - 1, 0) * cellWidth });
+  }, [selectedIndex, cellWidth]);
 
   function renderDraft({ item, index }: ListRenderItemInfo<UploadDraft>): ReactElement {
     const { media, refusal, captionError } = item;
@@ -62,7 +65,7 @@ export function DraftStrip({
         hasHaptic
         onPress={() => onSelect(media.id)}
       >
-        <Tile>
+        <Tile style={tileStyle}>
           <MediaPreview media={media} isThumbnail />
           {errorText !== undefined && <Badge tone="danger" icon="alert-circle" />}
           {!errorText && media.mediaType === 'video' && <Badge tone="scrim" icon="play" />}
@@ -81,8 +84,8 @@ export function DraftStrip({
         renderItem={renderDraft}
         getItemLayout={(_drafts, index) => ({
           index,
-          length: CELL_WIDTH,
-          offset: index * CELL_WIDTH,
+          length: cellWidth,
+          offset: index * cellWidth,
         })}
         // Each tile reads an original file, so few are kept outside the viewport.
         windowSize={3}
@@ -96,6 +99,7 @@ export function DraftStrip({
             key={source}
             aria-label={t(`upload.sources.${source}`)}
             onPress={() => onPick(source)}
+            style={tileStyle}
           >
             <Icon name={PICK_SOURCE_ICONS[source]} size={22} />
           </AddTile>
@@ -116,8 +120,6 @@ const SelectionRing = styled(Touchable)<{ $isSelected: boolean }>`
 `;
 
 const Tile = styled.View`
-  width: ${TILE_SIZE}px;
-  height: ${TILE_SIZE}px;
   align-items: flex-end;
   padding: 2px;
   overflow: hidden;
@@ -125,8 +127,6 @@ const Tile = styled.View`
 `;
 
 const AddTile = styled(DashedCard)`
-  width: ${TILE_SIZE}px;
-  height: ${TILE_SIZE}px;
   align-items: center;
   justify-content: center;
   margin: ${RING_INSET}px;

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 
 import { Icon } from '@/components/common/Icon';
+import { PHOTO_CROP_POSITION } from '@/design/tokens';
 import { getPreviewUri, type ImportedMedia } from '@/domain/media/importedMedia';
 
 interface MediaPreviewProps {
@@ -19,6 +20,7 @@ export function MediaPreview({ media, isThumbnail = false }: MediaPreviewProps):
       {uri ? (
         <Image
           source={{ uri }}
+          contentPosition={PHOTO_CROP_POSITION}
           cachePolicy="none"
           // Otherwise iOS decodes each of a hundred thumbnails at full resolution first.
           enforceEarlyResizing={isThumbnail}

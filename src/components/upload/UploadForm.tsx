@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ControlRow } from '@/components/common/ControlRow';
-import { DateField, MIN_DATE_FIELD_WIDTH } from '@/components/common/DateField';
+import { DateField } from '@/components/common/DateField';
+import { FieldRow } from '@/components/common/FieldRow';
 import { Notice } from '@/components/common/Notice';
 import { ScreenBody } from '@/components/common/ScreenBody';
 import { TextField } from '@/components/common/TextField';
@@ -105,14 +105,14 @@ export function UploadForm({ pet, initialGalleryId }: UploadFormProps): ReactEle
         returnKeyType="done"
         onChangeText={(caption) => editDraft(draft.media.id, { caption })}
       />
-      <ControlRow minItemWidth={MIN_DATE_FIELD_WIDTH}>
+      <FieldRow>
         <DateField
           label={t('common.fields.date')}
           value={draft.media.takenDate}
           onChange={(takenDate) => editDraft(draft.media.id, { takenDate })}
         />
         <GalleryField pet={pet} galleryId={galleryId} onChange={setGalleryId} />
-      </ControlRow>
+      </FieldRow>
       <AudienceNotice pet={pet} galleryId={galleryId} />
       {!isOnline && <Notice icon="cloud-offline" tone="warning" message={t('upload.offline')} />}
       {discardDialog}

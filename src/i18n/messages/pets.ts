@@ -12,7 +12,7 @@ export const pets = defineMessages({
     emptyMessage: 'Give your cat or dog an album, then choose who gets to see it.',
     emptyAction: 'Add a pet',
     shared: 'Shared with you',
-    demos: 'Take a look around',
+    demos: 'Look around',
     hideDemos: 'Hide demos',
     ownedBy: { cat: '{{name}}’s cat', dog: '{{name}}’s dog' },
     sampleAlbum: 'Sample album',

@@ -2,20 +2,23 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '@/components/common/Card';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
+import { RowSkeleton } from '@/components/common/RowSkeleton';
 import { Screen } from '@/components/common/Screen';
-import { Skeleton } from '@/components/common/Skeleton';
 import { VStack } from '@/components/common/stacks';
+import { GALLERY_THUMBNAIL_SIZE } from '@/components/galleries/GalleryCard';
 import { GalleryManager } from '@/components/galleries/GalleryManager';
 import { StackHeader } from '@/components/navigation/StackHeader';
-import { radii } from '@/design/tokens';
 import { useGalleryListQuery } from '@/hooks/galleries';
 import { usePetQuery } from '@/hooks/pets';
 
 const skeleton = (
   <VStack $gap="sm" $padding="md">
     {[0, 1, 2].map((index) => (
-      <Skeleton key={index} height={92} borderRadius={radii.card} />
+      <Card key={index}>
+        <RowSkeleton tileSize={GALLERY_THUMBNAIL_SIZE} />
+      </Card>
     ))}
   </VStack>
 );
