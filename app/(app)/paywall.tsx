@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { PaywallActions } from '@/components/billing/PaywallActions';
@@ -11,19 +10,20 @@ import { Card } from '@/components/common/Card';
 import { QueryBoundary } from '@/components/common/QueryBoundary';
 import { Screen } from '@/components/common/Screen';
 import { ScreenBody } from '@/components/common/ScreenBody';
-import { COMPACT_FONT_SCALE, spacing } from '@/design/tokens';
+import { spacing } from '@/design/tokens';
 import { useAccountQuery } from '@/hooks/account';
 import { usePetListQuery } from '@/hooks/pets';
 import { usePlanTableQuery } from '@/hooks/plans';
+import { useLayoutTraits } from '@/hooks/useLayoutTraits';
 
 export default function PaywallScreen(): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { hasLargeText } = useLayoutTraits();
   const plansQuery = usePlanTableQuery();
   const { data: account } = useAccountQuery();
   const { data: pets } = usePetListQuery();
 
   // With large text, pinned actions would leave no room for the comparison.
-  const areActionsPinned = fontScale <= COMPACT_FONT_SCALE;
+  const areActionsPinned = !hasLargeText;
   const actions = !plansQuery.isLoadingError && <PaywallActions account={account} />;
 
   return (
@@ -46,5 +46,6 @@ export default function PaywallScreen(): ReactElement {
 }
 
 const ComparisonCard = styled(Card)`
-  padding: ${spacing.md}px ${spacing.md}px ${spacing.xs}px;
+  flex-grow: 1;
+  padding: ${spacing.xs}px ${spacing.xs}px ${spacing.xs}px ${spacing.md}px;
 `;

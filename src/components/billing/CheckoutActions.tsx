@@ -48,38 +48,31 @@ export function CheckoutActions({ checkout }: CheckoutActionsProps): ReactElemen
 
   const price = product && formatPrice(product);
   return (
-    <VStack>
-      <VStack $gap="xs">
-        <CheckoutNotice checkout={checkout} />
-        {isLoadingError && checkout.isIdle && (
-          <Notice
-            icon="storefront"
-            tone="warning"
-            message={t('billing.paywall.storeUnavailable')}
-          />
-        )}
-        {isLoadingError ? (
-          <Button label={t('common.retry')} onPress={reloadProduct} />
-        ) : (
-          <Button
-            label={
-              price ? t('billing.paywall.purchaseAt', { price }) : t('billing.paywall.purchase')
-            }
-            isBusy={isLoading || pendingAction === 'purchase'}
-            isDisabled={!isOnline || pendingAction === 'restore'}
-            onPress={startPurchase}
-          />
-        )}
-      </VStack>
-      <Button
-        label={t('billing.paywall.restore')}
-        variant="text"
-        shape="compact"
-        isBusy={pendingAction === 'restore'}
-        isDisabled={!isOnline || pendingAction === 'purchase'}
-        onPress={() => checkout.mutate({ action: 'restore' }, { onSuccess: finishCheckout })}
-      />
-      <LegalLinks note={t('billing.paywall.renewalTerms')} />
+    <VStack $gap="xs">
+      <CheckoutNotice checkout={checkout} />
+      {isLoadingError && checkout.isIdle && (
+        <Notice icon="storefront" tone="warning" message={t('billing.paywall.storeUnavailable')} />
+      )}
+      {isLoadingError ? (
+        <Button label={t('common.retry')} onPress={reloadProduct} />
+      ) : (
+        <Button
+          label={price ? t('billing.paywall.purchaseAt', { price }) : t('billing.paywall.purchase')}
+          isBusy={isLoading || pendingAction === 'purchase'}
+          isDisabled={!isOnline || pendingAction === 'restore'}
+          onPress={startPurchase}
+        />
+      )}
+      <LegalLinks note={t('billing.paywall.renewalTerms')}>
+        <Button
+          label={t('billing.paywall.restore')}
+          variant="text"
+          shape="compact"
+          isBusy={pendingAction === 'restore'}
+          isDisabled={!isOnline || pendingAction === 'purchase'}
+          onPress={() => checkout.mutate({ action: 'restore' }, { onSuccess: finishCheckout })}
+        />
+      </LegalLinks>
     </VStack>
   );
 }

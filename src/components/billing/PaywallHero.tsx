@@ -1,17 +1,20 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
 import { VStack } from '@/components/common/stacks';
 import { PetCover } from '@/components/pets/PetCover';
 import { paletteGradients } from '@/design/palettes';
-import { COMPACT_FONT_SCALE, radii, spacing } from '@/design/tokens';
+import { radii, spacing } from '@/design/tokens';
+import { countCharacters } from '@/domain/text';
+import { useLayoutTraits } from '@/hooks/useLayoutTraits';
 import type { Pet } from '@/network/generated';
 
-const PORTRAIT_TO_WINDOW_HEIGHT_RATIO = 0.12;
+const PORTRAIT_SIZES = { compact: 64, regular: 128 };
+const MAX_LARGE_TITLE_LENGTH = 32;
 
 interface PaywallHeroProps {
   /** The user's first own pet, if they have one. */
@@ -22,27 +25,28 @@ interface PaywallHeroProps {
 /** Fills the top of a `ScreenBody` from edge to edge. The next child overlaps its lower edge. */
 export function PaywallHero({ pet, isMember }: PaywallHeroProps): ReactElement {
   const { t } = useTranslation();
-  const { height: windowHeight } = useWindowDimensions();
+  const { isNarrow, isShort } = useLayoutTraits();
   const offerTitle = pet
     ? t('billing.paywall.title', { name: pet.name })
     : t('billing.paywall.titleWithoutPet');
+  const title = isMember ? t('billing.paywall.memberTitle') : offerTitle;
+  const isTitleSmall = isNarrow || countCharacters(title) > MAX_LARGE_TITLE_LENGTH;
+
   return (
-    <Container $gap="sm" $align="center">
+    <Container $gap="xs" $align="center">
       <OverscrollFill />
       <LinearGradient colors={paletteGradients.teal} style={StyleSheet.absoluteFill} />
-      <Portrait style={{ width: Math.round(windowHeight * PORTRAIT_TO_WINDOW_HEIGHT_RATIO) }}>
+      <Portrait style={{ width: PORTRAIT_SIZES[isShort ? 'compact' : 'regular'] }}>
         <PetCover pet={pet ?? { species: 'cat', cover: null }} />
       </Portrait>
       <Titles $gap="xxs">
         <AppText
-          variant="title"
+          variant={isTitleSmall ? 'heading' : 'title'}
           color="onMedia"
           role="heading"
           align="center"
-          numberOfLines={3}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
-          {isMember ? t('billing.paywall.memberTitle') : offerTitle}
+          {title}
         </AppText>
         <AppText color="onMedia" align="center">
           {isMember ? t('billing.paywall.memberSubtitle') : t('billing.paywall.subtitle')}
@@ -54,7 +58,7 @@ export function PaywallHero({ pet, isMember }: PaywallHeroProps): ReactElement {
 
 const Container = styled(VStack)`
   margin: -${spacing.md}px -${spacing.md}px -${spacing.md + spacing.lg}px;
-  padding: ${spacing.lg}px ${spacing.md}px ${spacing.xxl}px;
+  padding: ${spacing.md}px ${spacing.md}px ${spacing.md + spacing.lg}px;
   background-color: ${({ theme }) => theme.colors.brand};
 `;
 

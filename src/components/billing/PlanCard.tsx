@@ -13,6 +13,7 @@ import { RowGroup } from '@/components/common/RowGroup';
 import { HStack, VStack } from '@/components/common/stacks';
 import { radii, spacing } from '@/design/tokens';
 import { useKeepGroupsQuery } from '@/hooks/plans';
+import { useLayoutTraits } from '@/hooks/useLayoutTraits';
 import { formatBytes } from '@/i18n/formatters';
 import type { Account } from '@/network/generated';
 
@@ -28,26 +29,31 @@ export function PlanCard({ account }: PlanCardProps): ReactElement {
   const { plan, storageUsedBytes, limits } = account;
   const excessBytes = storageUsedBytes - limits.storageBytes;
   const limit = formatBytes(limits.storageBytes);
+  const { isNarrow, hasLargeText } = useLayoutTraits();
+  const isStacked = isNarrow || hasLargeText;
+  const planButton = (
+    <PlanButton
+      label={plan === 'free' ? t('common.upgrade') : t('billing.card.manage')}
+      variant="highlight"
+      shape="pill"
+      onPress={() => router.push('/paywall')}
+    />
+  );
 
   return (
     <VStack $gap="sm">
       <Container $gap="sm" $padding="md">
         <PaletteFill palette="teal" />
-        <HStack $gap="sm" $justify="space-between" $wrap>
-          <Summary>
+        <HStack $gap="sm">
+          <VStack $fill>
             <AppText variant="heading" color="onMedia" role="heading">
               {t(`billing.card.title.${plan}`)}
             </AppText>
             <AppText variant="caption" color="onMedia">
               {t('billing.card.usage', { used: formatBytes(storageUsedBytes), limit })}
             </AppText>
-          </Summary>
-          <PlanButton
-            label={plan === 'free' ? t('common.upgrade') : t('billing.card.manage')}
-            variant="highlight"
-            shape="pill"
-            onPress={() => router.push('/paywall')}
-          />
+          </VStack>
+          {!isStacked && planButton}
         </HStack>
         <ProgressBar
           label={t('billing.card.usageLabel')}
@@ -55,6 +61,7 @@ export function PlanCard({ account }: PlanCardProps): ReactElement {
           color="highlight"
           trackColor="mediaControl"
         />
+        {isStacked && planButton}
       </Container>
       {excessBytes > 0 && (
         <Notice
@@ -82,10 +89,6 @@ const Container = styled(VStack)`
   overflow: hidden;
   border-radius: ${radii.card}px;
   background-color: ${({ theme }) => theme.colors.brand};
-`;
-
-const Summary = styled.View`
-  flex-shrink: 1;
 `;
 
 const PlanButton = styled(Button)`

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 
 import { VStack } from '@/components/common/stacks';
 import { COMPACT_FONT_SCALE } from '@/design/tokens';
@@ -9,15 +9,16 @@ const COLUMN_WIDTHS: Record<Plan, number> = { free: 64, member: 76 };
 
 interface PlanColumnProps {
   plan: Plan;
-  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
 }
 
 /** One plan's cell in a row of the comparison. */
-export function PlanColumn({ plan, children }: PlanColumnProps): ReactElement {
+export function PlanColumn({ plan, style, children }: PlanColumnProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const width = COLUMN_WIDTHS[plan] * Math.min(fontScale, COMPACT_FONT_SCALE);
   return (
-    <VStack $align="center" style={{ width }}>
+    <VStack $align="center" style={[{ width }, style]}>
       {children}
     </VStack>
   );

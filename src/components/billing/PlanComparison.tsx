@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
-import { Badge } from '@/components/common/Badge';
-import { HStack } from '@/components/common/stacks';
-import { COMPACT_FONT_SCALE, spacing } from '@/design/tokens';
+import { HStack, VStack } from '@/components/common/stacks';
+import { COMPACT_FONT_SCALE, radii, spacing } from '@/design/tokens';
+import { useLayoutTraits } from '@/hooks/useLayoutTraits';
 import { formatBytes, formatNumber } from '@/i18n/formatters';
 import type { PlanLimits, PlanTable } from '@/network/generated';
 
@@ -28,8 +28,11 @@ interface PlanComparisonProps {
 
 export function PlanComparison({ plans }: PlanComparisonProps): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayoutTraits();
   return (
-    <>
+    <VStack $grow>
+      {/* With large text the labels span all columns. */}
+      {!hasLargeText && <MemberHighlight plan="member" />}
       <Header $justify="flex-end" aria-hidden>
         <PlanColumn plan="free">
           <AppText
@@ -41,7 +44,13 @@ export function PlanComparison({ plans }: PlanComparisonProps): ReactElement {
           </AppText>
         </PlanColumn>
         <PlanColumn plan="member">
-          <Badge label={t('billing.plans.member')} />
+          <AppText
+            variant="captionStrong"
+            color="primary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {t('billing.plans.member')}
+          </AppText>
         </PlanColumn>
       </Header>
       {FEATURES.map(({ name, getValue }) => (
@@ -51,10 +60,19 @@ export function PlanComparison({ plans }: PlanComparisonProps): ReactElement {
           values={{ free: getValue(plans.free), member: getValue(plans.member) }}
         />
       ))}
-    </>
+    </VStack>
   );
 }
 
 const Header = styled(HStack)`
-  padding-bottom: ${spacing.xs}px;
+  padding: ${spacing.xs}px 0;
+`;
+
+const MemberHighlight = styled(PlanColumn)`
+  position: absolute;
+  top: 0;
+  right: 0;
+  bottom: 0;
+  border-radius: ${radii.field}px;
+  background-color: ${({ theme }) => theme.colors.primaryTint};
 `;

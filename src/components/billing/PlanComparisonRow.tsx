@@ -50,7 +50,9 @@ export function PlanComparisonRow({ label, values }: PlanComparisonRowProps): Re
 }
 
 const Container = styled(HStack)`
-  padding: 9px 0;
+  flex-grow: 1;
+  align-content: center;
+  padding: 7px 0;
   border-top-width: 1px;
   border-top-color: ${({ theme }) => theme.colors.divider};
 `;

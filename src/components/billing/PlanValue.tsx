@@ -21,7 +21,7 @@ export function PlanValue({ plan, value }: PlanValueProps): ReactElement {
   return (
     <AppText
       variant={plan === 'member' ? 'bodyStrong' : 'body'}
-      color={plan === 'member' ? 'text' : 'secondaryText'}
+      color={plan === 'member' ? 'primary' : 'secondaryText'}
       maxFontSizeMultiplier={COMPACT_FONT_SCALE}
     >
       {value}

@@ -162,7 +162,7 @@ export const billing = defineMessages({
       purchase: 'Comprar',
       purchaseAt: 'Comprar · {{price}}',
       restore: 'Restaurar',
-      renewalTerms: 'Se renueva automáticamente hasta que canceles.',
+      renewalTerms: 'Renovación automática hasta que canceles.',
       storeUnavailable:
         'La tienda no está disponible ahora. Comprueba que has iniciado sesión en ella y que las compras están permitidas.',
       manage: 'Gestionar suscripción',
