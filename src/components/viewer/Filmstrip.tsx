@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import styled from 'styled-components/native';
 
 import { PhotoThumbnail } from '@/components/common/PhotoThumbnail';
 import { HStack } from '@/components/common/stacks';
 import { Touchable } from '@/components/common/Touchable';
 import { radii, sizes } from '@/design/tokens';
+import { useLayoutTraits } from '@/hooks/useLayoutTraits';
 import { describePhoto } from '@/i18n/describePhoto';
 import type { Photo } from '@/network/generated';
 
 const WIDE_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
 const NARROW_OFFSETS = [-2, -1, 0, 1, 2];
-const MIN_WIDE_WIDTH = 360;
 
 interface FilmstripProps {
   photos: Photo[];
@@ -21,7 +21,7 @@ interface FilmstripProps {
 
 /** The neighbours of the current photo: the alternative to swiping. */
 export function Filmstrip({ photos, currentIndex, onSelect }: FilmstripProps): ReactElement {
-  const offsets = useWindowDimensions().width >= MIN_WIDE_WIDTH ? WIDE_OFFSETS : NARROW_OFFSETS;
+  const offsets = useLayoutTraits().isNarrow ? NARROW_OFFSETS : WIDE_OFFSETS;
   return (
     <HStack $justify="center">
       {offsets.map((offset) => {

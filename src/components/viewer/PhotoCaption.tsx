@@ -23,9 +23,6 @@ export function PhotoCaption({ photo, clip }: PhotoCaptionProps): ReactElement {
   return (
     <HStack $gap="sm">
       <VStack $fill $gap="xxs" $align="flex-start">
-        {photo.status === 'pending' && (
-          <Badge tone="warning" icon="time" label={t('viewer.pending')} />
-        )}
         {clip.status === 'failed' && (
           <Badge tone="danger" icon="alert-circle" label={t('viewer.playbackFailed')} />
         )}
@@ -34,14 +31,19 @@ export function PhotoCaption({ photo, clip }: PhotoCaptionProps): ReactElement {
             {photo.caption}
           </AppText>
         )}
-        <AppText
-          variant="caption"
-          color="onMediaSecondary"
-          numberOfLines={2}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        >
-          {joinDetails(gallery?.name, t('viewer.addedBy', { name: photo.uploaderName }))}
-        </AppText>
+        <HStack $gap="xs" $wrap style={{ alignSelf: 'stretch' }}>
+          {photo.status === 'pending' && (
+            <Badge tone="warning" icon="time" label={t('viewer.pending')} />
+          )}
+          <AppText
+            variant="caption"
+            color="onMediaSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {joinDetails(gallery?.name, t('viewer.addedBy', { name: photo.uploaderName }))}
+          </AppText>
+        </HStack>
       </VStack>
       {photo.mediaType === 'live' && (
         <IconButton

@@ -8,7 +8,7 @@ import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { HStack } from '@/components/common/stacks';
-import { sizes } from '@/design/tokens';
+import { COMPACT_FONT_SCALE, sizes } from '@/design/tokens';
 import { formatDuration } from '@/i18n/formatters';
 
 import type { ClipPlayer } from './useClipPlayer';
@@ -66,7 +66,12 @@ export function VideoControls({ clip }: VideoControlsProps): ReactElement {
           trackColor="mediaControl"
         />
       </Slider>
-      <AppText variant="smallStrong" color="onMedia" style={{ fontVariant: ['tabular-nums'] }}>
+      <AppText
+        variant="smallStrong"
+        color="onMedia"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={{ fontVariant: ['tabular-nums'] }}
+      >
         {[position, duration].map((seconds) => formatDuration(seconds * 1000)).join(' / ')}
       </AppText>
     </HStack>

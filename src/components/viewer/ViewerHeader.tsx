@@ -40,7 +40,9 @@ export function ViewerHeader({ pet, photo }: ViewerHeaderProps): ReactElement {
               variant="caption"
               color="onMediaSecondary"
               align="center"
-              numberOfLines={2}
+              numberOfLines={1}
+              // A long name is shortened, and the age after it stays whole.
+              ellipsizeMode="middle"
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               {t('viewer.age', { name: pet.name, age })}

@@ -11,6 +11,7 @@ import { spacing } from '@/design/tokens';
 import type { Pet, Photo } from '@/network/generated';
 import { goBack } from '@/services/navigation';
 
+import { ControlScrim } from './ControlScrim';
 import { Filmstrip } from './Filmstrip';
 import { PhotoCaption } from './PhotoCaption';
 import { PhotoPager } from './PhotoPager';
@@ -25,14 +26,8 @@ const CONTROLS_FADE_DISTANCE = 80;
 
 const layers = StyleSheet.create({
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: fixedColors.mediaBackground },
-  top: { position: 'absolute', left: 0, right: 0, top: 0, backgroundColor: fixedColors.mediaScrim },
-  bottom: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    backgroundColor: fixedColors.mediaScrim,
-  },
+  top: { position: 'absolute', left: 0, right: 0, top: 0 },
+  bottom: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });
 
 interface ViewerLayoutProps {
@@ -76,9 +71,11 @@ export function ViewerLayout({
       {areControlsVisible && (
         <>
           <Animated.View style={[layers.top, controlsFade]}>
+            <ControlScrim edge="top" />
             <ViewerHeader pet={pet} photo={photo} />
           </Animated.View>
           <Animated.View style={[layers.bottom, controlsFade]}>
+            <ControlScrim edge="bottom" />
             <BottomControls $bottomInset={insets.bottom}>
               <PhotoCaption photo={photo} clip={clip} />
               {photo.mediaType === 'video' && <VideoControls key={photo.id} clip={clip} />}
@@ -100,5 +97,5 @@ export function ViewerLayout({
 
 const BottomControls = styled.View<{ $bottomInset: number }>`
   gap: ${spacing.xs}px;
-  padding: ${spacing.sm}px ${spacing.md}px ${({ $bottomInset }) => $bottomInset + spacing.xs}px;
+  padding: 0 ${spacing.md}px ${({ $bottomInset }) => $bottomInset + spacing.xs}px;
 `;
