@@ -27,7 +27,7 @@ interface AlbumCoverProps {
 export function AlbumCover({ pet, height, palette }: AlbumCoverProps): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const { lightScrim, mediaScrim, transparent } = fixedColors;
+  const { lightScrim, scrim, mediaScrim, transparent } = fixedColors;
   const bottomColor = palette ? paletteGradients[palette][0] : mediaScrim;
   const birthDetails = joinDetails(
     pet.breed,
@@ -44,7 +44,7 @@ export function AlbumCover({ pet, height, palette }: AlbumCoverProps): ReactElem
     <Container style={{ height }}>
       <PetCover pet={pet} />
       <TopScrim colors={[lightScrim, transparent]} />
-      <Caption colors={[transparent, lightScrim, bottomColor]} locations={[0, 0.4, 1]}>
+      <Caption colors={[transparent, scrim, bottomColor]} locations={[0, 0.55, 1]}>
         {pet.role !== 'owner' && <Badge tone="surface" label={t(`common.roles.${pet.role}`)} />}
         <AppText
           variant={countCharacters(pet.name) > MAX_DISPLAY_NAME_LENGTH ? 'heading' : 'display'}

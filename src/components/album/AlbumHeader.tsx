@@ -11,7 +11,7 @@ import { LightStatusBar } from '@/components/common/LightStatusBar';
 import { HeaderAction } from '@/components/navigation/HeaderAction';
 import { HeaderBar } from '@/components/navigation/HeaderBar';
 import { HolderMenuSheet } from '@/components/seats/HolderMenuSheet';
-import { COMPACT_FONT_SCALE } from '@/design/tokens';
+import { COMPACT_FONT_SCALE, spacing } from '@/design/tokens';
 import type { Pet } from '@/network/generated';
 import { goBack } from '@/services/navigation';
 
@@ -47,7 +47,7 @@ export function AlbumHeader({
           variant={isCollapsed ? 'primary' : 'outlined'}
           onPress={goBack}
         />
-        <Animated.View style={[{ flex: 1 }, fadeStyle]}>
+        <Animated.View style={[{ flex: 1, marginLeft: spacing.xxs }, fadeStyle]}>
           {isCollapsed && (
             <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {pet.name}

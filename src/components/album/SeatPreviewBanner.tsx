@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { HStack, VStack } from '@/components/common/stacks';
+import { COMPACT_FONT_SCALE } from '@/design/tokens';
 import { useSeatListQuery } from '@/hooks/seats';
 import { goBack } from '@/services/navigation';
 
@@ -20,10 +21,15 @@ export function SeatPreviewBanner({ petId, seatId }: SeatPreviewBannerProps): Re
     <HStack $gap="sm">
       <Icon name="eye" size={24} />
       <VStack $fill>
-        <AppText variant="bodyStrong" color="primary" numberOfLines={2}>
+        <AppText
+          variant="bodyStrong"
+          color="primary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {t('album.preview.title', { name: seat?.displayName ?? '…' })}
         </AppText>
-        <AppText variant="caption" color="primary">
+        <AppText variant="caption" color="primary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {t('album.preview.message')}
         </AppText>
       </VStack>

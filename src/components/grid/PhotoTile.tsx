@@ -13,6 +13,7 @@ import type { Photo } from '@/network/generated';
 import { showToast } from '@/services/toasts';
 import { MAX_SELECTION_SIZE, type SelectionStore } from '@/stores/selectionStore';
 
+import { SelectionMark } from './SelectionMark';
 import { TileMarks } from './TileMarks';
 
 // The 400 px thumbnail is sharp up to this width in points.
@@ -63,6 +64,7 @@ export function PhotoTile({
         photo={photo}
         hasPendingMark={photo.status === 'pending'}
         isSelected={isSelected}
+        selectionMark={<SelectionMark selection={selection} isSelected={isSelected} />}
         isOffline={isOffline}
       />
     </Container>

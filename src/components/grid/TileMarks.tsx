@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
@@ -12,6 +12,7 @@ interface TileMarksProps {
   photo: Photo;
   hasPendingMark?: boolean;
   isSelected?: boolean;
+  selectionMark?: ReactNode;
   isOffline: boolean;
 }
 
@@ -19,18 +20,19 @@ export function TileMarks({
   photo,
   hasPendingMark = false,
   isSelected = false,
+  selectionMark,
   isOffline,
 }: TileMarksProps): ReactElement {
   const { t } = useTranslation();
   const duration = photo.durationMs === null ? undefined : formatDuration(photo.durationMs);
   return (
     <Overlay $isDimmed={isSelected} style={StyleSheet.absoluteFill}>
-      <HStack $gap="xxs" $justify="flex-end">
+      <HStack $gap="xxs" $justify="flex-end" $wrap>
         {photo.mediaType === 'video' && <Badge tone="scrim" icon="play" label={duration} />}
         {photo.mediaType === 'live' && (
           <Badge tone="scrim" icon="radio-button-on" label={t('album.marks.live')} />
         )}
-        {isSelected && <Badge tone="highlight" icon="checkmark-sharp" />}
+        {selectionMark}
       </HStack>
       <HStack $gap="xxs" $wrap>
         {hasPendingMark && <Badge tone="warning" icon="time" label={t('album.marks.pending')} />}

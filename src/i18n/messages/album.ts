@@ -21,7 +21,7 @@ export const album = defineMessages({
     mediaTypes: { jpg: 'Photo', live: 'Live photo', video: 'Video' },
     marks: { live: 'Live', pending: 'Waiting', offline: 'Offline', selected: 'Selected' },
     jump: { title: 'Jump to a month', latest: 'Latest' },
-    preview: { title: 'Viewing as {{name}}', message: 'This is exactly what they see' },
+    preview: { title: 'Viewing as {{name}}', message: 'Exactly what they see' },
     memory: {
       birthday_one: '{{name}} is {{count}} today',
       birthday_other: '{{name}} is {{count}} today',
@@ -82,7 +82,7 @@ export const album = defineMessages({
       selected: 'Seleccionada',
     },
     jump: { title: 'Ir a un mes', latest: 'Recientes' },
-    preview: { title: 'Vista de {{name}}', message: 'Esto es exactamente lo que ve' },
+    preview: { title: 'Vista de {{name}}', message: 'Exactamente lo que ve' },
     memory: {
       birthday_one: '{{name}} cumple hoy {{count}} año',
       birthday_other: '{{name}} cumple hoy {{count}} años',
