@@ -180,6 +180,18 @@ describe('Seat Detail permissions', () => {
     expect(getSwitch('Download')).toBeDisabled();
   });
 
+  it('lets a suspended owner revoke a seat but not change it or block its holder', async () => {
+    mockSeats([createActiveSeat()], {
+      pet: { ...createReadOnlyPet(), readOnlyReason: 'suspended' },
+    });
+
+    await openSeatDetail();
+
+    expect(screen.getByRole('button', { name: 'Revoke seat' })).toBeEnabled();
+    expect(screen.queryByRole('switch')).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Block Priya' })).toBeNull();
+  });
+
   it('says offline that a change needs a connection', async () => {
     mockSeats([createActiveSeat()]);
     await openSeatDetail();

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReadOnlyNotice } from '@/components/billing/ReadOnlyNotice';
 import { Button } from '@/components/common/Button';
 import { ControlRow } from '@/components/common/ControlRow';
 import { Notice } from '@/components/common/Notice';
@@ -34,6 +35,8 @@ export function SeatDetailSheet({ pet, seat, usage, onClose }: SeatDetailSheetPr
   const [openDialog, setOpenDialog] = useState<'revoke' | 'block' | null>(null);
   const hasEnded = hasSeatEnded(seat);
   const isWritable = pet.capabilities.edit && !seat.isReadOnly;
+  // A suspended owner can revoke a seat, but not change it or block its holder.
+  const isSuspended = pet.readOnlyReason === 'suspended';
 
   return (
     <>
@@ -49,7 +52,8 @@ export function SeatDetailSheet({ pet, seat, usage, onClose }: SeatDetailSheetPr
         onClose={onClose}
       >
         {!isOnline && <Notice icon="cloud-offline" tone="warning" message={t('seats.offline')} />}
-        {!hasEnded && (
+        {isSuspended && <ReadOnlyNotice pet={pet} />}
+        {!hasEnded && !isSuspended && (
           <>
             {!isWritable && (
               <Notice
@@ -75,7 +79,7 @@ export function SeatDetailSheet({ pet, seat, usage, onClose }: SeatDetailSheetPr
                 onPress={() => setOpenDialog('revoke')}
               />
             )}
-            {seat.holderUserId !== null && (
+            {seat.holderUserId !== null && !isSuspended && (
               <Button
                 label={t('seats.block', { name: seat.displayName })}
                 variant="dangerText"
