@@ -14,8 +14,23 @@ const MESSAGE: PushMessage = {
   data: { notificationId: 'notification-1', type: 'invite_accepted', petId: 'pet-1' },
 };
 
-function createFcmError(status: number, errorCode: string) {
-  return { status, body: { error: { code: status, status: errorCode, details: [{ errorCode }] } } };
+const GOOGLE_STATUS_NAMES: Record<number, string> = {
+  400: 'INVALID_ARGUMENT',
+  403: 'PERMISSION_DENIED',
+  404: 'NOT_FOUND',
+  429: 'RESOURCE_EXHAUSTED',
+  503: 'UNAVAILABLE',
+};
+
+/** Without `errorCode`, the error is from Google's API front end and not from FCM. */
+function createFcmError(status: number, errorCode?: string) {
+  const details = errorCode && [
+    { '@type': 'type.googleapis.com/google.firebase.fcm.v1.FcmError', errorCode },
+  ];
+  return {
+    status,
+    body: { error: { code: status, status: GOOGLE_STATUS_NAMES[status], details } },
+  };
 }
 
 describe('APNs sender', () => {
@@ -94,7 +109,10 @@ describe('FCM sender', () => {
             token: 'abc:123',
             notification: { title: 'Biscuit', body: 'Priya accepted your invite.' },
             data: MESSAGE.data,
-            android: { notification: { channel_id: 'default' } },
+            android: {
+              priority: 'high',
+              notification: { channel_id: 'default', tag: 'notification-1' },
+            },
           },
         },
       },
@@ -117,6 +135,27 @@ describe('FCM sender', () => {
     const { sender } = await startMockFcm(createFcmError(status, errorCode));
 
     await expect(sender.send('abc:123', MESSAGE)).rejects.toThrow(errorCode);
+  });
+
+  it('gives FCM’s error code as the reason for a refusal', async () => {
+    const { sender } = await startMockFcm(createFcmError(403, 'SENDER_ID_MISMATCH'));
+
+    expect(await sender.send('abc:123', MESSAGE)).toEqual({
+      status: 'rejected',
+      reason: 'push gateway responded with status 403 (SENDER_ID_MISMATCH)',
+    });
+  });
+
+  it('does not report a 404 without FCM’s error code as unregistered', async () => {
+    const { sender } = await startMockFcm(createFcmError(404));
+
+    expect(await sender.send('abc:123', MESSAGE)).toMatchObject({ status: 'rejected' });
+  });
+
+  it('throws the HTTP status for a response that is not JSON', async () => {
+    const { sender } = await startMockFcm({ status: 502, body: '<html>Bad Gateway</html>' });
+
+    await expect(sender.send('abc:123', MESSAGE)).rejects.toThrow('status 502');
   });
 });
 

@@ -65,7 +65,7 @@ export async function startMockApns(
   return { sender, requests, publicKey: keys.publicKey };
 }
 
-export async function startMockFcm(mockResponse: { status: number; body: object }) {
+export async function startMockFcm(mockResponse: { status: number; body: object | string }) {
   const requests: GatewayRequest[] = [];
   const app = express();
   const origin = `http://127.0.0.1:${await listenDuringTest(createServer(app))}`;

@@ -18,10 +18,16 @@ const errorResponseSchema = z.object({
 function createRequestBody(token: string, { title, body, data }: PushMessage): string {
   // With the same tag, a retry replaces a delivered copy.
   const android = {
-    priority: 'HIGH',
+    priority: 'high',
     notification: { channel_id: ANDROID_CHANNEL_ID, tag: data.notificationId },
   };
   return JSON.stringify({ message: { token, notification: { title, body }, data, android } });
+}
+
+/** FCM's own code, such as SENDER_ID_MISMATCH, says more than the status PERMISSION_DENIED. */
+function findErrorCode(responseBody: unknown): string | undefined {
+  const error = errorResponseSchema.safeParse(responseBody).data?.error;
+  return error?.details.find(({ errorCode }) => errorCode)?.errorCode ?? error?.status;
 }
 
 export function createFcmSender(gatewayUrl: string, account: ServiceAccount): PushSender {
@@ -40,14 +46,15 @@ export function createFcmSender(gatewayUrl: string, account: ServiceAccount): Pu
           signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
         },
       );
-      const responseBody: unknown = await response.json();
+      // Google's front end can respond with an HTML error page.
+      const responseBody: unknown = await response.json().catch(() => null);
       if (response.ok) {
         return { status: 'sent' };
       }
-      const { error } = errorResponseSchema.parse(responseBody);
-      return error.details.some(({ errorCode }) => errorCode === 'UNREGISTERED')
+      const errorCode = findErrorCode(responseBody);
+      return errorCode === 'UNREGISTERED'
         ? { status: 'unregistered' }
-        : handleGatewayFailure(response.status, error.status);
+        : handleGatewayFailure(response.status, errorCode);
     },
   };
 }
