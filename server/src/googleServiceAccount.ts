@@ -50,7 +50,8 @@ async function requestAccessToken(account: ServiceAccount, scope: string): Promi
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
   });
   if (!response.ok) {
-    throw new Error(`${account.token_uri} responded with status ${response.status}`);
+    const body = await response.text();
+    throw new Error(`${account.token_uri} responded with status ${response.status}: ${body}`);
   }
   const token = tokenResponseSchema.parse(await response.json());
   return {

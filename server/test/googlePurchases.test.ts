@@ -73,6 +73,14 @@ async function updateSubscription(purchaseToken: string, changes: object) {
   await postNotification(notification, await signPushToken()).expect(204);
 }
 
+/** Expires the subscription, which the user then buys again in the Play Store. */
+async function createResubscriptionToken(expiredPurchaseToken: string) {
+  await updateSubscription(expiredPurchaseToken, {
+    subscriptionState: 'SUBSCRIPTION_STATE_EXPIRED',
+  });
+  return createPurchaseToken({ outOfAppPurchaseContext: { expiredPurchaseToken } });
+}
+
 describe('Google Play receipts', () => {
   it('gives an entitlement for an active subscription', async () => {
     const { user } = await createSubscriber();
@@ -142,6 +150,32 @@ describe('Google Play acknowledgement', () => {
     await runQueuedJobs();
 
     expect(state.acknowledgedTokens).not.toContain(token);
+  });
+
+  it('acknowledges a resubscription from the Play Store without the app', async () => {
+    const token = await createResubscriptionToken((await createSubscriber()).token);
+    await updateSubscription(token, {});
+
+    await runQueuedJobs();
+
+    expect(state.acknowledgedTokens).toContain(token);
+  });
+
+  it('fails with the reason that Google gives', async () => {
+    state.isFailing = true;
+
+    await expect(
+      createGoogleVerifier(settings).acknowledgePurchase!(createPurchaseToken()),
+    ).rejects.toThrow('The service is currently unavailable.');
+  });
+
+  it('fails with the reason why Google refuses the service account', async () => {
+    const serviceAccount = { ...settings.serviceAccount, client_email: 'deleted@lapful.example' };
+    const verifier = createGoogleVerifier({ ...settings, serviceAccount });
+
+    await expect(verifier.acknowledgePurchase!(createPurchaseToken())).rejects.toThrow(
+      'invalid_grant',
+    );
   });
 
   it('leaves an unpaid purchase unacknowledged', async () => {
@@ -237,6 +271,15 @@ describe('Google Play notifications', () => {
     await updateSubscription(newToken, { lineItems: createLineItems({ dayCount: 60 }) });
 
     await advanceClock(59 * secondsInDay, user);
+    expect(await getPlan(user)).toBe('member');
+  });
+
+  it('gives a resubscription to the account of the expired subscription', async () => {
+    const { user, token } = await createSubscriber();
+    const newToken = await createResubscriptionToken(token);
+
+    await updateSubscription(newToken, {});
+
     expect(await getPlan(user)).toBe('member');
   });
 

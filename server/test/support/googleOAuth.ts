@@ -4,6 +4,7 @@ import { exportPKCS8, generateKeyPair, jwtVerify } from 'jose';
 import type { ServiceAccount } from '../../src/googleServiceAccount.ts';
 
 const CLIENT_EMAIL = 'service@lapful.example';
+const GRANT_TYPE = 'urn:ietf:params:oauth:grant-type:jwt-bearer';
 
 /** Adds Google's token endpoint to `app`. It gives `accessToken` to the returned account only. */
 export async function createMockServiceAccount(
@@ -14,11 +15,18 @@ export async function createMockServiceAccount(
   const tokenUrl = `${origin}/token`;
   app.post('/token', express.urlencoded(), async (request, response) => {
     const { payload } = await jwtVerify(request.body.assertion, publicKey, {
-      issuer: CLIENT_EMAIL,
       audience: tokenUrl,
+      requiredClaims: ['iat', 'exp'],
     });
-    const status = payload.scope === scope ? 200 : 400;
-    response.status(status).json({ access_token: accessToken, expires_in: 3600 });
+    const isGranted =
+      request.body.grant_type === GRANT_TYPE &&
+      payload.iss === CLIENT_EMAIL &&
+      payload.scope === scope;
+    if (isGranted) {
+      response.json({ access_token: accessToken, expires_in: 3600 });
+    } else {
+      response.status(400).json({ error: 'invalid_grant' });
+    }
   });
   return {
     project_id: 'lapful',

@@ -38,7 +38,8 @@ export async function startMockPlayStore() {
 
   app.use(PURCHASES_PATH, (request, response, next) => {
     if (state.isFailing) {
-      response.sendStatus(503);
+      const error = { code: 503, message: 'The service is currently unavailable.' };
+      response.status(503).json({ error });
     } else if (request.headers.authorization !== `Bearer ${ACCESS_TOKEN}`) {
       response.sendStatus(401);
     } else {
@@ -55,7 +56,10 @@ export async function startMockPlayStore() {
     `${PURCHASES_PATH}/subscriptions/app.lapful.member.monthly/tokens/:token\\:acknowledge`,
     ({ params: { token } }, response) => {
       state.acknowledgedTokens.push(token);
-      state.subscriptions.get(token)!.acknowledgementState = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
+      Object.assign(state.subscriptions.get(token)!, {
+        acknowledgementState: 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED',
+        outOfAppPurchaseContext: undefined,
+      });
       response.end();
     },
   );

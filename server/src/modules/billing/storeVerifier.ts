@@ -23,7 +23,7 @@ export interface SubscriptionReport {
   period: PeriodReport;
   /** Absent from Apple's receipts, which describe one transaction only. */
   renewal?: RenewalReport;
-  /** Google issues a new id when a user subscribes again before the old subscription ends. */
+  /** Google issues a new id when a user subscribes again, and names the previous one. */
   replacedSubscriptionId?: string;
   needsAcknowledgement?: boolean;
 }

@@ -40,7 +40,9 @@ function createSubscriptionReport(
   const expiresAt = lineItem.expiryTime ?? null;
   return {
     subscriptionId: purchaseToken,
-    replacedSubscriptionId: subscription.linkedPurchaseToken,
+    replacedSubscriptionId:
+      subscription.linkedPurchaseToken ??
+      subscription.outOfAppPurchaseContext?.expiredPurchaseToken,
     needsAcknowledgement: needsAcknowledgement(subscription),
     period: {
       productId,

@@ -24,6 +24,7 @@ const subscriptionSchema = z.object({
   acknowledgementState: z.string().optional(),
   startTime: z.coerce.date().optional(),
   linkedPurchaseToken: z.string().optional(),
+  outOfAppPurchaseContext: z.object({ expiredPurchaseToken: z.string().optional() }).optional(),
   testPurchase: z.object({}).nullish(),
   lineItems: z.array(
     z.object({
@@ -36,9 +37,10 @@ const subscriptionSchema = z.object({
 
 export type PlaySubscription = z.infer<typeof subscriptionSchema>;
 
-function assertSuccess(response: Response): void {
+async function assertSuccess(response: Response): Promise<void> {
   if (!response.ok) {
-    throw new Error(`Google Play Developer API responded with status ${response.status}`);
+    const body = await response.text();
+    throw new Error(`Google Play Developer API responded with status ${response.status}: ${body}`);
   }
 }
 
@@ -60,13 +62,13 @@ export function createPlayApi({ apiUrl, packageName, serviceAccount }: PlayApiSe
       if (UNKNOWN_TOKEN_STATUSES.includes(response.status)) {
         return null;
       }
-      assertSuccess(response);
+      await assertSuccess(response);
       return subscriptionSchema.parse(await response.json());
     },
 
     async acknowledgeSubscription(productId, purchaseToken) {
       const token = encodeURIComponent(purchaseToken);
-      assertSuccess(
+      await assertSuccess(
         await sendRequest('POST', `subscriptions/${productId}/tokens/${token}:acknowledge`),
       );
     },
