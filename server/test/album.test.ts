@@ -108,6 +108,8 @@ describe('search', () => {
     ['100% good', '%'],
     ['snake_case', '_'],
     ['He said "woof"', '"'],
+    ['Biscuit at the beach', 'beach biscuit'],
+    ['\u200fשלום\u200f עולם', 'שלום עולם'],
   ])('finds only the caption %s for %s', async (caption, search) => {
     const { owner, pet } = await createOwnedAlbum();
     await createTestPhoto(owner, pet, { caption: 'Unrelated' });

@@ -7,9 +7,13 @@ import { normalizeSearchText } from '../photos/captions.ts';
 import { listMemoryDates } from './anniversaries.ts';
 import type { AlbumFilter } from './schemas.ts';
 
-// strpos, unlike LIKE, has no wildcard characters.
-function matchesSearch(scope: ViewerScope, search: string): SQL {
-  return sql`${isCaptionVisible(scope)} and strpos(${photos.searchText}, ${normalizeSearchText(search)}) > 0`;
+/** Matches a caption that contains every word, in any order. Unlike LIKE, strpos has no wildcards. */
+function matchesSearch(scope: ViewerScope, search: string): SQL | undefined {
+  const words = normalizeSearchText(search).split(' ');
+  return and(
+    isCaptionVisible(scope),
+    ...words.map((word) => sql`strpos(${photos.searchText}, ${word}) > 0`),
+  );
 }
 
 /** Listing the dates, instead of formatting each row's date, lets a query use the album index. */
