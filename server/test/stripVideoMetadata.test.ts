@@ -141,6 +141,27 @@ describe('stripVideoMetadata', () => {
     expect(strippedVideo).toEqual(createVideo({ tracks, extraBytes: { file: freeBox } }));
   });
 
+  it('erases an obsolete moov box between the samples, as an iPhone leaves one', async () => {
+    const obsoleteMovie = createBox('moov', createBox('udta', VIDEO_LOCATION));
+    const createVideoWithGap = (gap: Buffer) =>
+      createVideo({ tracks: [...tracks, ...tracks], trackGap: gap });
+
+    const strippedVideo = await stripVideo(createVideoWithGap(obsoleteMovie));
+
+    expect(strippedVideo).toEqual(createVideoWithGap(Buffer.alloc(obsoleteMovie.length)));
+  });
+
+  it('keeps uncompressed QuickTime sound, whose samples exceed their declared size of 1', async () => {
+    const video = createVideo({
+      tracks: [{ handlerType: 'soun', chunks: [[Buffer.from('L')]] }, ...tracks],
+      trackGap: Buffer.from('LRR'),
+    });
+
+    const strippedVideo = await stripVideo(video);
+
+    expect(strippedVideo.toString('latin1')).toContain('LLRRframe');
+  });
+
   it('erases a box with a 64-bit size', async () => {
     function createLargeBox(type: string, body: Buffer) {
       const box = createBox(type, 0, 16 + body.length, body);
@@ -182,6 +203,14 @@ describe('stripVideoMetadata', () => {
     });
 
     await expect(stripVideo(video)).rejects.toThrow('exceeds maximum 32000000');
+  });
+
+  it('refuses a file with more than 1,000,000 chunks', async () => {
+    const chunkCount = 1_000_001;
+    const offsets = createBox('co64', 0, chunkCount, Buffer.alloc(chunkCount * 8));
+    const video = createVideo({ extraBytes: { stbl: offsets } });
+
+    await expect(stripVideo(video)).rejects.toThrow('more than 1000000 chunks');
   });
 
   it('refuses a container with more than 1000 children', async () => {

@@ -11,6 +11,8 @@ export interface VideoOptions {
   /** Appended to the container of that type, or to the file. */
   extraBytes?: Partial<Record<string, Buffer>>;
   offsetTableType?: 'stco' | 'co64';
+  /** Follows each track's samples in `mdat`, and belongs to no sample. */
+  trackGap?: Buffer;
 }
 
 type Track = NonNullable<VideoOptions['tracks']>[number];
@@ -79,8 +81,8 @@ function createTrackBox(
   return createBox('trak', createBox('tkhd', 0, 0, 0, id), media, extraBytes.trak);
 }
 
-function concatSamples(tracks: Track[]) {
-  return Buffer.concat(tracks.flatMap(({ chunks }) => chunks.flat()));
+function concatSamples(tracks: Track[], trackGap: Buffer = Buffer.alloc(0)) {
+  return Buffer.concat(tracks.flatMap(({ chunks }) => [...chunks.flat(), trackGap]));
 }
 
 /** By default the samples are random, so that no two videos are duplicates. */
@@ -89,17 +91,18 @@ export function createVideo(options: VideoOptions = {}): Buffer {
     brand = 'isom',
     tracks = [{ handlerType: 'vide', chunks: [[randomBytes(1000)]] }],
     extraBytes = {},
+    trackGap,
   } = options;
   const fileType = createBox('ftyp', brand, 0, brand);
   const trackBoxes = tracks.map(({ handlerType, chunks }, index) => {
     const dataStart =
-      fileType.length + BOX_HEADER_BYTES + concatSamples(tracks.slice(0, index)).length;
+      fileType.length + BOX_HEADER_BYTES + concatSamples(tracks.slice(0, index), trackGap).length;
     const tables = createSampleTables(chunks, dataStart, options.offsetTableType);
     return createTrackBox(index + 1, handlerType, tables, options);
   });
   return Buffer.concat([
     fileType,
-    createBox('mdat', concatSamples(tracks)),
+    createBox('mdat', concatSamples(tracks, trackGap)),
     createBox('moov', ...trackBoxes, extraBytes.moov),
     extraBytes.file ?? Buffer.alloc(0),
   ]);

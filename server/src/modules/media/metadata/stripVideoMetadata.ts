@@ -14,12 +14,19 @@ import {
   type BoxHeader,
 } from './boxes.ts';
 import { readFragmentRuns } from './fragments.ts';
-import { readChunkRuns, readTracks, type SampleRun, type Track } from './tracks.ts';
+import { eraseGaps, eraseMetadataSamples, type ByteRange } from './mediaData.ts';
+import {
+  readChunkRuns,
+  readTracks,
+  VIDEO_HANDLER_TYPE,
+  type SampleRun,
+  type Track,
+} from './tracks.ts';
 import { createVideoFile, type VideoFile } from './videoFile.ts';
 
 const PLAYBACK_TOP_LEVEL_TYPES = ['ftyp', 'styp', 'moov', 'moof', 'mdat', 'sidx', 'mfra'];
-const VIDEO_HANDLER_TYPE = 'vide';
-const AUDIO_HANDLER_TYPE = 'soun';
+// A bound on memory. Two hours of footage with one chunk per frame stay within it.
+const MAX_RUN_COUNT = 1_000_000;
 
 interface TopLevelBox extends BoxHeader {
   start: number;
@@ -55,20 +62,13 @@ async function stripIndexBox(
   return box;
 }
 
-/** Zeroes every sample that is neither picture nor sound. Returns the size of the picture samples. */
-async function eraseMetadataSamples(file: VideoFile, runs: Iterable<SampleRun>): Promise<number> {
-  let pictureBytes = 0;
-  for (const { track, start, sizeBytes } of runs) {
-    if (start < 0 || start + sizeBytes > file.sizeBytes) {
-      throw new InvalidVideoError(`track ${track.id} has samples outside the file`);
+function appendRuns(runs: SampleRun[], newRuns: Iterable<SampleRun>): void {
+  for (const run of newRuns) {
+    if (runs.length === MAX_RUN_COUNT) {
+      throw new InvalidVideoError(`file has more than ${MAX_RUN_COUNT} chunks`);
     }
-    if (track.handlerType === VIDEO_HANDLER_TYPE) {
-      pictureBytes += sizeBytes;
-    } else if (track.handlerType !== AUDIO_HANDLER_TYPE) {
-      await file.writeZeros(start, sizeBytes);
-    }
+    runs.push(run);
   }
-  return pictureBytes;
 }
 
 async function* readTopLevelBoxes(file: VideoFile): AsyncGenerator<TopLevelBox> {
@@ -89,26 +89,31 @@ async function* readTopLevelBoxes(file: VideoFile): AsyncGenerator<TopLevelBox> 
 
 async function stripFile(file: VideoFile): Promise<void> {
   let tracks: Track[] | undefined;
-  let pictureBytes = 0;
+  const runs: SampleRun[] = [];
+  /** Everything but the bodies of the `mdat` boxes. */
+  const boxRanges: ByteRange[] = [];
   let lastBoxEnd = 0;
   for await (const box of readTopLevelBoxes(file)) {
-    if (box.type === 'moov' && !tracks) {
+    const { type, start, headerBytes, sizeBytes } = box;
+    if (type === 'moov' && !tracks) {
       tracks = readTracks(await stripIndexBox(file, box));
       for (const track of tracks) {
-        pictureBytes += await eraseMetadataSamples(file, readChunkRuns(track));
+        appendRuns(runs, readChunkRuns(track));
       }
-    } else if (box.type === 'moof') {
-      const runs = readFragmentRuns(await stripIndexBox(file, box), box.start, tracks ?? []);
-      pictureBytes += await eraseMetadataSamples(file, runs);
-    } else if (box.type === 'moov' || !PLAYBACK_TOP_LEVEL_TYPES.includes(box.type)) {
+    } else if (type === 'moof') {
+      appendRuns(runs, readFragmentRuns(await stripIndexBox(file, box), start, tracks ?? []));
+    } else if (type === 'moov' || !PLAYBACK_TOP_LEVEL_TYPES.includes(type)) {
       // Players read only the first moov box.
       await eraseBox(file, box);
     }
-    lastBoxEnd = box.start + box.sizeBytes;
+    boxRanges.push({ start, sizeBytes: type === 'mdat' ? headerBytes : sizeBytes });
+    lastBoxEnd = start + sizeBytes;
   }
-  if (pictureBytes === 0) {
+  if (!runs.some((run) => run.track.handlerType === VIDEO_HANDLER_TYPE && run.sizeBytes > 0)) {
     throw new InvalidVideoError('file has no video samples');
   }
+  await eraseMetadataSamples(file, runs);
+  await eraseGaps(file, [...boxRanges, ...runs], lastBoxEnd);
   await eraseTrailer(file, lastBoxEnd);
 }
 

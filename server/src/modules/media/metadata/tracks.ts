@@ -10,6 +10,9 @@ const TABLE = { entryCount: 4, entries: 8 };
 const STSC_ENTRY = { firstChunk: 0, samplesPerChunk: 4 };
 const STSC_ENTRY_BYTES = 12;
 
+export const VIDEO_HANDLER_TYPE = 'vide';
+export const AUDIO_HANDLER_TYPE = 'soun';
+
 export interface Track {
   id: number;
   /** `vide`, `soun`, or a kind of timed metadata such as `meta` or `text`. */
@@ -17,6 +20,8 @@ export interface Track {
   sampleTable: Box;
   /** For the fragments that give no sample size of their own. */
   defaultSampleBytes: number;
+  /** Older QuickTime sound declares a sample size of 1, so its runs are longer than computed. */
+  hasPlaceholderSampleSize: boolean;
 }
 
 /** Consecutive samples of one track, at a position in the file. */
@@ -36,11 +41,19 @@ export function readTracks(movie: Box): Track[] {
     );
     const handler = getBox(track, 'mdia', 'hdlr').body;
     const defaults = trackDefaults.find(({ body }) => body.readUInt32BE(TREX.trackId) === id);
+    const handlerType = handler.toString(
+      'latin1',
+      HDLR.handlerType,
+      HDLR.handlerType + UINT32_BYTES,
+    );
+    const sampleTable = getBox(track, 'mdia', 'minf', 'stbl');
+    const uniformSize = getBox(sampleTable, 'stsz').body.readUInt32BE(STSZ.uniformSize);
     return {
       id,
-      handlerType: handler.toString('latin1', HDLR.handlerType, HDLR.handlerType + UINT32_BYTES),
-      sampleTable: getBox(track, 'mdia', 'minf', 'stbl'),
+      handlerType,
+      sampleTable,
       defaultSampleBytes: defaults?.body.readUInt32BE(TREX.defaultSampleSize) ?? 0,
+      hasPlaceholderSampleSize: handlerType === AUDIO_HANDLER_TYPE && uniformSize === 1,
     };
   });
 }
