@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
+import { TAB_ROLE } from '@/components/common/tabRoles';
 import { invalidatePet } from '@/query/invalidation';
 
 import { mockAlbum } from '../support/albumApi';
@@ -41,7 +42,7 @@ describe('Pet Album', () => {
     mockAlbum();
     await openAlbum();
 
-    await pressControl('Walks', 'tab');
+    await pressControl('Walks', TAB_ROLE);
 
     expect(getLastPhotoQuery()).toEqual({ galleryId: 'walks' });
   });
@@ -52,8 +53,8 @@ describe('Pet Album', () => {
 
     await renderApp('/pets/biscuit');
 
-    expect(await screen.findByRole('tab', { name: 'Walks' })).toBeSelected();
-    expect(screen.queryByRole('tab', { name: 'All' })).toBeNull();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Walks' })).toBeSelected();
+    expect(screen.queryByRole(TAB_ROLE, { name: 'All' })).toBeNull();
   });
 
   it('gives a holder Contribute in place of the owner’s actions', async () => {

@@ -3,6 +3,7 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 import { router } from 'expo-router';
 
+import { TAB_ROLE } from '@/components/common/tabRoles';
 import type { Notification } from '@/network/generated';
 
 import { getRequests, mockError, mockResponse } from '../support/mockApi';
@@ -30,7 +31,7 @@ function mockInbox(items: Partial<Notification>[], nextCursor: string | null = n
 }
 
 function getInboxTab() {
-  return within(screen.getByRole('tab', { name: /Inbox/ }));
+  return within(screen.getByRole(TAB_ROLE, { name: /Inbox/ }));
 }
 
 // The screens that notifications open have their own tests.

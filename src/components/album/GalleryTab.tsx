@@ -6,6 +6,7 @@ import styled from 'styled-components/native';
 import { AppText } from '@/components/common/AppText';
 import { ChipSurface } from '@/components/common/Chip';
 import { Icon } from '@/components/common/Icon';
+import { TAB_ROLE } from '@/components/common/tabRoles';
 import { paletteGradients } from '@/design/palettes';
 import { COMPACT_FONT_SCALE, radii } from '@/design/tokens';
 import type { Gallery } from '@/network/generated';
@@ -33,7 +34,7 @@ export function GalleryTab({
   return (
     <ChipSurface
       $variant={isSelected ? 'primary' : 'outlined'}
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       accessibilityHint={isFamilyOnly ? t('galleries.audiences.family') : undefined}
       hasHaptic

@@ -6,6 +6,7 @@ import styled, { useTheme } from 'styled-components/native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { HStack } from '@/components/common/stacks';
+import { TAB_LIST_PROPS } from '@/components/common/tabRoles';
 import { sizes, spacing } from '@/design/tokens';
 import type { Gallery } from '@/network/generated';
 
@@ -44,7 +45,7 @@ export function GalleryTabs({
   return (
     <Container>
       <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false}>
-        <TabList role="tablist" $gap="xs">
+        <TabList {...TAB_LIST_PROPS} $gap="xs">
           {tabs.map((gallery) => {
             const isSelected = gallery?.id === selectedGalleryId;
             return (

@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { CountBadge } from '@/components/common/CountBadge';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Spinner } from '@/components/common/Spinner';
+import { TAB_ROLE } from '@/components/common/tabRoles';
 import { Touchable } from '@/components/common/Touchable';
 import type { ColorName } from '@/design/themes';
 import { COMPACT_FONT_SCALE, radii, sizes } from '@/design/tokens';
@@ -32,7 +33,7 @@ export function BarButton({
 }: BarButtonProps): ReactElement {
   return (
     <Container
-      role={isSelected === undefined ? 'button' : 'tab'}
+      role={isSelected === undefined ? 'button' : TAB_ROLE}
       aria-selected={isSelected}
       disabled={isBusy}
       onPress={onPress}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 
+import { TAB_LIST_PROPS } from '@/components/common/tabRoles';
 import { sizes, spacing } from '@/design/tokens';
 import { useUnreadCountQuery } from '@/hooks/notifications';
 
@@ -30,7 +31,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
         locations={[0, 0.7]}
         style={{ height: insets.bottom + sizes.tabBar + spacing.xl }}
       />
-      <FloatingBar role="tablist">
+      <FloatingBar {...TAB_LIST_PROPS}>
         {TABS.map(({ name, icon }) => {
           const isSelected = name === selectedName;
           return (
