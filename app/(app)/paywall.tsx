@@ -34,7 +34,7 @@ export default function PaywallScreen(): ReactElement {
           pet={pets?.find(({ role }) => role === 'owner')}
           isMember={account?.plan === 'member'}
         />
-        <ComparisonCard>
+        <ComparisonCard $grow={plansQuery.data !== undefined}>
           <QueryBoundary query={plansQuery} skeleton={<PlanComparisonSkeleton />}>
             {(plans) => <PlanComparison plans={plans} />}
           </QueryBoundary>
@@ -46,6 +46,5 @@ export default function PaywallScreen(): ReactElement {
 }
 
 const ComparisonCard = styled(Card)`
-  flex-grow: 1;
   padding: ${spacing.xs}px ${spacing.xs}px ${spacing.xs}px ${spacing.md}px;
 `;

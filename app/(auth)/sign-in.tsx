@@ -16,11 +16,13 @@ import { HStack, VStack } from '@/components/common/stacks';
 import { PendingInviteNotice } from '@/components/invites/PendingInviteNotice';
 import { PasskeySignIn } from '@/components/passkeys/PasskeySignIn';
 import { useRequestCode } from '@/hooks/auth';
+import { useLayoutTraits } from '@/hooks/useLayoutTraits';
 import { emailFormSchema } from '@/validation/authSchemas';
 
 export default function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { hasLargeText } = useLayoutTraits();
   const requestCode = useRequestCode();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(emailFormSchema),
@@ -36,7 +38,7 @@ export default function SignInScreen(): ReactElement {
     <Screen style={{ paddingTop: insets.top }}>
       <ScreenBody>
         <VStack $grow $justify="center" $gap="lg" $padding="xs">
-          <PrintStack />
+          {!hasLargeText && <PrintStack />}
           <VStack $gap="xs">
             <AppText variant="display" role="heading" align="center">
               {t('common.appName')}

@@ -4,6 +4,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HEADER_BAR_HEIGHT } from '@/components/navigation/HeaderBar';
+import { COMPACT_FONT_SCALE } from '@/design/tokens';
 
 const COVER_ASPECT_RATIO = 1.25;
 const FADE_DISTANCE = 80;
@@ -23,8 +24,10 @@ interface CollapsingCover {
 /** Derives from the scroll offset how far the cover has collapsed and whether tabs are pinned. */
 export function useCollapsingCover(): CollapsingCover {
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
-  const coverHeight = width / COVER_ASPECT_RATIO + insets.top / 2;
+  const { width, fontScale } = useWindowDimensions();
+  // The cover grows with its text, which would otherwise reach the header's buttons.
+  const textScale = Math.min(fontScale, COMPACT_FONT_SCALE);
+  const coverHeight = (width / COVER_ASPECT_RATIO) * textScale + insets.top / 2;
   const headerHeight = insets.top + HEADER_BAR_HEIGHT;
   const tabsTop = useRef(coverHeight);
   const collapseProgress = useSharedValue(0);

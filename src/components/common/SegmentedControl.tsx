@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import styled from 'styled-components/native';
 
+import { spacing } from '@/design/tokens';
+
 import { Chip } from './Chip';
-import { HStack } from './stacks';
+import { ControlRow } from './ControlRow';
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -18,19 +21,21 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
-    <HStack role="radiogroup" aria-label={label} $gap="xs" $align="stretch">
-      {options.map((option) => (
-        <Segment
-          key={option.value}
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </HStack>
+    <View role="radiogroup" aria-label={label}>
+      <ControlRow>
+        {options.map((option) => (
+          <Segment
+            key={option.value}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </ControlRow>
+    </View>
   );
 }
 
 const Segment = styled(Chip)`
-  flex: 1;
+  padding: ${spacing.xxs}px;
 `;

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { AppText } from '@/components/common/AppText';
@@ -11,6 +12,8 @@ import { countCharacters } from '@/domain/text';
 import type { Pet, SeatLevel } from '@/network/generated';
 
 const MAX_SHORT_TITLE_LENGTH = 48;
+/** Breaks a short title into two even lines. */
+const SHORT_TITLE_WIDTH = 240;
 
 interface InviteCardProps {
   /** The pet whose cover heads the card. */
@@ -22,6 +25,7 @@ interface InviteCardProps {
 
 export function InviteCard({ pet, level, title, children }: InviteCardProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const isTitleLong = countCharacters(title) > MAX_SHORT_TITLE_LENGTH;
   return (
     <Card>
@@ -32,7 +36,12 @@ export function InviteCard({ pet, level, title, children }: InviteCardProps): Re
       )}
       <VStack $padding="md" $gap="xs" $align="center">
         <Badge label={t(`seats.levelSeat.${level}`)} />
-        <AppText variant={isTitleLong ? 'subheading' : 'heading'} role="heading" align="center">
+        <AppText
+          variant={isTitleLong ? 'subheading' : 'heading'}
+          role="heading"
+          align="center"
+          style={!isTitleLong && { maxWidth: SHORT_TITLE_WIDTH * fontScale }}
+        >
           {title}
         </AppText>
         {children}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { HStack, VStack } from '@/components/common/stacks';
+import { useLayoutTraits } from '@/hooks/useLayoutTraits';
 
 interface PersonHeaderProps {
   name: string;
@@ -19,9 +20,10 @@ export function PersonHeader({
   details,
   badge,
 }: PersonHeaderProps): ReactElement {
+  const { hasLargeText } = useLayoutTraits();
   return (
     <HStack $gap="sm" $align="flex-start">
-      <Avatar name={name} />
+      {!hasLargeText && <Avatar name={name} />}
       <HStack $fill $wrap $gap="xs" $justify="space-between">
         <VStack style={{ flexShrink: 1 }}>
           <AppText variant="heading" role="heading">

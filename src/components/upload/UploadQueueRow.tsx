@@ -11,6 +11,7 @@ import { radii, sizes, spacing } from '@/design/tokens';
 import { sumMediaBytes } from '@/domain/media/importedMedia';
 import { joinDetails } from '@/domain/text';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useLayoutTraits } from '@/hooks/useLayoutTraits';
 import { formatBytes, formatDate } from '@/i18n/formatters';
 import type { Account } from '@/network/generated';
 import { removeUploads, retryUploads } from '@/services/upload/uploadQueue';
@@ -31,6 +32,7 @@ export const UploadQueueRow = memo(function UploadQueueRow({
 }: UploadQueueRowProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { hasLargeText } = useLayoutTraits();
   const { media, status, caption, isCover } = upload;
   const isActive = isUploadActive(upload);
   const name = isCover ? t('petForm.cover') : caption || formatDate(media.takenDate, 'medium');
@@ -47,9 +49,11 @@ export const UploadQueueRow = memo(function UploadQueueRow({
 
   return (
     <Container>
-      <Thumbnail>
-        <MediaPreview media={media} isThumbnail />
-      </Thumbnail>
+      {!hasLargeText && (
+        <Thumbnail>
+          <MediaPreview media={media} isThumbnail />
+        </Thumbnail>
+      )}
       <VStack $fill $gap={status === 'sending' ? 'xxs' : undefined}>
         <AppText variant="bodyStrong" numberOfLines={1}>
           {name}

@@ -52,26 +52,25 @@ export function UploadQueueSheet({ uploads, onClose }: UploadQueueSheetProps): R
     </VStack>
   );
 
+  const footer = failedUploads.length > 0 && (
+    <ControlRow>
+      <Button
+        label={t('upload.queue.retryAll')}
+        variant={canUpgrade ? 'outlined' : 'primary'}
+        onPress={() => retryUploads(failedUploads)}
+      />
+      {canUpgrade && <Button label={t('common.upgrade')} onPress={() => router.push('/paywall')} />}
+    </ControlRow>
+  );
+
   return (
     <>
-      <Sheet title={t('upload.queue.title')} header={header} onClose={onClose}>
+      <Sheet title={t('upload.queue.title')} header={header} footer={footer} onClose={onClose}>
         <RowGroup>
           {uploads.map((upload) => (
             <UploadQueueRow key={upload.id} upload={upload} account={account} />
           ))}
         </RowGroup>
-        {failedUploads.length > 0 && (
-          <ControlRow>
-            <Button
-              label={t('upload.queue.retryAll')}
-              variant={canUpgrade ? 'outlined' : 'primary'}
-              onPress={() => retryUploads(failedUploads)}
-            />
-            {canUpgrade && (
-              <Button label={t('common.upgrade')} onPress={() => router.push('/paywall')} />
-            )}
-          </ControlRow>
-        )}
       </Sheet>
       {isConfirmingCancel && (
         <ConfirmDialog

@@ -25,7 +25,7 @@ export const auth = defineMessages({
     noAccountMessage: '{{email}} has no Lapful account. Add your name to create one.',
   },
   es: {
-    tagline: 'Un álbum privado para tu mascota.\nSolo lo ven quienes tú invites.',
+    tagline: 'Un álbum privado para tu mascota.\nSolo lo verá quien tú invites.',
     email: 'Correo',
     emailPlaceholder: 'tu@ejemplo.com',
     invalidEmail: 'Escribe un correo como tu@ejemplo.com.',
