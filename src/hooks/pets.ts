@@ -38,6 +38,8 @@ export function useCreatePet(): Mutation<PetInput, Pet> {
   return useMutation({
     mutationFn: async (body) => (await createPet({ body })).data,
     onSuccess: invalidateOverview,
+    // After a lost response the pet exists, and a refusal can mean that `canAddPet` is out of date.
+    onError: () => void invalidateOverview(),
   });
 }
 

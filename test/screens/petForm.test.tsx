@@ -12,7 +12,7 @@ import {
   createUploadError,
   createUploadResponse,
 } from '../support/fakeMedia';
-import { getRequests, mockError, mockResponse } from '../support/mockApi';
+import { getRequests, mockError, mockResponse, onRoute } from '../support/mockApi';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 import { APRIL_JPEG, mockUploadTarget, pickFromLibrary } from '../support/uploadScreen';
 
@@ -113,6 +113,16 @@ describe('creating a pet', () => {
 
     expect(getPathname()).toBe('/paywall');
     expect(screen.getByDisplayValue('Biscuit', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('refetches My Pets after a lost response, because the pet may exist', async () => {
+    onRoute('POST /pets').networkError();
+    await renderFilledForm();
+    const initialRequestCount = getRequests('GET /pets').length;
+
+    await pressControl('Save');
+
+    expect(getRequests('GET /pets')).toHaveLength(initialRequestCount + 1);
   });
 
   it('uploads the picked cover and sets it', async () => {
