@@ -1,42 +1,22 @@
-import {
-  useMutation,
-  useQuery,
-  type InfiniteData,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { i18n } from '@/i18n/i18n';
 import {
   deletePhotos,
   updatePhoto,
   updatePhotos,
   type Photo,
-  type PhotoPage,
   type PhotoUpdate,
   type UpdatePhotosData,
 } from '@/network/generated';
-import {
-  getPhotoOptions,
-  listPhotosInfiniteQueryKey,
-} from '@/network/generated/@tanstack/react-query.gen';
+import { getPhotoOptions } from '@/network/generated/@tanstack/react-query.gen';
 import { usePlatformServices } from '@/platform/PlatformServices';
-import { invalidatePet, matchResourceType } from '@/query/invalidation';
+import { invalidatePet, matchResourceType, updateCachedPages } from '@/query/invalidation';
 import { queryClient } from '@/query/queryClient';
 import { savePhotosToLibrary } from '@/services/photoSaving';
+import { showToast } from '@/services/toasts';
 
 import type { Mutation } from './mutation';
-
-/** Shows a change at once. The refetch of every loaded page then follows in the background. */
-function updateCachedPages(petId: string, updateItems: (items: Photo[]) => Photo[]): void {
-  queryClient.setQueriesData<InfiniteData<PhotoPage>>(
-    { queryKey: listPhotosInfiniteQueryKey({ path: { id: petId } }) },
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({ ...page, items: updateItems(page.items) })),
-      },
-  );
-  void invalidatePet(petId);
-}
 
 export function usePhotoQuery(photoId: string): UseQueryResult<Photo> {
   return useQuery({
@@ -79,5 +59,13 @@ export function useDeletePhotos(petId: string): Mutation<string[]> {
 /** The result is false if the user has denied access to the library. */
 export function useSavePhotos(): Mutation<Photo[], boolean> {
   const services = usePlatformServices();
-  return useMutation({ mutationFn: (photos) => savePhotosToLibrary(services, photos) });
+  return useMutation({
+    mutationFn: (photos) => savePhotosToLibrary(services, photos),
+    // A video's download can outlast the button that started it.
+    onSuccess(isSaved, photos) {
+      if (isSaved) {
+        showToast(i18n.t('viewer.saved', { count: photos.length }));
+      }
+    },
+  });
 }

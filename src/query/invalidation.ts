@@ -1,6 +1,6 @@
-import type { QueryFilters, QueryKey, QueryMeta } from '@tanstack/react-query';
+import type { InfiniteData, QueryFilters, QueryKey, QueryMeta } from '@tanstack/react-query';
 
-import type { Photo } from '@/network/generated';
+import type { Photo, PhotoPage } from '@/network/generated';
 import {
   getAccountQueryKey,
   getUnreadCountQueryKey,
@@ -10,6 +10,7 @@ import {
   listNotificationsQueryKey,
   listPasskeysQueryKey,
   listPetsQueryKey,
+  listPhotosInfiniteQueryKey,
   listReportsQueryKey,
 } from '@/network/generated/@tanstack/react-query.gen';
 
@@ -58,8 +59,21 @@ export function invalidateInbox(): Promise<void> {
   return invalidateKeys(listNotificationsQueryKey(), getUnreadCountQueryKey());
 }
 
+/** Shows a change at once. The refetch of every loaded page then follows in the background. */
+export function updateCachedPages(petId: string, updateItems: (items: Photo[]) => Photo[]): void {
+  queryClient.setQueriesData<InfiniteData<PhotoPage>>(
+    { queryKey: listPhotosInfiniteQueryKey({ path: { id: petId } }) },
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({ ...page, items: updateItems(page.items) })),
+      },
+  );
+  void invalidatePet(petId);
+}
+
 export function evictReportedPhoto(photo: Photo): void {
   // A failed refetch would keep the photo's cached data, so its own queries are reset.
   void queryClient.resetQueries(matchResource(photo.id));
-  void invalidatePet(photo.petId);
+  updateCachedPages(photo.petId, (items) => items.filter(({ id }) => id !== photo.id));
 }

@@ -97,6 +97,16 @@ describe('Report sheet', () => {
     expect(screen.queryByText('First swim')).toBeNull();
   });
 
+  it('removes the photo from the viewer even if the album cannot be refetched', async () => {
+    await submitReport();
+    onRoute('GET /pets/biscuit/photos').networkError();
+
+    await pressControl('Done');
+
+    expect(await screen.findByText('Muddy paws')).toBeOnTheScreen();
+    expect(screen.queryByText('First swim')).toBeNull();
+  });
+
   it('removes the photo from the viewer when the report succeeds after the sheet closed', async () => {
     await closeSheetDuringRequest([201, createTestReport()]);
     mockAlbum({ photos: [otherPhoto] });

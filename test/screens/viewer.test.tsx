@@ -72,6 +72,19 @@ describe('Photo Viewer', () => {
     expect(await screen.findByRole('button', { name: /Muddy paws/ })).toBeOnTheScreen();
   });
 
+  it('confirms a download that finishes after the viewer has closed', async () => {
+    const { services } = await openViewer();
+    services.mediaLibrary.saveFile.mockImplementation(
+      () => new Promise((resolve) => setTimeout(resolve, 1000)),
+    );
+    await pressControl('Save');
+    await pressControl('Close');
+
+    await advanceTime(1000);
+
+    expect(await screen.findByText('Saved to your phone')).toBeOnTheScreen();
+  });
+
   it('saves an edited caption, date and gallery', async () => {
     mockResponse('PATCH /photos/photo-1', createTestPhoto());
     await openViewer();

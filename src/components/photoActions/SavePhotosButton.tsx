@@ -6,7 +6,6 @@ import { BarButton } from '@/components/navigation/BarButton';
 import type { ColorName } from '@/design/themes';
 import { useSavePhotos } from '@/hooks/photos';
 import type { Photo } from '@/network/generated';
-import { showToast } from '@/services/toasts';
 
 interface SavePhotosButtonProps {
   photos: Photo[];
@@ -20,7 +19,6 @@ export function SavePhotosButton({ photos, color, onSaved }: SavePhotosButtonPro
 
   function handleResult(isSaved: boolean): void {
     if (isSaved) {
-      showToast(t('viewer.saved', { count: photos.length }));
       onSaved?.();
     }
   }
