@@ -30,7 +30,7 @@ export default function SignInScreen(): ReactElement {
   });
   const submitForm = handleSubmit((params) =>
     requestCode.mutate(params.email, {
-      onSuccess: () => router.push({ pathname: '/code', params }),
+      onSuccess: () => router.navigate({ pathname: '/code', params }),
     }),
   );
 
@@ -63,7 +63,7 @@ export default function SignInScreen(): ReactElement {
                 label={t('auth.createAccount')}
                 variant="text"
                 shape="compact"
-                onPress={() => router.push('/sign-up')}
+                onPress={() => router.navigate('/sign-up')}
               />
             </HStack>
           </VStack>

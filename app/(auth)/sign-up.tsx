@@ -26,7 +26,7 @@ export default function SignUpScreen(): ReactElement {
   });
   const submitForm = handleSubmit((params) =>
     requestCode.mutate(params.email, {
-      onSuccess: () => router.push({ pathname: '/code', params }),
+      onSuccess: () => router.navigate({ pathname: '/code', params }),
     }),
   );
 

@@ -8,6 +8,6 @@ export function useUpgradeAction(): { label: string; onPress: () => void } | und
   const { t } = useTranslation();
   const { data: account } = useAccountQuery();
   return account?.plan === 'free'
-    ? { label: t('common.upgrade'), onPress: () => router.push('/paywall') }
+    ? { label: t('common.upgrade'), onPress: () => router.navigate('/paywall') }
     : undefined;
 }

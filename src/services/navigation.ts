@@ -12,5 +12,5 @@ export function goBack(): void {
 /** Opens `href` directly above My Pets, so that Back skips the screens that are open now. */
 export function openFromMyPets(href: Href): void {
   router.dismissTo('/');
-  router.push(href);
+  router.navigate(href);
 }

@@ -1,10 +1,12 @@
 /** Behaviour of the keyboard, screen readers and native containers, which no browser test sees. */
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { ScreenStack } from 'react-native-screens';
 
 import { mockAlbum } from '../support/albumApi';
+import { createTestPet } from '../support/factories';
 import { mockError, mockResponse } from '../support/mockApi';
 import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp';
 
@@ -66,6 +68,26 @@ describe('screen reader', () => {
     act(() => onlineManager.setOnline(false));
 
     expect(announce.mock.calls).toEqual([['You’re offline']]);
+  });
+});
+
+describe('a double tap', () => {
+  it.each([
+    { path: '/', name: /^Biscuit/ },
+    { path: '/pets/biscuit', name: /First swim/ },
+  ])('on $name opens one screen', async ({ path, name }) => {
+    mockAlbum();
+    mockResponse('GET /pets', { items: [createTestPet()] });
+    const { getPathname } = await renderApp(path);
+    const control = await screen.findByRole('button', { name });
+    act(() => {
+      fireEvent.press(control);
+      fireEvent.press(control);
+    });
+
+    act(() => router.back());
+
+    expect(getPathname()).toBe(path);
   });
 });
 

@@ -28,14 +28,14 @@ export default function MyPetsScreen(): ReactElement {
           label={t('pets.join')}
           icon="ticket-outline"
           variant="tinted"
-          onPress={() => router.push('/join')}
+          onPress={() => router.navigate('/join')}
         />
         {account?.canAddPet && (
           <HeaderAction
             label={t('pets.addPet')}
             icon="add"
             variant="primary"
-            onPress={() => router.push('/pets/new')}
+            onPress={() => router.navigate('/pets/new')}
           />
         )}
       </TabHeader>

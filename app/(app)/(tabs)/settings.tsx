@@ -36,7 +36,7 @@ export default function SettingsTabScreen(): ReactElement {
             icon="trash-outline"
             tone="danger"
             title={t('accountData.deletion.title')}
-            onPress={() => router.push('/settings/delete')}
+            onPress={() => router.navigate('/settings/delete')}
           />
         </RowGroup>
         <AppText variant="caption" color="secondaryText" align="center">

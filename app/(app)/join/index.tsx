@@ -23,7 +23,9 @@ export default function JoinScreen(): ReactElement {
     defaultValues: { code: '' },
   });
   const { field, fieldState } = useController({ control, name: 'code' });
-  const submitForm = handleSubmit((params) => router.push({ pathname: '/join/[code]', params }));
+  const submitForm = handleSubmit((params) =>
+    router.navigate({ pathname: '/join/[code]', params }),
+  );
 
   /** A pasted link or message is reduced to its code. */
   function handleTextChange(text: string): void {

@@ -36,7 +36,7 @@ export default function DeleteAccountScreen(): ReactElement {
             tone="success"
             title={t('accountData.deletion.before.export')}
             subtitle={t('accountData.deletion.before.exportDetail')}
-            onPress={() => router.push('/settings/export')}
+            onPress={() => router.navigate('/settings/export')}
           />
           <Row
             icon="card-outline"

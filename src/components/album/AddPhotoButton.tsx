@@ -22,7 +22,7 @@ export function AddPhotoButton({ pet, filter }: AddPhotoButtonProps): ReactEleme
       label={t(pet.role === 'owner' ? 'pets.addPhoto' : 'album.contribute')}
       icon="add"
       shape="floating"
-      onPress={() => router.push({ pathname: '/pets/[id]/upload', params })}
+      onPress={() => router.navigate({ pathname: '/pets/[id]/upload', params })}
     />
   );
 }

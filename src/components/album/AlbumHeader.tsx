@@ -59,7 +59,7 @@ export function AlbumHeader({
           label={t('album.search.open')}
           variant="outlined"
           onPress={() =>
-            router.push({ pathname: '/pets/[id]/search', params: { id: pet.id, asSeatId } })
+            router.navigate({ pathname: '/pets/[id]/search', params: { id: pet.id, asSeatId } })
           }
         />
         {pet.capabilities.manage && (
@@ -67,7 +67,7 @@ export function AlbumHeader({
             icon="pencil"
             label={t('common.edit')}
             variant="primary"
-            onPress={() => router.push(`/pets/${pet.id}/edit`)}
+            onPress={() => router.navigate(`/pets/${pet.id}/edit`)}
           />
         )}
         {pet.capabilities.leave && !asSeatId && (

@@ -34,7 +34,10 @@ export function MemoryCard({ pet }: MemoryCardProps): ReactElement | null {
     <Container>
       <Content
         onPress={() =>
-          router.push({ pathname: '/pets/[id]/viewer', params: { id: pet.id, memoryDate: today } })
+          router.navigate({
+            pathname: '/pets/[id]/viewer',
+            params: { id: pet.id, memoryDate: today },
+          })
         }
       >
         <Picture>

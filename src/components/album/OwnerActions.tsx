@@ -22,16 +22,16 @@ export function OwnerActions({ pet }: OwnerActionsProps): ReactElement {
     <Container $gap="xs" $wrap>
       <Action
         label={t('galleries.title')}
-        onPress={() => router.push(`/pets/${pet.id}/galleries`)}
+        onPress={() => router.navigate(`/pets/${pet.id}/galleries`)}
       />
       <Action
         label={t(`album.seats.${labelSize}`)}
-        onPress={() => router.push(`/pets/${pet.id}/seats`)}
+        onPress={() => router.navigate(`/pets/${pet.id}/seats`)}
       />
       <Action
         label={t(`album.review.${labelSize}`)}
         badgeCount={pet.pendingPhotoCount}
-        onPress={() => router.push(`/pets/${pet.id}/review`)}
+        onPress={() => router.navigate(`/pets/${pet.id}/review`)}
       />
     </Container>
   );

@@ -39,7 +39,7 @@ export function KeepForm({ groups, selection, onChange }: KeepFormProps): ReactE
         </AppText>
         <AppText color="secondaryText">{t('billing.keep.explanation')}</AppText>
       </VStack>
-      <DashedCard onPress={() => router.push('/paywall')}>
+      <DashedCard onPress={() => router.navigate('/paywall')}>
         <Row
           icon="sparkles-outline"
           title={t('billing.keep.upgradeTitle')}

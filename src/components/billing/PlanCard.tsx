@@ -36,7 +36,7 @@ export function PlanCard({ account }: PlanCardProps): ReactElement {
       label={plan === 'free' ? t('common.upgrade') : t('billing.card.manage')}
       variant="highlight"
       shape="pill"
-      onPress={() => router.push('/paywall')}
+      onPress={() => router.navigate('/paywall')}
     />
   );
 
@@ -77,7 +77,7 @@ export function PlanCard({ account }: PlanCardProps): ReactElement {
             tone="warning"
             title={t('billing.keep.title')}
             subtitle={t('billing.card.readOnly')}
-            onPress={() => router.push('/keep')}
+            onPress={() => router.navigate('/keep')}
           />
         </RowGroup>
       )}

@@ -16,7 +16,7 @@ export function ReadOnlyNotice({ pet }: ReadOnlyNoticeProps): ReactElement | nul
   if (reason === null || reason === 'demo') {
     return null;
   }
-  const keepAction = { label: t('billing.keep.title'), onPress: () => router.push('/keep') };
+  const keepAction = { label: t('billing.keep.title'), onPress: () => router.navigate('/keep') };
   return (
     <Notice
       icon="lock-closed"

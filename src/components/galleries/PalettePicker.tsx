@@ -39,7 +39,7 @@ export function PalettePicker({ value, savedValue, onChange }: PalettePickerProp
             role="radio"
             aria-checked={palette === value}
             aria-label={isLocked ? t('galleries.lockedPalette', { name }) : name}
-            onPress={() => (isLocked ? router.push('/paywall') : onChange(palette))}
+            onPress={() => (isLocked ? router.navigate('/paywall') : onChange(palette))}
             style={{ width: cellWidth }}
           >
             <Swatch>

@@ -55,7 +55,7 @@ export function PhotoGrid({
 
   const openViewer = useCallback(
     (photo: Photo) =>
-      router.push({
+      router.navigate({
         pathname: '/pets/[id]/viewer',
         params: { ...filter, id: photo.petId, photoId: photo.id },
       }),

@@ -23,7 +23,7 @@ export function PetCreationForm(): ReactElement {
 
   function offerUpgrade(error: Error): void {
     if (getErrorCode(error) === 'pet_limit_reached' && account?.plan !== 'member') {
-      router.push('/paywall');
+      router.navigate('/paywall');
     }
   }
 

@@ -42,7 +42,7 @@ export function OwnPetCard({ pet }: OwnPetCardProps): ReactElement {
 
   return (
     <Card>
-      <Touchable onPress={() => router.push(`/pets/${pet.id}`)}>
+      <Touchable onPress={() => router.navigate(`/pets/${pet.id}`)}>
         <Cover>
           <PetCover pet={pet} />
           <PetBadges pet={pet} />
@@ -67,7 +67,7 @@ export function OwnPetCard({ pet }: OwnPetCardProps): ReactElement {
               icon="add"
               variant="outlined"
               shape="compact"
-              onPress={() => router.push(`/pets/${pet.id}/upload`)}
+              onPress={() => router.navigate(`/pets/${pet.id}/upload`)}
             />
           )}
           <Button
@@ -75,7 +75,7 @@ export function OwnPetCard({ pet }: OwnPetCardProps): ReactElement {
             badgeCount={pet.pendingPhotoCount}
             variant="outlined"
             shape="compact"
-            onPress={() => router.push(`/pets/${pet.id}/review`)}
+            onPress={() => router.navigate(`/pets/${pet.id}/review`)}
           />
         </ControlRow>
       </Actions>

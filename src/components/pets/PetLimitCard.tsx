@@ -22,7 +22,7 @@ export function PetLimitCard({ account }: PetLimitCardProps): ReactElement {
     return <Notice icon="paw" message={limitText} />;
   }
   return (
-    <DashedCard onPress={() => router.push('/paywall')}>
+    <DashedCard onPress={() => router.navigate('/paywall')}>
       <Row icon="sparkles-outline" title={t('pets.upgradeTitle')} subtitle={limitText} />
     </DashedCard>
   );

@@ -27,7 +27,7 @@ export function PetList({ pets, account }: PetListProps): ReactElement {
   const sharedPets = pets.filter(({ role }) => role === 'family' || role === 'friends');
   const canAddPet = account?.canAddPet ?? true;
   const canAddFirstPet = canAddPet && ownPets.length === 0;
-  const openPetForm = (): void => router.push('/pets/new');
+  const openPetForm = (): void => router.navigate('/pets/new');
 
   return (
     <>

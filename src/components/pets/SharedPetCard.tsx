@@ -23,7 +23,7 @@ export function SharedPetCard({ pet, isWide }: SharedPetCardProps): ReactElement
   const { t } = useTranslation();
   return (
     <Card $fill>
-      <Touchable onPress={() => router.push(`/pets/${pet.id}`)}>
+      <Touchable onPress={() => router.navigate(`/pets/${pet.id}`)}>
         <Cover $isWide={isWide}>
           <PetCover pet={pet} />
           <PetBadges pet={pet} />

@@ -49,7 +49,7 @@ export function ContributionCard({
   const gallery = useGallery(photo.petId, photo.galleryId);
 
   function openViewer(): void {
-    router.push({
+    router.navigate({
       pathname: '/pets/[id]/viewer',
       params: { id: photo.petId, photoId: photo.id, status: 'pending' },
     });

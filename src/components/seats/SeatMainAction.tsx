@@ -20,16 +20,16 @@ export function SeatMainAction({ seat, isWritable, onClose }: SeatMainActionProp
   const { id: seatId, petId: id, displayName, contact } = seat;
 
   function openPreview(): void {
-    router.push({ pathname: '/pets/[id]', params: { id, asSeatId: seatId } });
+    router.navigate({ pathname: '/pets/[id]', params: { id, asSeatId: seatId } });
   }
 
   function openInvite(): void {
-    router.push({ pathname: '/pets/[id]/seats/[seatId]', params: { id, seatId } });
+    router.navigate({ pathname: '/pets/[id]/seats/[seatId]', params: { id, seatId } });
   }
 
   function openInviteForm(): void {
     onClose();
-    router.push({
+    router.navigate({
       pathname: '/pets/[id]/seats/new',
       params: { id, displayName, contact: contact ?? '' },
     });

@@ -26,13 +26,13 @@ export function AccountGroup({ account }: AccountGroupProps): ReactElement {
         icon="key-outline"
         title={t('passkeys.title')}
         subtitle={passkeys && t('passkeys.savedCount', { count: passkeys.length })}
-        onPress={() => router.push('/settings/passkeys')}
+        onPress={() => router.navigate('/settings/passkeys')}
       />
       <Row
         icon="notifications-outline"
         title={t('settings.notifications.title')}
         subtitle={pushPermission && t(`settings.notifications.${pushState}`)}
-        onPress={() => router.push('/settings/notifications')}
+        onPress={() => router.navigate('/settings/notifications')}
       />
     </RowGroup>
   );

@@ -21,13 +21,13 @@ export function DataGroup(): ReactElement {
         icon="flag-outline"
         title={t('reports.title')}
         subtitle={openReports && t('settings.reports.openCount', { count: openReports.length })}
-        onPress={() => router.push('/settings/reports')}
+        onPress={() => router.navigate('/settings/reports')}
       />
       <Row
         icon="ban-outline"
         title={t('reports.blocked.title')}
         subtitle={blocks && t('settings.blocked.count', { count: blocks.length })}
-        onPress={() => router.push('/settings/blocked')}
+        onPress={() => router.navigate('/settings/blocked')}
       />
     </RowGroup>
   );

@@ -29,7 +29,7 @@ export function ExportRow(): ReactElement {
           <Badge label={t('accountData.export.states.ready.badge')} tone="success" />
         )
       }
-      onPress={() => router.push('/settings/export')}
+      onPress={() => router.navigate('/settings/export')}
     />
   );
 }

@@ -59,7 +59,9 @@ export function UploadQueueSheet({ uploads, onClose }: UploadQueueSheetProps): R
         variant={canUpgrade ? 'outlined' : 'primary'}
         onPress={() => retryUploads(failedUploads)}
       />
-      {canUpgrade && <Button label={t('common.upgrade')} onPress={() => router.push('/paywall')} />}
+      {canUpgrade && (
+        <Button label={t('common.upgrade')} onPress={() => router.navigate('/paywall')} />
+      )}
     </ControlRow>
   );
 

@@ -37,7 +37,7 @@ export default function ManageSeatsScreen(): ReactElement {
                 <Button
                   label={t('seats.invite')}
                   icon="person-add-outline"
-                  onPress={() => router.push(`/pets/${id}/seats/new`)}
+                  onPress={() => router.navigate(`/pets/${id}/seats/new`)}
                 />
               )
             }
