@@ -27,6 +27,10 @@ export function useAccountQuery(): UseQueryResult<Account> {
   return useQuery(getAccountOptions());
 }
 
+export function useIsSuspended(): boolean {
+  return useAccountQuery().data?.isSuspended ?? false;
+}
+
 export function useUpdateAccount(meta?: MutationMeta): Mutation<AccountUpdate, Account> {
   return useMutation({
     mutationFn: async (body) => (await updateAccount({ body })).data,

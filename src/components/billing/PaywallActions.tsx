@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/common/Notice';
+import { SuspensionNotice } from '@/components/common/SuspensionNotice';
 import { useCheckout } from '@/hooks/billing';
 import type { Account } from '@/network/generated';
 
@@ -13,7 +12,6 @@ interface PaywallActionsProps {
 }
 
 export function PaywallActions({ account }: PaywallActionsProps): ReactElement {
-  const { t } = useTranslation();
   // The account becomes a member before the checkout settles, so the mutation lives above both views.
   const checkout = useCheckout();
 
@@ -21,7 +19,7 @@ export function PaywallActions({ account }: PaywallActionsProps): ReactElement {
     return <MembershipActions />;
   }
   if (account?.isSuspended) {
-    return <Notice icon="lock-closed" tone="warning" message={t('errors.account_suspended')} />;
+    return <SuspensionNotice />;
   }
   return <CheckoutActions checkout={checkout} />;
 }

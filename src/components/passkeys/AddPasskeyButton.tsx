@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { Notice } from '@/components/common/Notice';
+import { SuspensionNotice } from '@/components/common/SuspensionNotice';
+import { useIsSuspended } from '@/hooks/account';
 import { useAddPasskey } from '@/hooks/passkeys';
 import { usePlatformServices } from '@/platform/PlatformServices';
 import { showToast } from '@/services/toasts';
@@ -12,6 +14,7 @@ export function AddPasskeyButton(): ReactElement {
   const { t } = useTranslation();
   const { passkeys } = usePlatformServices();
   const addPasskey = useAddPasskey();
+  const isSuspended = useIsSuspended();
 
   function handlePress(): void {
     addPasskey.mutate(undefined, {
@@ -23,6 +26,9 @@ export function AddPasskeyButton(): ReactElement {
     });
   }
 
+  if (isSuspended) {
+    return <SuspensionNotice />;
+  }
   if (!passkeys.isSupported()) {
     return <Notice icon="information-circle" tone="warning" message={t('passkeys.unsupported')} />;
   }

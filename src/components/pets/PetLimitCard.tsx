@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DashedCard } from '@/components/common/DashedCard';
 import { Notice } from '@/components/common/Notice';
 import { Row } from '@/components/common/Row';
+import { SuspensionNotice } from '@/components/common/SuspensionNotice';
 import type { Account } from '@/network/generated';
 
 interface PetLimitCardProps {
@@ -16,7 +17,7 @@ export function PetLimitCard({ account }: PetLimitCardProps): ReactElement {
   const { t } = useTranslation();
   const limitText = t('pets.limit', { count: account.limits.ownPetCount });
   if (account.isSuspended) {
-    return <Notice icon="lock-closed" tone="warning" message={t('errors.account_suspended')} />;
+    return <SuspensionNotice />;
   }
   if (account.plan === 'member') {
     return <Notice icon="paw" message={limitText} />;

@@ -7,6 +7,7 @@ import { Badge } from '@/components/common/Badge';
 import { MessageState } from '@/components/common/MessageState';
 import { Row } from '@/components/common/Row';
 import { RowGroup } from '@/components/common/RowGroup';
+import { useIsSuspended } from '@/hooks/account';
 import { formatDate } from '@/i18n/formatters';
 import type { Block } from '@/network/generated';
 
@@ -17,6 +18,7 @@ interface BlockListProps {
 
 export function BlockList({ blocks, onSelect }: BlockListProps): ReactElement {
   const { t } = useTranslation();
+  const canUnblock = !useIsSuspended();
   if (blocks.length === 0) {
     return (
       <MessageState
@@ -36,8 +38,8 @@ export function BlockList({ blocks, onSelect }: BlockListProps): ReactElement {
             leading={<Avatar name={block.displayName} />}
             title={block.displayName}
             subtitle={t('reports.blocked.since', { date: formatDate(block.createdAt, 'medium') })}
-            badge={<Badge label={t('reports.unblock.confirm')} />}
-            onPress={() => onSelect(block)}
+            badge={canUnblock && <Badge label={t('reports.unblock.confirm')} />}
+            onPress={canUnblock ? () => onSelect(block) : undefined}
           />
         ))}
       </RowGroup>

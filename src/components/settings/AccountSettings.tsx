@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PlanCard } from '@/components/billing/PlanCard';
-import { Notice } from '@/components/common/Notice';
 import { RowGroup } from '@/components/common/RowGroup';
+import { SuspensionNotice } from '@/components/common/SuspensionNotice';
 import type { Account } from '@/network/generated';
-import { openPublicPage } from '@/services/externalLinks';
 
 import { AccountGroup } from './AccountGroup';
 import { DataGroup } from './DataGroup';
@@ -20,14 +19,7 @@ export function AccountSettings({ account }: AccountSettingsProps): ReactElement
   const { t } = useTranslation();
   return (
     <>
-      {account.isSuspended && (
-        <Notice
-          icon="lock-closed"
-          tone="warning"
-          message={t('errors.account_suspended')}
-          action={{ label: t('reports.contactSupport'), onPress: () => openPublicPage('support') }}
-        />
-      )}
+      {account.isSuspended && <SuspensionNotice />}
       <PlanCard account={account} />
       <AccountGroup account={account} />
       <DataGroup />
