@@ -15,8 +15,9 @@ export async function migrateDatabase(db: Database): Promise<void> {
   try {
     // Serializes instances that start together. Closing the connection releases the lock.
     await lockClient.query("select pg_advisory_lock(hashtext('migrations'))");
-    await migrate(db, { migrationsFolder: MIGRATIONS_DIRECTORY });
+    // The job queue comes first, because a migration can enqueue jobs.
     await runMigrations({ pgPool: db.$client });
+    await migrate(db, { migrationsFolder: MIGRATIONS_DIRECTORY });
   } finally {
     lockClient.release(true);
   }

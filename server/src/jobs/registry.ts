@@ -7,6 +7,7 @@ import { deleteExpiredChallengesJob } from '../modules/passkeys/jobs.ts';
 import { fanOutPushJob, sendPushJob } from '../modules/push/jobs.ts';
 import { remindModeratorsJob, sendModeratorMailJob } from '../modules/reports/jobs.ts';
 import { deleteOrphanFilesJob } from '../modules/uploads/jobs.ts';
+import { stripVideoJob } from '../modules/uploads/stripVideoJob.ts';
 import type { Job } from './job.ts';
 import { unlockStalledJobsJob } from './stalledJobs.ts';
 
@@ -22,6 +23,7 @@ export const registeredJobs: Job[] = [
   remindModeratorsJob,
   sendModeratorMailJob,
   sendPushJob,
+  stripVideoJob,
   sweepExportsJob,
   unlockStalledJobsJob,
 ];

@@ -60,15 +60,24 @@ export async function storeJpeg(
   return columns;
 }
 
-/** Stores the original, then strips the file at `filePath` in place and stores that copy too. */
+/** Strips the file at `filePath` in place. */
+export async function storeStrippedVideo(
+  storage: Storage,
+  storageKey: string,
+  filePath: string,
+): Promise<void> {
+  await stripVideoMetadata(filePath);
+  await storeFile(storage, `${storageKey}/${STRIPPED_VIDEO_NAME}`, filePath);
+}
+
+/** Stores the original first, because stripping overwrites the file at `filePath`. */
 export async function storeVideo(
   storage: Storage,
   storageKey: string,
   filePath: string,
 ): Promise<void> {
   await storeFile(storage, `${storageKey}/${ORIGINAL_VIDEO_NAME}`, filePath);
-  await stripVideoMetadata(filePath);
-  await storeFile(storage, `${storageKey}/${STRIPPED_VIDEO_NAME}`, filePath);
+  await storeStrippedVideo(storage, storageKey, filePath);
 }
 
 export async function copyStagedFiles(
