@@ -43,8 +43,10 @@ export function useCollapsingCover(): CollapsingCover {
     areTabsPinned,
     getPinnedOffset,
     handleTabsLayout({ nativeEvent }) {
-      // A hidden screen can report an empty layout, but the tabs are never above the cover's edge.
-      tabsTop.current = Math.max(coverHeight, nativeEvent.layout.y);
+      // A hidden screen can report an empty layout.
+      if (nativeEvent.layout.y > 0) {
+        tabsTop.current = nativeEvent.layout.y;
+      }
     },
     handleScroll(offset) {
       const visibleCoverHeight = Math.max(0, coverHeight - headerHeight - offset);
