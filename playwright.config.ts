@@ -35,7 +35,8 @@ export default defineConfig({
       gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
     },
     {
-      command: `expo export --no-minify --platform web dev && serve dev/dist --single --no-clipboard --no-compression --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
+      command: `expo export --platform web --no-minify && serve dist --single --no-clipboard --no-compression --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
+      cwd: 'dev',
       env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: API_URL, NO_UPDATE_CHECK: '1' },
       url: PREVIEW_URL,
       timeout: 600_000,
