@@ -19,7 +19,8 @@ module.exports = {
     { ...sharedConfig, preset: 'jest-expo/android' },
   ],
   maxWorkers: '100%',
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test also compiles React Native.
+  testTimeout: 120_000,
   collectCoverageFrom: ['{app,src}/**/*.{ts,tsx}', '!**/*.test.*', '!src/network/generated/**'],
   coverageThreshold: { global: { lines: 80 } },
 };

@@ -3,6 +3,18 @@ import which from 'which';
 
 import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/urls';
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Loading these address bar pop-ups costs over a second of processor time for each context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The flag replaces Playwright's own list. These entries of it prevent requests to Google.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   timeout: 90_000,
@@ -15,7 +27,10 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`],
+    },
   },
   projects: [
     // One worker, because these tests move the server's clock and force media faults.

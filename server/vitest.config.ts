@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -8,7 +10,7 @@ export default defineConfig({
     setupFiles: 'test/support/resetModules.ts',
     isolate: false,
     // Each worker opens up to 10 of PostgreSQL's default 100 connections.
-    maxWorkers: 4,
+    maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: 30_000,
     hookTimeout: 30_000,
     restoreMocks: true,
