@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
@@ -20,6 +22,7 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   workers: 3,
+  fullyParallel: true,
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,
@@ -33,10 +36,11 @@ export default defineConfig({
     },
   },
   projects: [
-    // One worker, because these tests move the server's clock and force media faults.
-    { name: 'flows', testDir: 'e2e/flows', workers: 1 },
-    { name: 'accessibility', testDir: 'e2e/screens', grep: /@screen/, fullyParallel: true },
-    { name: 'screenshots', testDir: 'e2e/screens', fullyParallel: true },
+    // These tests move the server's clock, so they run alone, before the others.
+    { name: 'clock', testDir: 'e2e/flows', grep: /@clock/, workers: 1 },
+    { name: 'flows', testDir: 'e2e/flows', grepInvert: /@clock/, dependencies: ['clock'] },
+    { name: 'accessibility', testDir: 'e2e/screens', grep: /@screen/, dependencies: ['clock'] },
+    { name: 'screenshots', testDir: 'e2e/screens' },
     { name: 'bench', testDir: 'e2e/bench', workers: 1, timeout: 600_000 },
   ],
   webServer: [
@@ -50,7 +54,7 @@ export default defineConfig({
       gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
     },
     {
-      command: `expo export --platform web --no-minify && serve dist --single --no-clipboard --no-compression --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
+      command: `expo export --platform web --no-minify --max-workers ${availableParallelism()} && serve dist --single --no-clipboard --no-compression --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
       cwd: 'dev',
       env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: API_URL, NO_UPDATE_CHECK: '1' },
       url: PREVIEW_URL,

@@ -38,29 +38,31 @@ test('acceptance check 4: a Family gallery is not listed for a Friends seat', as
   await expect(page.getByRole('tab')).toHaveText(['All', 'Walks']);
 });
 
-test('acceptance check 11: an expired signed URL is renewed and the image displays', async ({
-  page,
-}) => {
-  const { holder, pet } = await createSharedAlbum();
-  let expiredUrlStatus = 0;
-  // The URL ages between being issued and being loaded.
-  await page.route(
-    '**/media/**',
-    async (route) => {
-      await devApi.post('/clock', { advanceSeconds: 301 });
-      const response = await route.fetch();
-      expiredUrlStatus = response.status();
-      await route.fulfill({ response });
-    },
-    { times: 1 },
-  );
+test(
+  'acceptance check 11: an expired signed URL is renewed and the image displays',
+  { tag: '@clock' },
+  async ({ page }) => {
+    const { holder, pet } = await createSharedAlbum();
+    let expiredUrlStatus = 0;
+    // The URL ages between being issued and being loaded.
+    await page.route(
+      '**/media/**',
+      async (route) => {
+        await devApi.post('/clock', { advanceSeconds: 301 });
+        const response = await route.fetch();
+        expiredUrlStatus = response.status();
+        await route.fulfill({ response });
+      },
+      { times: 1 },
+    );
 
-  await openApp(page, holder, `/pets/${pet.id}/search`);
+    await openApp(page, holder, `/pets/${pet.id}/search`);
 
-  await expect.poll(() => expiredUrlStatus).toBe(403);
-  await expectImageLoaded(getTiles(page).locator('img[src*=media]').last());
-  await devApi.post('/clock', { advanceSeconds: -301 });
-});
+    await expect.poll(() => expiredUrlStatus).toBe(403);
+    await expectImageLoaded(getTiles(page).locator('img[src*=media]').last());
+    await devApi.post('/clock', { advanceSeconds: -301 });
+  },
+);
 
 test('the owner’s preview of a seat lists the same photos as the holder’s album', async ({
   page,

@@ -1,9 +1,14 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { openSeededPetScreen } from '../support/album';
 import { createOwnedAlbum } from '../support/api';
 import { getButton, openApp } from '../support/app';
-import { defineRequestStates, defineScreen, defineState } from '../support/scenes';
+import {
+  defineRequestStates,
+  defineScreen,
+  defineState,
+  waitForStableLayout,
+} from '../support/scenes';
 
 async function openSeededGalleries(page: Page) {
   await openSeededPetScreen(page, 'galleries');
@@ -35,6 +40,9 @@ defineState('gallery-new-free-plan', async (page) => {
   const { owner, pet } = await createOwnedAlbum();
   await openApp(page, owner, `/pets/${pet.id}/galleries`);
   await getButton(page, 'New gallery').click();
+  // A click during the opening animation would scroll the sheet's container.
+  await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 });
+  await waitForStableLayout(page);
   await getButton(page, 'Save').click();
   await page.getByText('Enter a name.').waitFor();
 });

@@ -39,6 +39,14 @@ export async function setOffline(page: Page, isOffline: boolean) {
   await page.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
 }
 
+/** Loses the connection during the first request for `path`. */
+export async function disconnectOnRequest(page: Page, path: string) {
+  await page.route(matchApiPath(path), async (route) => {
+    await setOffline(page, true);
+    await route.abort('internetdisconnected');
+  });
+}
+
 export async function denyMediaPermission(page: Page) {
   await page.evaluate(() => localStorage.setItem('mediaPermission', 'denied'));
 }

@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
 import { createOwnedAlbum } from './api';
-import { failRequests, openApp, stallRequests } from './app';
+import { disconnectOnRequest, failRequests, openApp, stallRequests } from './app';
 import { API_URL } from './urls';
 
 const VIEWPORTS = [
@@ -16,7 +16,7 @@ const COLOR_SCHEMES = ['light', 'dark'] as const;
 type ArrangeScene = (page: Page) => Promise<unknown>;
 
 /** Waits until images have loaded, finite animations have ended and nothing moves between frames. */
-async function waitForStableLayout(page: Page) {
+export async function waitForStableLayout(page: Page) {
   await page.waitForFunction(() =>
     [...document.images].every((image) => {
       // A lazy image below the fold would never complete.
@@ -95,7 +95,7 @@ export function defineState(name: string, arrangeScene: ArrangeScene) {
   defineScene(name, '@state', arrangeScene);
 }
 
-/** The states of the screen at `path` while its request to `apiPath` is pending and after it fails. */
+/** The states of the screen at `path` while its request to `apiPath` is pending, failed or offline. */
 export function defineRequestStates(name: string, path: string, apiPath: string) {
   async function openScreen(page: Page, interceptRequests: typeof failRequests) {
     const { owner, pet } = await createOwnedAlbum();
@@ -111,5 +111,10 @@ export function defineRequestStates(name: string, path: string, apiPath: string)
   defineState(`${name}-error`, async (page) => {
     await openScreen(page, failRequests);
     await page.getByText('That didn’t load').waitFor();
+  });
+
+  defineState(`${name}-no-connection`, async (page) => {
+    await openScreen(page, disconnectOnRequest);
+    await page.getByRole('heading', { name: 'No connection' }).waitFor();
   });
 }
