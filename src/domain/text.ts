@@ -7,3 +7,8 @@ export function countCharacters(text: string): number {
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Replaces spaces with no-break spaces, so that `text` wraps as one unit. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}

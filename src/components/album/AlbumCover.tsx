@@ -10,7 +10,7 @@ import { PetCover } from '@/components/pets/PetCover';
 import { paletteGradients } from '@/design/palettes';
 import { fixedColors } from '@/design/themes';
 import { COMPACT_FONT_SCALE, spacing } from '@/design/tokens';
-import { countCharacters, joinDetails } from '@/domain/text';
+import { countCharacters, joinDetails, preventLineBreaks } from '@/domain/text';
 import { formatDate } from '@/i18n/formatters';
 import type { Palette, Pet } from '@/network/generated';
 
@@ -31,7 +31,8 @@ export function AlbumCover({ pet, height, palette }: AlbumCoverProps): ReactElem
   const bottomColor = palette ? paletteGradients[palette][0] : mediaScrim;
   const birthDetails = joinDetails(
     pet.breed,
-    pet.birthday && t('album.born', { date: formatDate(pet.birthday, 'medium') }),
+    pet.birthday &&
+      preventLineBreaks(t('album.born', { date: formatDate(pet.birthday, 'medium') })),
   );
   const homeDetails =
     pet.joinedDate && t('album.homeSince', { date: formatDate(pet.joinedDate, 'medium') });
