@@ -38,7 +38,19 @@ export default defineConfig({
   projects: [
     // These tests move the server's clock, so they run alone, before the others.
     { name: 'clock', testDir: 'e2e/flows', grep: /@clock/, workers: 1 },
-    { name: 'flows', testDir: 'e2e/flows', grepInvert: /@clock/, dependencies: ['clock'] },
+    {
+      name: 'acceptance',
+      testDir: 'e2e/flows',
+      grep: /acceptance check/,
+      grepInvert: /@clock/,
+      dependencies: ['clock'],
+    },
+    {
+      name: 'flows',
+      testDir: 'e2e/flows',
+      grepInvert: /acceptance check/,
+      dependencies: ['clock'],
+    },
     { name: 'accessibility', testDir: 'e2e/screens', grep: /@screen/, dependencies: ['clock'] },
     { name: 'screenshots', testDir: 'e2e/screens' },
     { name: 'bench', testDir: 'e2e/bench', workers: 1, timeout: 600_000 },

@@ -1,5 +1,3 @@
-import { availableParallelism } from 'node:os';
-
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -10,7 +8,7 @@ export default defineConfig({
     setupFiles: 'test/support/resetModules.ts',
     isolate: false,
     // Each worker opens up to 10 of PostgreSQL's default 100 connections.
-    maxWorkers: Math.min(4, availableParallelism()),
+    maxWorkers: 4,
     testTimeout: 30_000,
     hookTimeout: 30_000,
     restoreMocks: true,
