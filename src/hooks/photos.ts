@@ -1,4 +1,5 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { i18n } from '@/i18n/i18n';
 import {
@@ -13,7 +14,7 @@ import { getPhotoOptions } from '@/network/generated/@tanstack/react-query.gen';
 import { usePlatformServices } from '@/platform/PlatformServices';
 import { invalidatePet, matchResourceType, updateCachedPages } from '@/query/invalidation';
 import { queryClient } from '@/query/queryClient';
-import { savePhotosToLibrary } from '@/services/photoSaving';
+import { savePhotoToLibrary } from '@/services/photoSaving';
 import { showToast } from '@/services/toasts';
 
 import type { Mutation } from './mutation';
@@ -59,8 +60,20 @@ export function useDeletePhotos(petId: string): Mutation<string[]> {
 /** The result is false if the user has denied access to the library. */
 export function useSavePhotos(): Mutation<Photo[], boolean> {
   const services = usePlatformServices();
+  // The library keeps duplicates, so the retry of a failed save skips the photos that it saved.
+  const savedPhotoIds = useRef(new Set<string>());
   return useMutation({
-    mutationFn: (photos) => savePhotosToLibrary(services, photos),
+    async mutationFn(photos) {
+      if (!(await services.mediaLibrary.requestSavePermission())) {
+        return false;
+      }
+      for (const photo of photos.filter(({ id }) => !savedPhotoIds.current.has(id))) {
+        await savePhotoToLibrary(services, photo);
+        savedPhotoIds.current.add(photo.id);
+      }
+      savedPhotoIds.current.clear();
+      return true;
+    },
     // A video's download can outlast the button that started it.
     onSuccess(isSaved, photos) {
       if (isSaved) {
