@@ -10,6 +10,8 @@ interface SelectionState {
   endSelection: () => void;
   /** Returns false if the selection is full. */
   togglePhoto: (photoId: string) => boolean;
+  /** Deselects every photo that is not in `photoIds`. */
+  retainPhotos: (photoIds: string[]) => void;
 }
 
 export type SelectionStore = StoreApi<SelectionState>;
@@ -32,5 +34,7 @@ export function createSelectionStore(): SelectionStore {
       set({ isSelecting: true, selectedIds });
       return true;
     },
+    retainPhotos: (photoIds) =>
+      set({ selectedIds: get().selectedIds.filter((id) => photoIds.includes(id)) }),
   }));
 }

@@ -5,7 +5,7 @@ import * as photoDescriptions from '@/i18n/describePhoto';
 import { mockAlbum } from '../support/albumApi';
 import { createSharedPet, createTestPhoto } from '../support/factories';
 import { getRequests, mockError, mockResponse } from '../support/mockApi';
-import { enterText, pressControl, renderApp } from '../support/renderApp';
+import { enterText, pressControl, pullToRefresh, renderApp } from '../support/renderApp';
 
 const photos = ['one', 'two', 'three'].map((name) => createTestPhoto({ id: name, caption: name }));
 const photoIds = ['one', 'two'];
@@ -64,6 +64,31 @@ describe('selecting many photos', () => {
     await pressControl('Save');
 
     expect(services.mediaLibrary.saveFile).toHaveBeenCalledTimes(2);
+  });
+
+  it('saves no photo twice when a failed save is retried', async () => {
+    const { services } = await selectTwoPhotos();
+    services.mediaLibrary.saveFile
+      .mockResolvedValueOnce(undefined)
+      .mockRejectedValueOnce(new Error('storage is full'));
+    await pressControl('Save');
+    await screen.findByText(/went wrong/);
+    services.mediaLibrary.saveFile.mockClear();
+
+    await pressControl('Save');
+
+    expect(services.mediaLibrary.saveFile.mock.calls).toMatchObject([
+      [{ name: expect.stringMatching(/-two\.jpg$/) }],
+    ]);
+  });
+
+  it('stops counting a photo that a refresh removes', async () => {
+    await selectTwoPhotos();
+    mockAlbum({ photos: photos.slice(1) });
+
+    await pullToRefresh();
+
+    expect(await screen.findByText('1 selected')).toBeOnTheScreen();
   });
 
   it('keeps the selection when a change fails', async () => {

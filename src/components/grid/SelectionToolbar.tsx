@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -28,13 +28,16 @@ export function SelectionToolbar({
   selection,
 }: SelectionToolbarProps): ReactElement | null {
   const { t } = useTranslation();
-  const { selectedIds, endSelection } = useStore(selection);
+  const { selectedIds, endSelection, retainPhotos } = useStore(selection);
   const updatePhotos = useUpdatePhotos(pet.id);
   const [prompt, setPrompt] = useState<'gallery' | 'date' | null>(null);
   const selectedPhotos = photos.filter(({ id }) => selectedIds.includes(id));
   const [firstPhoto] = selectedPhotos;
   const isAllowed = (capability: keyof PhotoCapabilities): boolean =>
     selectedPhotos.every(({ capabilities }) => capabilities[capability]);
+
+  // A refetch can remove a selected photo.
+  useEffect(() => retainPhotos(photos.map(({ id }) => id)), [photos, retainPhotos]);
 
   function applyUpdate(update: UpdatePhotosData['body']['update']): void {
     const photoIds = selectedPhotos.map(({ id }) => id);
