@@ -20,6 +20,21 @@ describe('Search', () => {
     expect(getPhotoQueries()).toEqual([{}, { search: '100% & café' }]);
   });
 
+  it.each(['100% good', 'a%20b', 'a+b & café'])(
+    'opens the viewer on the results of "%s"',
+    async (search) => {
+      mockAlbum();
+      await renderApp('/pets/biscuit/search');
+      await enterText('Search captions', search);
+      await advanceTime(300);
+
+      await pressControl(/^Photo, /);
+      await screen.findByRole('button', { name: 'Save' });
+
+      expect(getPhotoQueries().at(-1)).toEqual({ search });
+    },
+  );
+
   it('filters by media type and uploader', async () => {
     mockAlbum();
     mockResponse('GET /pets/biscuit/uploaders', { items: [{ id: 'rose', displayName: 'Rose' }] });

@@ -57,7 +57,13 @@ export function PhotoGrid({
     (photo: Photo) =>
       router.navigate({
         pathname: '/pets/[id]/viewer',
-        params: { ...filter, id: photo.petId, photoId: photo.id },
+        params: {
+          ...filter,
+          // useLocalSearchParams decodes each value again after the router has decoded it.
+          search: filter.search && encodeURIComponent(filter.search),
+          id: photo.petId,
+          photoId: photo.id,
+        },
       }),
     [filter],
   );
