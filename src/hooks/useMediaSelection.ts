@@ -21,6 +21,8 @@ export interface MediaSelection {
   deniedSource: PickSource | null;
   dismissDenial: () => void;
   pickMedia: (request: PickRequest) => void;
+  /** Adds the files of a pick during which Android closed the app. */
+  recoverMedia: (maxCount: number) => void;
   removeMedia: (media: ImportedMedia) => void;
   enqueueMedia: (inputs: UploadInput[]) => void;
 }
@@ -58,39 +60,48 @@ export function useMediaSelection(): MediaSelection {
     }
   }
 
+  async function addAssets(assets: PickedAsset[], maxCount: number): Promise<void> {
+    // The document picker of older Android versions ignores the selection limit.
+    if (assets.length > maxCount) {
+      showToast(t('upload.tooMany', { count: maxCount }), 'error');
+    }
+    setUnreadableCount(0);
+    // One at a time, because each conversion holds a full-resolution bitmap in memory.
+    for (const [index, asset] of assets.entries()) {
+      setPendingImportCount(assets.length - index);
+      if (index < maxCount && ownedFiles.current) {
+        await addAsset(asset);
+      } else {
+        deleteTemporaryFiles(fileTransfer, listAssetUris(asset));
+      }
+    }
+    setPendingImportCount(0);
+  }
+
   const pickMutation = useMutation({
     async mutationFn(request: PickRequest) {
       const assets = await mediaPicker.pickAssets(request);
       if (assets === 'denied') {
         setDeniedSource(request.source);
-        return;
+      } else {
+        await addAssets(assets, request.maxCount);
       }
-      // The document picker of older Android versions ignores the selection limit.
-      if (assets.length > request.maxCount) {
-        showToast(t('upload.tooMany', { count: request.maxCount }), 'error');
-      }
-      setUnreadableCount(0);
-      // One at a time, because each conversion holds a full-resolution bitmap in memory.
-      for (const [index, asset] of assets.entries()) {
-        setPendingImportCount(assets.length - index);
-        if (index < request.maxCount && ownedFiles.current) {
-          await addAsset(asset);
-        } else {
-          deleteTemporaryFiles(fileTransfer, listAssetUris(asset));
-        }
-      }
-      setPendingImportCount(0);
     },
+  });
+
+  const recoveryMutation = useMutation({
+    mutationFn: async (maxCount: number) => addAssets(await mediaPicker.recoverAssets(), maxCount),
   });
 
   return {
     mediaList,
-    isPicking: pickMutation.isPending,
+    isPicking: pickMutation.isPending || pendingImportCount > 0,
     pendingImportCount,
     unreadableCount,
     deniedSource,
     dismissDenial: () => setDeniedSource(null),
     pickMedia: pickMutation.mutate,
+    recoverMedia: recoveryMutation.mutate,
     removeMedia({ id, temporaryUris }) {
       ownedFiles.current?.delete(id);
       deleteTemporaryFiles(fileTransfer, temporaryUris);

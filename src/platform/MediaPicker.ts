@@ -16,4 +16,6 @@ export interface PickedAsset {
 export interface MediaPicker {
   /** Resolves to an empty list if the user cancels. */
   pickAssets(request: PickRequest): Promise<PickedAsset[] | 'denied'>;
+  /** Returns, once, the result of a pick during which Android closed the app. Usually empty. */
+  recoverAssets(): Promise<PickedAsset[]>;
 }

@@ -139,6 +139,15 @@ describe('picking files', () => {
     expect(await screen.findByText('Add 100 photos')).toBeOnTheScreen();
   });
 
+  it('restores a pick that finished after Android closed the app', async () => {
+    const services = createPickerServices({ 'shot.jpg': APRIL_JPEG });
+    services.mediaPicker.recoverAssets.mockResolvedValueOnce([{ uri: 'shot.jpg' }]);
+
+    await renderApp('/pets/biscuit/upload', { services });
+
+    expect(await screen.findByText('Add 1 photo')).toBeOnTheScreen();
+  });
+
   it.each([
     ['Take a photo', 'Allow camera access'],
     ['Choose from library', 'Allow photo access'],

@@ -40,7 +40,7 @@ export function createFakeServices() {
       requestSavePermission: jest.fn(async () => true),
       saveFile: jest.fn(async () => undefined),
     },
-    mediaPicker: { pickAssets: jest.fn(async () => []) },
+    mediaPicker: { pickAssets: jest.fn(async () => []), recoverAssets: jest.fn(async () => []) },
     mediaConverter: {
       convertToJpeg: jest.fn(async (imageUri) => `${imageUri}.converted.jpg`),
       createPosterFrame: jest.fn(async (videoUri) => `${videoUri}.poster.jpg`),

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/common/DateField';
@@ -39,6 +39,9 @@ export function UploadForm({ pet, initialGalleryId }: UploadFormProps): ReactEle
   const [galleryId, setGalleryId] = useState(initialGalleryId);
   const { discardDialog, allowExit } = useDiscardGuard(drafts.length > 0);
   const draft = drafts[selectedIndex] ?? drafts.at(-1);
+
+  const { recoverMedia } = selection;
+  useEffect(() => recoverMedia(MAX_PICK_COUNT), [recoverMedia]);
 
   function pickMedia(source: PickSource): void {
     // The first new file will have this index.

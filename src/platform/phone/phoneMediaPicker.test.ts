@@ -6,6 +6,7 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
   getMediaLibraryPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
 }));
 
 const imagePicker = jest.requireMock('expo-image-picker');
@@ -59,4 +60,19 @@ describe('phoneMediaPicker', () => {
 
     await expect(phoneMediaPicker.pickAssets(libraryRequest)).rejects.toThrow('read failed');
   });
+
+  it('recovers the assets of a pending result', async () => {
+    imagePicker.getPendingResultAsync.mockResolvedValue({ assets: [{ uri: 'shot.jpg' }] });
+
+    expect(await phoneMediaPicker.recoverAssets()).toEqual([{ uri: 'shot.jpg' }]);
+  });
+
+  it.each([null, { code: 'ERR_FAILED_TO_PICK_MEDIA' }])(
+    'recovers no assets from the pending result %j',
+    async (pendingResult) => {
+      imagePicker.getPendingResultAsync.mockResolvedValue(pendingResult);
+
+      expect(await phoneMediaPicker.recoverAssets()).toEqual([]);
+    },
+  );
 });

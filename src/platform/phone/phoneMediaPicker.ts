@@ -1,5 +1,6 @@
 import {
   getMediaLibraryPermissionsAsync,
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   PermissionStatus,
@@ -63,4 +64,8 @@ async function pickFromLibrary({
 export const phoneMediaPicker: MediaPicker = {
   pickAssets: (request) =>
     request.source === 'camera' ? pickFromCamera(request) : pickFromLibrary(request),
+  async recoverAssets() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? listAssets(result) : [];
+  },
 };
