@@ -3,6 +3,7 @@ import sharp from 'sharp';
 
 import { getAccount } from '@/network/generated';
 
+import { getTiles } from '../support/album';
 import { createJpeg, createOwnedAlbum } from '../support/api';
 import { getButton, openApp } from '../support/app';
 import {
@@ -10,6 +11,7 @@ import {
   createNearlyFullAlbum,
   openUploadWithFiles,
   pickFiles,
+  uploadToDeletedGallery,
   VIDEO_FILE,
 } from '../support/upload';
 
@@ -56,4 +58,14 @@ test('a photo from the last evening of a month appears under that month', async 
 
   await expect(page.getByText('April 2023', { exact: true })).toBeVisible();
   await expect(getButton(page, /Evening walk/)).toHaveAccessibleName(/30 April 2023/);
+});
+
+test('a photo whose gallery was deleted is added to another gallery', async ({ page }) => {
+  await uploadToDeletedGallery(page);
+
+  await getButton(page, 'Choose another gallery').click();
+  await page.getByRole('radio', { name: /^Naps/ }).click();
+
+  await page.getByRole('tab', { name: /^Naps/ }).click();
+  await expect(getTiles(page)).toHaveCount(1);
 });

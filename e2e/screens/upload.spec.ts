@@ -25,6 +25,7 @@ import {
   createNearlyFullAlbum,
   downloadSeededFiles,
   openUploadWithFiles,
+  uploadToDeletedGallery,
   VIDEO_FILE,
 } from '../support/upload';
 
@@ -116,6 +117,11 @@ defineState('upload-queue-failures', async (page) => {
   await getButton(page, 'Add 3 photos').click();
   await getButton(page, '1 photo wasn’t added').click();
   await page.getByText('Already in this album').waitFor();
+});
+
+defineState('upload-queue-gallery-deleted', async (page) => {
+  await uploadToDeletedGallery(page);
+  await getButton(page, 'Choose another gallery').waitFor();
 });
 
 async function pickWithoutPermission(page: Page, sourceLabel: string) {

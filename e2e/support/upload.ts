@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 import axios from 'axios';
 
-import { listPhotos, type Pet } from '@/network/generated';
+import { deleteGallery, listPhotos, type Pet } from '@/network/generated';
 
 import {
   createJpeg,
   createOwnedAlbum,
+  createTestGallery,
   createTestPhoto,
   getSeededAlbum,
   type TestUser,
@@ -64,4 +65,16 @@ export async function openUploadWithFiles(
 ) {
   await openApp(page, user, `/pets/${pet.id}/upload`);
   await pickFiles(page, files);
+}
+
+/** Uploads a photo to a gallery that was deleted meanwhile, and opens the queue. "Naps" remains. */
+export async function uploadToDeletedGallery(page: Page) {
+  const { owner, pet } = await createOwnedAlbum();
+  const gallery = await createTestGallery(owner, pet, { name: 'Walks' });
+  await createTestGallery(owner, pet, { name: 'Naps' });
+  await openApp(page, owner, `/pets/${pet.id}/upload?galleryId=${gallery.id}`);
+  await pickFiles(page, [createJpegFile(await createJpeg())]);
+  await deleteGallery({ client: owner.client, path: { id: gallery.id } });
+  await getButton(page, 'Add 1 photo').click();
+  await getButton(page, '1 photo wasn’t added').click();
 }

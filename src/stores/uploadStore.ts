@@ -21,7 +21,7 @@ export interface Upload extends UploadInput {
   error?: unknown;
 }
 
-/** The visible state of the upload queue. Only `services/uploadQueue` changes it. */
+/** The visible state of the upload queue. Only `services/upload/uploadQueue` changes it. */
 export const useUploadStore = create<{ uploads: Upload[] }>(() => ({ uploads: [] }));
 
 export function updateUpload(id: string, update: Partial<Upload>): void {

@@ -4,9 +4,15 @@ import { router } from 'expo-router';
 import * as photoDescriptions from '@/i18n/describePhoto';
 
 import { mockAlbum } from '../support/albumApi';
+import { createTestGallery } from '../support/factories';
 import { createPickerServices, createUploadError } from '../support/fakeMedia';
-import { advanceTime, pressControl } from '../support/renderApp';
-import { APRIL_JPEG, mockUploadTarget, renderPickedFiles } from '../support/uploadScreen';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import {
+  APRIL_JPEG,
+  mockUploadTarget,
+  pickFromLibrary,
+  renderPickedFiles,
+} from '../support/uploadScreen';
 
 const NO_RESPONSE = new Promise<never>(() => undefined);
 
@@ -94,5 +100,39 @@ describe('upload queue in the album', () => {
     await advanceTime(1000);
 
     expect(await screen.findByText('1 photo added')).toBeOnTheScreen();
+  });
+});
+
+describe('an upload whose gallery was deleted', () => {
+  async function openFailedUpload() {
+    const services = createPickerServices({ 'a.jpg': APRIL_JPEG });
+    services.fileTransfer.upload.mockResolvedValueOnce(createUploadError(404, 'not_found'));
+    await renderApp('/pets/biscuit/upload?galleryId=walks', { services });
+    await pickFromLibrary();
+    mockAlbum({ photos: [], galleries: [createTestGallery({ id: 'naps', name: 'Naps' })] });
+    await pressControl('Add 1 photo');
+    await pressControl('1 photo wasn’t added');
+    return services;
+  }
+
+  it('names the gallery as the cause', async () => {
+    await openFailedUpload();
+
+    expect(screen.getByText('Its gallery isn’t available any more.')).toBeOnTheScreen();
+  });
+
+  it('offers no retry into the same gallery', async () => {
+    await openFailedUpload();
+
+    expect(screen.queryByRole('button', { name: /^Retry/ })).toBeNull();
+  });
+
+  it('is sent to the gallery that the user chooses', async () => {
+    const { fileTransfer } = await openFailedUpload();
+
+    await pressControl('Choose another gallery');
+    await pressControl(/^Naps/, 'radio');
+
+    expect(fileTransfer.upload.mock.lastCall).toMatchObject([{ fields: { galleryId: 'naps' } }]);
   });
 });

@@ -14,7 +14,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLayoutTraits } from '@/hooks/useLayoutTraits';
 import { formatBytes, formatDate } from '@/i18n/formatters';
 import type { Account } from '@/network/generated';
-import { removeUploads, retryUploads } from '@/services/upload/uploadQueue';
+import { isGalleryMissing, removeUploads, retryUploads } from '@/services/upload/uploadQueue';
 import { isUploadActive, type Upload } from '@/stores/uploadStore';
 
 import { describeRefusal } from './describeRefusal';
@@ -38,6 +38,9 @@ export const UploadQueueRow = memo(function UploadQueueRow({
   const name = isCover ? t('petForm.cover') : caption || formatDate(media.takenDate, 'medium');
 
   function describeStatus(): string {
+    if (isGalleryMissing(upload)) {
+      return t('upload.queue.galleryMissing');
+    }
     if (status === 'failed' || status === 'duplicate') {
       return describeRefusal(upload.error, upload.pet, account).message;
     }
@@ -66,7 +69,7 @@ export const UploadQueueRow = memo(function UploadQueueRow({
           </AppText>
         )}
       </VStack>
-      {status === 'failed' && (
+      {status === 'failed' && !isGalleryMissing(upload) && (
         <IconButton
           icon="refresh"
           label={t('upload.queue.retry', { name })}

@@ -10,9 +10,10 @@ import { RowGroup } from '@/components/common/RowGroup';
 import { Sheet } from '@/components/common/Sheet';
 import { HStack, VStack } from '@/components/common/stacks';
 import { useAccountQuery } from '@/hooks/account';
-import { removeUploads, retryUploads } from '@/services/upload/uploadQueue';
+import { isGalleryMissing, removeUploads, retryUploads } from '@/services/upload/uploadQueue';
 import { filterByStatus, isUploadActive, type Upload } from '@/stores/uploadStore';
 
+import { ChooseGalleryButton } from './ChooseGalleryButton';
 import { describeRefusal } from './describeRefusal';
 import { UploadQueueRow } from './UploadQueueRow';
 
@@ -27,6 +28,8 @@ export function UploadQueueSheet({ uploads, onClose }: UploadQueueSheetProps): R
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
   const isActive = uploads.some(isUploadActive);
   const failedUploads = filterByStatus(uploads, 'failed');
+  const retryableUploads = failedUploads.filter((upload) => !isGalleryMissing(upload));
+  const uploadsWithoutGallery = failedUploads.filter(isGalleryMissing);
   const canUpgrade = failedUploads.some(
     ({ error, pet }) => describeRefusal(error, pet, account).canUpgrade,
   );
@@ -54,13 +57,18 @@ export function UploadQueueSheet({ uploads, onClose }: UploadQueueSheetProps): R
 
   const footer = failedUploads.length > 0 && (
     <ControlRow>
-      <Button
-        label={t('upload.queue.retryAll')}
-        variant={canUpgrade ? 'outlined' : 'primary'}
-        onPress={() => retryUploads(failedUploads)}
-      />
+      {retryableUploads.length > 0 && (
+        <Button
+          label={t('upload.queue.retryAll')}
+          variant={canUpgrade || uploadsWithoutGallery.length > 0 ? 'outlined' : 'primary'}
+          onPress={() => retryUploads(retryableUploads)}
+        />
+      )}
       {canUpgrade && (
         <Button label={t('common.upgrade')} onPress={() => router.navigate('/paywall')} />
+      )}
+      {uploadsWithoutGallery[0] && (
+        <ChooseGalleryButton pet={uploadsWithoutGallery[0].pet} uploads={uploadsWithoutGallery} />
       )}
     </ControlRow>
   );

@@ -164,6 +164,24 @@ export function retryUploads(uploads: Upload[]): void {
   }
 }
 
+/** The upload failed because its gallery was deleted, or closed to the uploader's seat. */
+export function isGalleryMissing({ galleryId, error }: Upload): boolean {
+  return galleryId !== undefined && getErrorCode(error) === 'not_found';
+}
+
+/** Only the user chooses the new gallery, because it can widen the photos' audience. */
+export function retryUploadsInGallery(
+  fileTransfer: FileTransfer,
+  uploads: Upload[],
+  galleryId: string | undefined,
+): void {
+  for (const upload of uploads) {
+    updateUpload(upload.id, { galleryId });
+    getTask(upload.id).send = createUploadSender(fileTransfer, { ...upload, galleryId });
+  }
+  retryUploads(uploads);
+}
+
 /** Cancels the uploads that are active, and dismisses the others. */
 export function removeUploads(uploads: Upload[]): void {
   discardUploads(uploads);
