@@ -34,8 +34,12 @@ export default function PaywallScreen(): ReactElement {
           pet={pets?.find(({ role }) => role === 'owner')}
           isMember={account?.plan === 'member'}
         />
-        <ComparisonCard $grow={plansQuery.data !== undefined}>
-          <QueryBoundary query={plansQuery} skeleton={<PlanComparisonSkeleton />}>
+        <ComparisonCard $grow={plansQuery.data !== undefined || plansQuery.isLoading}>
+          <QueryBoundary
+            query={plansQuery}
+            skeleton={<PlanComparisonSkeleton />}
+            isSkeletonFullHeight
+          >
             {(plans) => <PlanComparison plans={plans} />}
           </QueryBoundary>
         </ComparisonCard>

@@ -7,7 +7,7 @@ const ROW_COUNT = 8;
 
 export function PlanComparisonSkeleton(): ReactElement {
   return (
-    <VStack $gap="lg" $padding="sm">
+    <VStack $grow $justify="space-between" $gap="lg" $padding="sm">
       {Array.from({ length: ROW_COUNT }, (_, index) => (
         <HStack key={index} $gap="lg">
           <Skeleton flex={4} height={15} />

@@ -8,6 +8,8 @@ import { VStack } from './stacks';
 interface QueryBoundaryProps<Data> {
   query: UseQueryResult<Data>;
   skeleton: ReactNode;
+  /** For content that takes the remaining height of its parent. */
+  isSkeletonFullHeight?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -15,6 +17,7 @@ interface QueryBoundaryProps<Data> {
 export function QueryBoundary<Data>({
   query,
   skeleton,
+  isSkeletonFullHeight = false,
   children,
 }: QueryBoundaryProps<Data>): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +28,13 @@ export function QueryBoundary<Data>({
     return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
   }
   return (
-    <VStack accessible role="progressbar" aria-label={t('common.loading')} $gap="md">
+    <VStack
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      $gap="md"
+      $grow={isSkeletonFullHeight}
+    >
       {skeleton}
     </VStack>
   );
