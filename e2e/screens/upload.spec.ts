@@ -7,6 +7,7 @@ import {
   createOwnedAlbum,
   createSharedAlbum,
   createTestPet,
+  createTestPhoto,
   createTestUser,
   getSeededAlbum,
   LONG_PET_NAME,
@@ -117,6 +118,16 @@ defineState('upload-queue-failures', async (page) => {
   await getButton(page, 'Add 3 photos').click();
   await getButton(page, '1 photo wasn’t added').click();
   await page.getByText('Already in this album').waitFor();
+});
+
+defineState('upload-queue-album-full', async (page) => {
+  const { owner, pet } = await createNearlyFullAlbum();
+  await openUploadWithFiles(page, owner, pet, [createJpegFile(await createJpeg(600_000))]);
+  await page.getByRole('button', { name: 'Add 1 photo', disabled: false }).waitFor();
+  await createTestPhoto(owner, pet, { file: new Blob([await createJpeg(600_000)]) });
+  await getButton(page, 'Add 1 photo').click();
+  await getButton(page, '1 photo wasn’t added').click();
+  await getButton(page, 'Retry all').waitFor();
 });
 
 defineState('upload-queue-gallery-deleted', async (page) => {

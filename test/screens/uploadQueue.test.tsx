@@ -75,6 +75,15 @@ describe('upload queue in the album', () => {
     expect(await screen.findByText('1 photo added')).toBeOnTheScreen();
   });
 
+  it('offers no retry for a damaged file', async () => {
+    await submitPhoto(createUploadError(422, 'invalid_media'));
+
+    await pressControl('1 photo wasn’t added');
+
+    await screen.findByText('That file is damaged or incomplete.');
+    expect(screen.queryByRole('button', { name: /^Retry/ })).toBeNull();
+  });
+
   it('offers the paywall for a file over the quota', async () => {
     const { getPathname } = await submitPhoto(createUploadError(413, 'quota_exceeded'));
     await pressControl('1 photo wasn’t added');

@@ -14,11 +14,12 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLayoutTraits } from '@/hooks/useLayoutTraits';
 import { formatBytes, formatDate } from '@/i18n/formatters';
 import type { Account } from '@/network/generated';
-import { isGalleryMissing, removeUploads, retryUploads } from '@/services/upload/uploadQueue';
+import { removeUploads, retryUploads } from '@/services/upload/uploadQueue';
 import { isUploadActive, type Upload } from '@/stores/uploadStore';
 
 import { describeRefusal } from './describeRefusal';
 import { MediaPreview } from './MediaPreview';
+import { isGalleryMissing, isUploadRetryable } from './uploadFailures';
 
 interface UploadQueueRowProps {
   upload: Upload;
@@ -69,7 +70,7 @@ export const UploadQueueRow = memo(function UploadQueueRow({
           </AppText>
         )}
       </VStack>
-      {status === 'failed' && !isGalleryMissing(upload) && (
+      {isUploadRetryable(upload) && (
         <IconButton
           icon="refresh"
           label={t('upload.queue.retry', { name })}

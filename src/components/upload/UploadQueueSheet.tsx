@@ -10,11 +10,12 @@ import { RowGroup } from '@/components/common/RowGroup';
 import { Sheet } from '@/components/common/Sheet';
 import { HStack, VStack } from '@/components/common/stacks';
 import { useAccountQuery } from '@/hooks/account';
-import { isGalleryMissing, removeUploads, retryUploads } from '@/services/upload/uploadQueue';
-import { filterByStatus, isUploadActive, type Upload } from '@/stores/uploadStore';
+import { removeUploads, retryUploads } from '@/services/upload/uploadQueue';
+import { isUploadActive, type Upload } from '@/stores/uploadStore';
 
 import { ChooseGalleryButton } from './ChooseGalleryButton';
 import { describeRefusal } from './describeRefusal';
+import { isGalleryMissing, isUploadRetryable } from './uploadFailures';
 import { UploadQueueRow } from './UploadQueueRow';
 
 interface UploadQueueSheetProps {
@@ -27,10 +28,9 @@ export function UploadQueueSheet({ uploads, onClose }: UploadQueueSheetProps): R
   const { data: account } = useAccountQuery();
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
   const isActive = uploads.some(isUploadActive);
-  const failedUploads = filterByStatus(uploads, 'failed');
-  const retryableUploads = failedUploads.filter((upload) => !isGalleryMissing(upload));
-  const uploadsWithoutGallery = failedUploads.filter(isGalleryMissing);
-  const canUpgrade = failedUploads.some(
+  const retryableUploads = uploads.filter(isUploadRetryable);
+  const uploadsWithoutGallery = uploads.filter(isGalleryMissing);
+  const canUpgrade = retryableUploads.some(
     ({ error, pet }) => describeRefusal(error, pet, account).canUpgrade,
   );
 
@@ -55,7 +55,7 @@ export function UploadQueueSheet({ uploads, onClose }: UploadQueueSheetProps): R
     </VStack>
   );
 
-  const footer = failedUploads.length > 0 && (
+  const footer = (retryableUploads.length > 0 || uploadsWithoutGallery.length > 0) && (
     <ControlRow>
       {retryableUploads.length > 0 && (
         <Button

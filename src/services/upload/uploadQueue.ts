@@ -164,11 +164,6 @@ export function retryUploads(uploads: Upload[]): void {
   }
 }
 
-/** The upload failed because its gallery was deleted, or closed to the uploader's seat. */
-export function isGalleryMissing({ galleryId, error }: Upload): boolean {
-  return galleryId !== undefined && getErrorCode(error) === 'not_found';
-}
-
 /** Only the user chooses the new gallery, because it can widen the photos' audience. */
 export function retryUploadsInGallery(
   fileTransfer: FileTransfer,
