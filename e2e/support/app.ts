@@ -18,6 +18,16 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last();
 }
 
+export async function waitForImages(page: Page) {
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => {
+      // A lazy image below the fold would never complete.
+      image.loading = 'eager';
+      return image.complete;
+    }),
+  );
+}
+
 function matchApiPath(path: string) {
   return (url: URL) => url.origin === API_URL && url.pathname === path;
 }
@@ -42,6 +52,8 @@ export async function setOffline(page: Page, isOffline: boolean) {
 /** Loses the connection during the first request for `path`. */
 export async function disconnectOnRequest(page: Page, path: string) {
   await page.route(matchApiPath(path), async (route) => {
+    // The preview downloads the images that a phone has in its bundle.
+    await waitForImages(page);
     await setOffline(page, true);
     await route.abort('internetdisconnected');
   });

@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
 import { createOwnedAlbum } from './api';
-import { disconnectOnRequest, failRequests, openApp, stallRequests } from './app';
+import { disconnectOnRequest, failRequests, openApp, stallRequests, waitForImages } from './app';
 import { API_URL } from './urls';
 
 const VIEWPORTS = [
@@ -17,13 +17,7 @@ type ArrangeScene = (page: Page) => Promise<unknown>;
 
 /** Waits until images have loaded, finite animations have ended and nothing moves between frames. */
 export async function waitForStableLayout(page: Page) {
-  await page.waitForFunction(() =>
-    [...document.images].every((image) => {
-      // A lazy image below the fold would never complete.
-      image.loading = 'eager';
-      return image.complete;
-    }),
-  );
+  await waitForImages(page);
   await page.evaluate(async () => {
     const describeLayout = () =>
       [...document.querySelectorAll('[role], img')]
