@@ -29,7 +29,7 @@ export function UploadQueueSheet({ uploads, onClose }: UploadQueueSheetProps): R
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
   const isActive = uploads.some(isUploadActive);
   const retryableUploads = uploads.filter(isUploadRetryable);
-  const uploadsWithoutGallery = uploads.filter(isGalleryMissing);
+  const missingGalleryUploads = uploads.filter(isGalleryMissing);
   const canUpgrade = retryableUploads.some(
     ({ error, pet }) => describeRefusal(error, pet, account).canUpgrade,
   );
@@ -55,20 +55,20 @@ export function UploadQueueSheet({ uploads, onClose }: UploadQueueSheetProps): R
     </VStack>
   );
 
-  const footer = (retryableUploads.length > 0 || uploadsWithoutGallery.length > 0) && (
+  const footer = (retryableUploads.length > 0 || missingGalleryUploads.length > 0) && (
     <ControlRow>
       {retryableUploads.length > 0 && (
         <Button
           label={t('upload.queue.retryAll')}
-          variant={canUpgrade || uploadsWithoutGallery.length > 0 ? 'outlined' : 'primary'}
+          variant={canUpgrade || missingGalleryUploads.length > 0 ? 'outlined' : 'primary'}
           onPress={() => retryUploads(retryableUploads)}
         />
       )}
       {canUpgrade && (
         <Button label={t('common.upgrade')} onPress={() => router.navigate('/paywall')} />
       )}
-      {uploadsWithoutGallery[0] && (
-        <ChooseGalleryButton pet={uploadsWithoutGallery[0].pet} uploads={uploadsWithoutGallery} />
+      {missingGalleryUploads[0] && (
+        <ChooseGalleryButton pet={missingGalleryUploads[0].pet} uploads={missingGalleryUploads} />
       )}
     </ControlRow>
   );
